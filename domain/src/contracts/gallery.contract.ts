@@ -1,0 +1,3 @@
+import type { ContractTable } from '../api/contract';
+
+export const galleryContracts = {} as const satisfies ContractTable;

@@ -1,0 +1,3 @@
+import type { ContractTable } from '../api/contract';
+
+export const importContracts = {} as const satisfies ContractTable;

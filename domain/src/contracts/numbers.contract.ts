@@ -1,0 +1,3 @@
+import type { ContractTable } from '../api/contract';
+
+export const numbersContracts = {} as const satisfies ContractTable;

@@ -1,0 +1,3 @@
+import type { ContractTable } from '../api/contract';
+
+export const portalGalleryContracts = {} as const satisfies ContractTable;
