@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import type { Storage } from './storage.adapter';
+
+const BUFFER_BYTES = 2 ** 20;
+
+export const folderStorage = (root: string): Storage => ({
+  async put(key, content) {
+    const path = join(root, key);
+    const unfinished = `${path}.${randomUUID()}.part`;
+    await mkdir(dirname(path), { recursive: true });
+    try {
+      await pipeline(
+        Buffer.isBuffer(content) ? Readable.from(content) : content,
+        createWriteStream(unfinished, { highWaterMark: BUFFER_BYTES }),
+      );
+      await rename(unfinished, path);
+    } finally {
+      await rm(unfinished, { force: true });
+    }
+  },
+
+  async get(key, range) {
+    const file = await open(join(root, key));
+    return file.createReadStream(range);
+  },
+
+  removeFolder: (folder) => rm(join(root, folder), { recursive: true, force: true }),
+});

@@ -1,0 +1,34 @@
+import { createTransport } from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser';
+
+export interface Mail {
+  to: string;
+  fromName: string;
+  replyTo?: string;
+  subject: string;
+  text: string;
+  html: string;
+  attachments?: { filename: string; content: string | Buffer; contentType: string }[];
+}
+
+export interface Mailer {
+  /** Resolves once the mail server has accepted the message. */
+  send(mail: Mail): Promise<void>;
+}
+
+const TIMEOUT_MS = 10_000;
+
+export function smtpMailer(url: string, from: string): Mailer {
+  const address = addressparser(from)[0]?.address ?? from;
+  const transport = createTransport({
+    url,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: 3 * TIMEOUT_MS,
+  });
+  return {
+    async send({ fromName, ...mail }) {
+      await transport.sendMail({ ...mail, from: { name: fromName, address } });
+    },
+  };
+}

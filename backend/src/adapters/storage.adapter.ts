@@ -1,0 +1,15 @@
+import type { Readable } from 'node:stream';
+
+/** Both ends are included, as in HTTP. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+/** Objects are written whole and never changed. Keys are paths that the server makes up. */
+export interface Storage {
+  put(key: string, content: Readable | Buffer, bytes: number): Promise<void>;
+  get(key: string, range?: ByteRange): Promise<Readable>;
+  /** Removes every object whose key starts with `folder` and a slash. */
+  removeFolder(folder: string): Promise<void>;
+}

@@ -1,0 +1,35 @@
+import { isOwner } from '@dormer/domain';
+import { getClient } from '../services/client.service';
+import { getJob } from '../services/job.service';
+import { listStageEvents } from '../services/stage.service';
+import type { Controller } from './controller';
+import { invoiceOfJob } from './invoice.controller';
+import { showJob } from './job.controller';
+import { filesOfJob } from './media.controller';
+import { reelScriptsOfJob } from './reelScript.controller';
+import { tasksOfJob } from './task.controller';
+import { voiceNotesOfJob } from './voiceNote.controller';
+
+export const get: Controller<'getJob'> = async (ctx, { id }) => {
+  const job = await getJob(ctx, id);
+  const [client, stageEvents, voiceNotes, reelScripts, editTasks, files, invoice] =
+    await Promise.all([
+      getClient(ctx, job.clientId),
+      listStageEvents(ctx, id),
+      voiceNotesOfJob(ctx, id),
+      reelScriptsOfJob(ctx, id),
+      tasksOfJob(ctx, id),
+      filesOfJob(ctx, id),
+      isOwner(ctx.member) ? invoiceOfJob(ctx, id) : undefined,
+    ]);
+  return {
+    ...showJob(ctx, job),
+    client,
+    stageEvents,
+    voiceNotes,
+    reelScripts,
+    editTasks,
+    files,
+    invoice,
+  };
+};

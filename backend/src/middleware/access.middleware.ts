@@ -1,0 +1,53 @@
+import { blockedByPlan, Refusal, type Contract, type Role } from '@dormer/domain';
+import type { Request } from 'express';
+import type { AccountContext, ClientContext, Context, MemberContext } from '../context';
+import { asAccount, asClient, asCompany, asMember, asPortal } from '../services/caller.service';
+import { TEAM_REALM } from '../services/session.service';
+import { readAccessToken, readSignedLink } from '../utils/signing';
+
+type Caller = Context & Partial<AccountContext & MemberContext & ClientContext>;
+
+async function asOneOf(ctx: Context, roles: readonly Role[], token?: string) {
+  const caller = await asMember(ctx, readAccessToken(ctx, TEAM_REALM, token).subject);
+  if (!caller) throw new Refusal('NOT_ALLOWED', 'You are not a member of a company.');
+  if (!roles.includes(caller.member.role))
+    throw new Refusal('NOT_ALLOWED', 'Your role does not allow that. Ask an owner.');
+  return caller;
+}
+
+async function identify(ctx: Context, { access }: Contract, req: Request): Promise<Caller> {
+  const token = /^Bearer (.+)$/i.exec(req.get('Authorization') ?? '')?.[1];
+  switch (access) {
+    case 'anyone':
+      return ctx;
+    case 'account':
+      return asAccount(ctx, token);
+    case 'link':
+      return asCompany(ctx, readSignedLink(ctx, req.originalUrl));
+    case 'visitor':
+    case 'client': {
+      const portal = await asPortal(ctx, String(req.params.slug));
+      return token || access === 'client' ? asClient(portal, token) : portal;
+    }
+    default:
+      return asOneOf(ctx, access, token);
+  }
+}
+
+/** Finds out who is calling, and refuses them unless the contract lets them. */
+export async function admit(ctx: Context, contract: Contract, req: Request) {
+  const caller = await identify(ctx, contract, req);
+  if (caller.company && blockedByPlan(contract, caller.company, ctx.now())) {
+    throw new Refusal(
+      'TRIAL_EXPIRED',
+      caller.member
+        ? 'The trial has ended, so Dormer is read-only. Subscribe to make changes.'
+        : `${caller.company.name} is not taking bookings or changes online at the moment.`,
+    );
+  }
+  return caller;
+}
+
+/** The same for an account before and after it joins a company. */
+export const subjectOf = ({ account, member, client }: Caller) =>
+  account?.id ?? member?.authSubject ?? client?.id;

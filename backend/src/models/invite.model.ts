@@ -1,0 +1,38 @@
+import type { Insertable } from 'kysely';
+import type { Connection, Tenant } from './query';
+import type { DB } from './tables';
+
+export const listOpen = ({ db, company }: Tenant, now: string) =>
+  db
+    .selectFrom('invites')
+    .selectAll()
+    .where('companyId', '=', company.id)
+    .where('expiresAt', '>', now)
+    .orderBy('expiresAt', 'desc')
+    .execute();
+
+export const insert = (
+  { db, company }: Tenant,
+  values: Omit<Insertable<DB['invites']>, 'companyId'>,
+) =>
+  db
+    .insertInto('invites')
+    .values({ ...values, companyId: company.id })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+
+export const remove = ({ db, company }: Tenant, id: string) =>
+  db
+    .deleteFrom('invites')
+    .where('companyId', '=', company.id)
+    .where('id', '=', id)
+    .returning('id')
+    .executeTakeFirst();
+
+export const take = ({ db }: Connection, code: string, now: string) =>
+  db
+    .deleteFrom('invites')
+    .where('code', '=', code)
+    .where('expiresAt', '>', now)
+    .returningAll()
+    .executeTakeFirst();

@@ -1,0 +1,9 @@
+import * as company from '../controllers/company.controller';
+import { route } from './route';
+
+export const companyRoutes = [
+  route('createCompany', company.create),
+  route('getCompany', company.get),
+  route('updateCompany', company.update),
+  route('getLogo', company.logo),
+];

@@ -1,0 +1,13 @@
+import * as invite from '../controllers/invite.controller';
+import * as member from '../controllers/member.controller';
+import { route } from './route';
+
+export const memberRoutes = [
+  route('listMembers', member.list),
+  route('updateMember', member.update),
+  route('removeMember', member.remove),
+  route('listInvites', invite.list),
+  route('createInvite', invite.create, { name: 'invites', max: 200, minutes: 60 }),
+  route('revokeInvite', invite.revoke),
+  route('acceptInvite', invite.accept, { name: 'invite-tries', max: 200, minutes: 15 }),
+];

@@ -1,0 +1,38 @@
+import { addMinutes, DAY_MINUTES, Refusal } from '@dormer/domain';
+import type { Context } from '../context';
+import * as guardModel from '../models/guard.model';
+import { takeTurn } from '../models/query';
+import { write } from './write';
+
+// Long enough for a phone that stayed offline through a holiday.
+const REPLY_KEPT_MINUTES = 60 * DAY_MINUTES;
+
+/** Runs a call once for a key. Its reply commits with its change, and a repeat gets that reply. */
+export function once<C extends Context>(
+  ctx: C,
+  request: { subject: string; key: string; call: string },
+  run: (tx: C) => Promise<unknown>,
+) {
+  return write(ctx, async (tx) => {
+    await takeTurn(tx, `${request.subject} ${request.key}`);
+    const earlier = await guardModel.findReply(tx, request.subject, request.key);
+    if (earlier?.call === request.call) return earlier.reply;
+    if (earlier) throw new Refusal('INVALID_INPUT', 'That Idempotency-Key was for another call.');
+
+    const reply = await run(tx);
+    const expiresAt = addMinutes(tx.now(), REPLY_KEPT_MINUTES);
+    await guardModel.saveReply(tx, { ...request, expiresAt }, reply);
+    return reply;
+  });
+}
+
+/** The counters behind a rate limit. They are in the database, so every process shares them. */
+export const hitCounter = (ctx: Context, minutes: number) => ({
+  count: (key: string) => guardModel.countHit(ctx, key, ctx.now(), addMinutes(ctx.now(), minutes)),
+  uncount: (key: string) => guardModel.uncountHit(ctx, key),
+  forget: (key: string) => guardModel.forgetHits(ctx, key),
+});
+
+// A day late, so that an expired code can still be told from a wrong one.
+export const clearExpired = (ctx: Context) =>
+  guardModel.removeExpired(ctx, addMinutes(ctx.now(), -DAY_MINUTES));

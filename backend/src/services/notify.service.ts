@@ -1,0 +1,37 @@
+import { isOwner } from '@dormer/domain';
+import type { CompanyContext, MemberContext } from '../context';
+import * as memberModel from '../models/member.model';
+import * as notificationModel from '../models/notification.model';
+import { announce, enqueue, type Work } from './write';
+
+export interface Notice {
+  kind: 'briefing' | 'booking' | 'shoot' | 'task' | 'invoice';
+  title: string;
+  /** Never access notes. */
+  body: string;
+  /** The address in the team app that it opens. */
+  path: string;
+  /** What cannot wait is also handed to the push channel. */
+  urgent?: boolean;
+}
+
+export const pushWork: Work<Notice & { memberId: string }> = { name: 'push' };
+
+/** Puts a notice in members' inboxes. Nobody is told of what they did themselves. */
+export async function notify(
+  tx: CompanyContext | MemberContext,
+  to: string[] | 'owners',
+  { urgent = false, ...notice }: Notice,
+) {
+  const actorId = 'member' in tx ? tx.member.id : undefined;
+  for (const member of await memberModel.list(tx)) {
+    const memberId = member.id;
+    if (memberId === actorId || !(to === 'owners' ? isOwner(member) : to.includes(memberId)))
+      continue;
+
+    const { id } = await notificationModel.insert(tx, { ...notice, memberId, createdAt: tx.now() });
+    const pushed = urgent && member.pushEnabled;
+    if (pushed) await enqueue(tx, pushWork, { ...notice, memberId });
+    await announce(tx, 'notification.created', { notificationId: id, pushed }, { memberId });
+  }
+}

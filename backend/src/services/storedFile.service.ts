@@ -1,0 +1,51 @@
+import { Readable } from 'node:stream';
+import { addMinutes, DAY_MINUTES, found } from '@dormer/domain';
+import type { ByteRange } from '../adapters/storage.adapter';
+import type { CompanyContext, Context } from '../context';
+import * as uploadModel from '../models/upload.model';
+import type { UploadRow } from '../models/upload.model';
+import { enqueue, write, type Work } from './write';
+
+const ABANDONED_AFTER_MINUTES = 7 * DAY_MINUTES;
+
+export const removeFolderWork: Work<{ folder: string }> = { name: 'remove_folder' };
+
+const folderOf = (companyId: string, fileKey: string) => `${companyId}/${fileKey}`;
+
+/** A file's chunks and everything made from it share a folder, and are removed together. */
+export const objectKey = (ctx: CompanyContext, fileKey: string, name: string) =>
+  `${folderOf(ctx.company.id, fileKey)}/${name}`;
+
+export const getFile = async (ctx: CompanyContext, fileKey: string) =>
+  found(await uploadModel.find(ctx, fileKey), 'file');
+
+/** Streams a file, or a range of it, across the chunks that it is stored in. */
+export function readFile(ctx: CompanyContext, file: UploadRow, range?: ByteRange) {
+  const { start, end } = range ?? { start: 0, end: file.bytes - 1 };
+  async function* pieces() {
+    let offset = 0;
+    for (const [index, name] of file.chunkNames.entries()) {
+      const bytes = file.chunkBytes[index] ?? 0;
+      const wanted = { start: Math.max(start - offset, 0), end: Math.min(end - offset, bytes - 1) };
+      if (wanted.start <= wanted.end)
+        yield* await ctx.storage.get(objectKey(ctx, file.id, name), wanted);
+      offset += bytes;
+    }
+  }
+  return Readable.from(pieces(), { objectMode: false });
+}
+
+/** Forgets a file that nothing refers to any more. Its bytes go once that has committed. */
+export async function discardFile(tx: CompanyContext, fileKey: string) {
+  await uploadModel.remove(tx, fileKey);
+  await enqueue(tx, removeFolderWork, { folder: folderOf(tx.company.id, fileKey) });
+}
+
+export function clearAbandonedUploads(ctx: Context) {
+  return write(ctx, async (tx) => {
+    const cutoff = addMinutes(tx.now(), -ABANDONED_AFTER_MINUTES);
+    for (const { companyId, id } of await uploadModel.removeUnclaimed(tx, cutoff)) {
+      await enqueue(tx, removeFolderWork, { folder: folderOf(companyId, id) });
+    }
+  });
+}

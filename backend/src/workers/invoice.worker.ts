@@ -1,0 +1,3 @@
+import type { Worker } from './worker';
+
+export const invoiceWorkers: Worker[] = [];
