@@ -1,0 +1,17 @@
+module.exports = {
+  displayName: 'frontend',
+  rootDir: '..',
+  preset: 'jest-expo',
+  roots: ['<rootDir>/src', '<rootDir>/../dev/app'],
+  testMatch: ['**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/jest/nativeModules.ts',
+    '<rootDir>/../test/support/seeded.ts',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/jest/afterEnv.ts'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@sentry|@shopify|@reduxjs|react-redux|immer|standard-navigation))',
+  ],
+};

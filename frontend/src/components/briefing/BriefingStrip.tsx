@@ -1,0 +1,3 @@
+export function BriefingStrip() {
+  return null;
+}

@@ -1,0 +1,88 @@
+import { StyleSheet } from 'react-native';
+import * as Paper from 'react-native-paper';
+import { usePress } from '../../hooks/usePerform';
+import { radius, space, TOUCH_TARGET, usePalette } from '../../styles/theme';
+import type { IconName } from './Icon';
+
+/** If `onPress` returns a promise, the control shows that it is busy, and shows a failure. */
+export interface Action {
+  label: string;
+  onPress(): unknown;
+  icon?: IconName;
+  disabled?: boolean;
+}
+
+interface ButtonProps extends Action {
+  kind?: 'primary' | 'create' | 'danger' | 'outlined' | 'text';
+  /** For screen readers, where the label alone is unclear. */
+  description?: string;
+  busy?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  description,
+  busy,
+  ...props
+}: ButtonProps) {
+  const palette = usePalette();
+  const pressing = usePress(onPress);
+  const isFilled = kind !== 'outlined' && kind !== 'text';
+  return (
+    <Paper.Button
+      {...props}
+      mode={isFilled ? 'contained' : kind}
+      buttonColor={isFilled ? palette[kind] : undefined}
+      accessibilityLabel={description ?? label}
+      loading={busy || pressing.busy}
+      onPress={pressing.press}
+      contentStyle={styles.button}
+    >
+      {label}
+    </Paper.Button>
+  );
+}
+
+export function IconButton({
+  label,
+  onPress,
+  color,
+  ...props
+}: Action & { icon: IconName; color?: string }) {
+  const { press, busy } = usePress(onPress);
+  return (
+    <Paper.IconButton
+      {...props}
+      accessibilityLabel={label}
+      iconColor={color}
+      loading={busy}
+      onPress={press}
+      style={styles.icon}
+    />
+  );
+}
+
+/** The green round button in a list's corner. */
+export function CreateButton({ label, icon = 'plus', onPress, disabled }: Action) {
+  const palette = usePalette();
+  const { press, busy } = usePress(onPress);
+  return (
+    <Paper.FAB
+      icon={icon}
+      accessibilityLabel={label}
+      disabled={disabled}
+      loading={busy}
+      onPress={press}
+      color={palette.onFill}
+      style={[styles.create, { backgroundColor: disabled ? palette.border : palette.create }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: TOUCH_TARGET },
+  icon: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0, borderRadius: radius.pill },
+  create: { position: 'absolute', right: space.md, bottom: space.md, borderRadius: radius.pill },
+});

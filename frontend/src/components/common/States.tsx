@@ -1,0 +1,101 @@
+import type { Problem } from '@dormer/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Reading } from '../../hooks/useRead';
+import { radius, space, usePalette, type Tone } from '../../styles/theme';
+import { themedStyles } from '../../styles/themedStyles';
+import { Button, type Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { centred } from './Page';
+import { Stack } from './Stack';
+import { Txt } from './Txt';
+
+interface EmptyProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: Action | false;
+  tone?: Tone;
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, message, action, tone = 'info', children }: EmptyProps) {
+  const styles = useStyles();
+  const { text, tint } = usePalette().tones[tone];
+  return (
+    <Stack style={[centred('narrow'), styles.empty]}>
+      <View style={[styles.disc, { backgroundColor: tint }]}>
+        <Icon name={icon} size={48} color={text} />
+      </View>
+      <Txt kind="title" role="heading" aria-level={2} style={styles.centre}>
+        {title}
+      </Txt>
+      <Txt muted style={styles.centre}>
+        {message}
+      </Txt>
+      {action && <Button kind="create" {...action} />}
+      {children}
+    </Stack>
+  );
+}
+
+const FAILURES: Record<string, { icon: IconName; title: string }> = {
+  UNREACHABLE: { icon: 'cloud-off-outline', title: 'No connection' },
+  NOT_FOUND: { icon: 'magnify-close', title: 'Not found' },
+  NOT_ALLOWED: { icon: 'lock-outline', title: 'Not available to you' },
+};
+
+export function FailedState({ problem, onRetry }: { problem: Problem; onRetry(): unknown }) {
+  const look = FAILURES[problem.code] ?? {
+    icon: 'alert-circle-outline',
+    title: 'That did not load',
+  };
+  return (
+    <EmptyState {...look} tone="danger" message={problem.message}>
+      <Button label="Retry" icon="refresh" onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+export function Skeleton({ cards = 3 }: { cards?: number }) {
+  const styles = useStyles();
+  return (
+    <Stack role="progressbar" aria-label="Loading" style={[centred('medium'), styles.skeleton]}>
+      {Array.from({ length: cards }, (_, index) => (
+        <Stack key={index} gap="sm" style={styles.card}>
+          {(['60%', '40%', '80%'] as const).map((width) => (
+            <View key={width} style={[styles.bone, { width }]} />
+          ))}
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
+
+/** A skeleton, then the data or an error with Retry. Data already held outlasts a failed refetch. */
+export function Loaded<T>({ from, children }: { from: Reading<T>; children(data: T): ReactNode }) {
+  if (from.data !== undefined) return children(from.data);
+  if (from.error && !from.isFetching)
+    return <FailedState problem={from.error} onRetry={from.refetch} />;
+  return <Skeleton />;
+}
+
+const useStyles = themedStyles((palette) => ({
+  empty: { alignItems: 'center', paddingHorizontal: space.lg, paddingVertical: space.xl },
+  disc: {
+    width: 96,
+    height: 96,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  centre: { textAlign: 'center' },
+  skeleton: { padding: space.md },
+  card: {
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: palette.card,
+    boxShadow: palette.shadow,
+  },
+  bone: { height: 18, borderRadius: space.xs, backgroundColor: palette.well },
+}));

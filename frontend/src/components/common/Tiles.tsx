@@ -1,0 +1,87 @@
+import { ActivityIndicator } from 'react-native-paper';
+import { usePress } from '../../hooks/usePerform';
+import { radius, space, usePalette, type Tone } from '../../styles/theme';
+import { themedStyles } from '../../styles/themedStyles';
+import type { Action } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Inline, Stack } from './Stack';
+import { Touchable } from './Touchable';
+import { Txt } from './Txt';
+import type { ReactNode } from 'react';
+
+/** A wrapping row of `ActionTile`s or `FigureTile`s. */
+export function Tiles({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <Inline wrap style={styles.tiles}>
+      {children}
+    </Inline>
+  );
+}
+
+export function ActionTile({ label, icon, onPress, disabled }: Action & { icon: IconName }) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const { press, busy } = usePress(onPress);
+  return (
+    <Touchable onPress={press} disabled={disabled} style={[styles.tile, styles.action]}>
+      {busy ? (
+        <ActivityIndicator size={24} aria-label="Working" />
+      ) : (
+        <Icon name={icon} size={24} color={palette.primary} />
+      )}
+      <Txt kind="caption" bold style={styles.label}>
+        {label}
+      </Txt>
+    </Touchable>
+  );
+}
+
+export function FigureTile({
+  label,
+  value,
+  note,
+  tone,
+}: {
+  label: string;
+  value: string;
+  note?: string;
+  tone?: Tone;
+}) {
+  const styles = useStyles();
+  return (
+    <Stack gap="xs" role="group" aria-label={label} style={[styles.tile, styles.figure]}>
+      <Txt kind="small" muted>
+        {label}
+      </Txt>
+      <Txt kind="title" tone={tone}>
+        {value}
+      </Txt>
+      {note && (
+        <Txt kind="caption" muted>
+          {note}
+        </Txt>
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    borderRadius: radius.section,
+    backgroundColor: palette.card,
+    boxShadow: palette.shadow,
+  },
+  action: {
+    flexBasis: 72,
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: 12,
+    paddingHorizontal: space.xs,
+  },
+  figure: { flexBasis: 150, padding: space.md },
+  label: { textAlign: 'center' },
+}));

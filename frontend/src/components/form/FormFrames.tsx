@@ -1,0 +1,93 @@
+import type { TeamCall } from '@dormer/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { DraftStatus } from '../../hooks/useDraft';
+import { DISCARD, useLeaveWarning } from '../../hooks/useLeaveWarning';
+import { usePermissions } from '../../hooks/useMembership';
+import { space } from '../../styles/theme';
+import { themedStyles } from '../../styles/themedStyles';
+import { AboveKeyboard } from '../common/AboveKeyboard';
+import { Button } from '../common/Button';
+import { useQuestion } from '../common/Confirm';
+import { Notice } from '../common/Notice';
+import { centred, Page } from '../common/Page';
+import { Sheet } from '../common/Sheet';
+import { Inline, Stack } from '../common/Stack';
+
+interface Props {
+  draft: DraftStatus;
+  /** The call that saves it. The button is off while that call cannot be made. */
+  call: TeamCall;
+  submitLabel: string;
+  children: ReactNode;
+}
+
+function SubmitButton({ draft, call, submitLabel }: Omit<Props, 'children'>) {
+  const { can } = usePermissions();
+  return (
+    <Button
+      kind="create"
+      label={submitLabel}
+      busy={draft.isSubmitting}
+      disabled={!can(call)}
+      onPress={draft.submit}
+    />
+  );
+}
+
+/** A screen of section cards above a bar that saves them. It asks before work is thrown away. */
+export function FormPage({ children, summary, ...form }: Props & { summary?: ReactNode }) {
+  const styles = useStyles();
+  const { isDirty, isSubmitting, hasFieldErrors } = form.draft;
+  // The field at fault may have scrolled out of view.
+  const problem = form.draft.problem ?? (hasFieldErrors && 'Check the fields marked in red.');
+  useLeaveWarning(isDirty && !isSubmitting);
+  return (
+    <AboveKeyboard>
+      <Page>{children}</Page>
+      <View style={styles.bar}>
+        <Stack gap="sm" style={styles.inBar}>
+          {problem && <Notice tone="danger">{problem}</Notice>}
+          <Inline>
+            <Stack fill gap="none">
+              {summary}
+            </Stack>
+            <SubmitButton {...form} />
+          </Inline>
+        </Stack>
+      </View>
+    </AboveKeyboard>
+  );
+}
+
+/** A short form in a sheet. */
+export function FormSheet({
+  title,
+  onClose,
+  children,
+  ...form
+}: Props & { title: string; onClose(): void }) {
+  const { isDirty, problem } = form.draft;
+  const { ask, sheet } = useQuestion();
+
+  async function close() {
+    if (!isDirty || (await ask(DISCARD))) onClose();
+  }
+
+  return (
+    <Sheet title={title} onClose={() => void close()} footer={<SubmitButton {...form} />}>
+      {children}
+      {problem && <Notice tone="danger">{problem}</Notice>}
+      {sheet}
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.divider,
+    backgroundColor: palette.card,
+  },
+  inBar: { ...centred('medium'), paddingHorizontal: space.md, paddingVertical: space.sm },
+}));

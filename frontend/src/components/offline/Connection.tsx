@@ -1,0 +1,7 @@
+export function ConnectionPill() {
+  return null;
+}
+
+export function ConnectionBanner() {
+  return null;
+}

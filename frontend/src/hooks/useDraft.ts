@@ -1,0 +1,88 @@
+import { problemOf } from '@dormer/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, useState } from 'react';
+import {
+  get,
+  useForm,
+  useWatch,
+  type DefaultValues,
+  type FieldError,
+  type FieldValues,
+  type Path,
+  type PathValue,
+} from 'react-hook-form';
+import type * as z from 'zod';
+
+/** What the frame around a form needs to know. */
+export interface DraftStatus {
+  submit(): Promise<void>;
+  isDirty: boolean;
+  isSubmitting: boolean;
+  hasFieldErrors: boolean;
+  /** Why the last try failed, unless a field says so. */
+  problem?: string;
+}
+
+export type Draft<Values extends FieldValues> = ReturnType<typeof useDraft<Values, unknown>>;
+
+/**
+ * A form checked by the server's own schema. Spread `field(name)` onto an input. Whatever `save`
+ * throws is shown, under its field when the refusal names one, and what was typed stays.
+ */
+export function useDraft<Values extends FieldValues, Valid>(
+  schema: z.ZodType<Valid, Values>,
+  defaultValues: NoInfer<DefaultValues<Values>>,
+  save: (values: Valid) => Promise<unknown>,
+) {
+  const form = useForm<Values, unknown, Valid>({ defaultValues, resolver: zodResolver(schema) });
+  const { errors, isDirty, isSubmitted, isSubmitting } = form.formState;
+  const values = useWatch({ control: form.control }) as Values;
+  const [problem, setProblem] = useState<string>();
+  const isSending = useRef(false);
+
+  function set<Name extends Path<Values>>(name: Name, value: PathValue<Values, Name>) {
+    setProblem(undefined);
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted });
+  }
+
+  const field = <Name extends Path<Values>>(name: Name) => ({
+    value: get(values, name) as PathValue<Values, Name>,
+    // Until it is submitted, a field may hold what its schema will refuse, such as nothing.
+    onChange: (value: PathValue<Values, Name> | null) =>
+      set(name, value as PathValue<Values, Name>),
+    error: (get(errors, name) as FieldError | undefined)?.message,
+  });
+
+  async function send(valid: Valid) {
+    try {
+      await save(valid);
+      form.reset(form.getValues());
+    } catch (error) {
+      const { message, details } = problemOf(error);
+      const ours = Object.entries(details?.fields ?? {}).filter(
+        ([name]) => get(values, name) !== undefined,
+      );
+      for (const [name, text] of ours) form.setError(name as Path<Values>, { message: text });
+      if (ours.length === 0) setProblem(message);
+    }
+  }
+
+  async function submit() {
+    if (isSending.current) return;
+    isSending.current = true;
+    setProblem(undefined);
+    await form.handleSubmit(send)();
+    isSending.current = false;
+  }
+
+  return {
+    values,
+    field,
+    set,
+    submit,
+    isDirty,
+    isSubmitting,
+    problem,
+    hasFieldErrors: Object.keys(errors).length > 0,
+  };
+}

@@ -1,0 +1,47 @@
+import { useIsFocused } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { Suspense, type ReactElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { Stack as Column } from '../components/common/Stack';
+import { Skeleton } from '../components/common/States';
+import { Header } from '../components/shell/Header';
+import { UploadTray } from '../components/uploads/UploadTray';
+import { useMembership } from '../hooks/useMembership';
+import type { ParamList, ScreenName } from './screen';
+import { screensFor } from './screens';
+
+const Stack = createStackNavigator<ParamList>();
+
+const whileLoading = ({ children }: { children: ReactElement }) => (
+  <Suspense fallback={<Skeleton />}>{children}</Suspense>
+);
+
+export function TabStack({ root }: { root: ScreenName }) {
+  const { role } = useMembership().member;
+  const isShowing = useIsFocused();
+  return (
+    <Column fill gap="none" role="main" style={!isShowing && styles.hidden}>
+      <Stack.Navigator
+        initialRouteName={root}
+        screenLayout={whileLoading}
+        screenOptions={{
+          header: (props) => <Header {...props} />,
+          headerMode: 'screen',
+          cardStyle: styles.card,
+        }}
+      >
+        {screensFor(role).map(({ name, component, title }) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+        ))}
+      </Stack.Navigator>
+      <UploadTray />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Without this a browser grows the card to its content, and nothing inside it scrolls.
+  card: { flex: 1 },
+  // A browser leaves the other tabs underneath, where the keyboard could still reach them.
+  hidden: Platform.select({ web: { display: 'none' }, default: {} }),
+});

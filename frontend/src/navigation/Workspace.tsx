@@ -1,0 +1,52 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useDevicePush } from '../hooks/useDevicePush';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useMembership } from '../hooks/useMembership';
+import { useWidth } from '../hooks/useWidth';
+import { useServices } from '../services/services';
+import { usePalette } from '../styles/theme';
+import { linkingFor } from './linking';
+import { TabBar } from './TabBar';
+import { tabName, tabsFor } from './tabs';
+import { TabStack } from './TabStack';
+
+const Tabs = createBottomTabNavigator();
+
+/** Everything behind the sign-in gate: the role's tabs, each with a stack. */
+export function Workspace() {
+  const { role } = useMembership().member;
+  const { origin } = useServices();
+  const { isDesk } = useWidth();
+  const { page } = usePalette();
+  const linking = useMemo(() => linkingFor(role, origin), [role, origin]);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
+  );
+  useLiveUpdates();
+  useDevicePush();
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={{
+        formatter: (options) => [options?.title, 'Dormer'].filter(Boolean).join(' · '),
+      }}
+    >
+      <Tabs.Navigator
+        backBehavior="fullHistory"
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false, tabBarPosition: isDesk ? 'left' : 'bottom' }}
+      >
+        {tabsFor(role).map(({ root }) => (
+          <Tabs.Screen key={root} name={tabName(root)}>
+            {() => <TabStack root={root} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

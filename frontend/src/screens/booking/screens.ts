@@ -1,0 +1,17 @@
+import type { Screens } from '../../navigation/screen';
+
+declare module '../../navigation/screen' {
+  interface ScreenParams {
+    OnlineBooking: undefined;
+  }
+}
+
+export const bookingScreens: Screens = {
+  OnlineBooking: {
+    component: () => null,
+    title: 'Online booking',
+    path: 'settings/booking',
+    under: 'Settings',
+    roles: ['owner'],
+  },
+};

@@ -1,0 +1,82 @@
+import { isTransient, problemOf, Refusal } from '@dormer/domain';
+import { backoffMs } from '../../utils/backoff';
+import type { ApiClient, Chunk } from '../apiClient';
+import type { LocalFile } from './localFile';
+import { readChunk } from './readFile';
+
+const FIRST_CHUNK_BYTES = 2 ** 20;
+const MIN_CHUNK_BYTES = 2 ** 16;
+const QUICK_CHUNK_MS = 2000;
+const CHUNK_TIMEOUT_MS = 60_000;
+const MAX_FAILURES_IN_A_ROW = 4;
+
+export interface UploadOptions {
+  /** An earlier try at the same file, to continue from its last confirmed byte. */
+  uploadId?: string;
+  signal?: AbortSignal;
+  onProgress?(progress: { uploadId: string; offset: number }): void;
+}
+
+async function begin(api: ApiClient, { name, bytes, contentType }: LocalFile, uploadId?: string) {
+  try {
+    if (uploadId) return { uploadId, ...(await api.call('getUpload', { id: uploadId })) };
+  } catch (error) {
+    // The server clears away uploads that were left for too long.
+    if (problemOf(error).code !== 'NOT_FOUND') throw error;
+  }
+  return api.call('startUpload', { name, bytes, contentType });
+}
+
+async function sendInTime(
+  api: ApiClient,
+  uploadId: string,
+  offset: number,
+  chunk: Chunk,
+  signal?: AbortSignal,
+) {
+  const attempt = new AbortController();
+  const abort = () => attempt.abort();
+  const timer = setTimeout(abort, CHUNK_TIMEOUT_MS);
+  signal?.addEventListener('abort', abort);
+  try {
+    return await api.sendChunk(uploadId, offset, chunk, attempt.signal);
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', abort);
+  }
+}
+
+/** The one uploader. Chunks grow on a quick link and shrink on a poor one. Gives the `fileKey`. */
+export async function uploadFile(api: ApiClient, file: LocalFile, options: UploadOptions = {}) {
+  const { uploadId, chunkSize, offset: confirmed } = await begin(api, file, options.uploadId);
+  let offset = confirmed;
+  let size = Math.min(FIRST_CHUNK_BYTES, chunkSize);
+  let failures = 0;
+
+  while (offset < file.bytes) {
+    options.onProgress?.({ uploadId, offset });
+    const chunk = await readChunk(file, offset, Math.min(size, file.bytes - offset)).catch(() => {
+      throw new Refusal('FILE_UNREADABLE', `${file.name} can no longer be read. Choose it again.`);
+    });
+    if (options.signal?.aborted) throw new Refusal('CANCELLED', 'The upload was cancelled.');
+
+    const began = Date.now();
+    try {
+      offset = await sendInTime(api, uploadId, offset, chunk, options.signal);
+      failures = 0;
+      if (Date.now() - began < QUICK_CHUNK_MS) size = Math.min(size * 2, chunkSize);
+    } catch (error) {
+      const problem = problemOf(error);
+      if (problem.code === 'WRONG_OFFSET') {
+        offset = Number(problem.details?.offset);
+      } else if (isTransient(problem) && ++failures < MAX_FAILURES_IN_A_ROW) {
+        size = Math.min(Math.max(size / 4, MIN_CHUNK_BYTES), chunkSize);
+        await new Promise((resolve) => setTimeout(resolve, backoffMs(failures - 1)));
+      } else {
+        throw error;
+      }
+    }
+  }
+  options.onProgress?.({ uploadId, offset });
+  return (await api.call('completeUpload', { id: uploadId })).fileKey;
+}
