@@ -1,0 +1,63 @@
+import { problemOf } from '@dormer/domain';
+import { mdiLoading } from '@mdi/js';
+import { useState, type ComponentProps } from 'react';
+import { Link } from 'wouter';
+import styles from './Button.module.css';
+import { Icon } from './Icon';
+import { toast } from './Toasts';
+
+interface Look {
+  kind?: 'filled' | 'outlined' | 'text' | 'danger';
+  icon?: string;
+}
+
+interface ButtonProps extends Look, Omit<ComponentProps<'button'>, 'onClick'> {
+  busy?: boolean;
+  /** If it returns a promise, the button shows that it is busy, and shows a failure. */
+  onClick?(): unknown;
+}
+
+export function Button({ kind = 'filled', icon, busy, onClick, children, ...props }: ButtonProps) {
+  const [isWorking, setWorking] = useState(false);
+  const isBusy = busy || isWorking;
+
+  function click() {
+    const work = onClick?.();
+    if (!(work instanceof Promise)) return;
+    setWorking(true);
+    void work
+      .catch((error: unknown) => toast(problemOf(error).message))
+      .finally(() => setWorking(false));
+  }
+
+  const shown = isBusy ? mdiLoading : icon;
+  return (
+    <button
+      type="button"
+      {...props}
+      className={styles.button}
+      data-kind={kind}
+      aria-busy={isBusy}
+      onClick={(event) => (isBusy ? event.preventDefault() : click())}
+    >
+      {shown && <Icon path={shown} />}
+      {children && <span>{children}</span>}
+    </button>
+  );
+}
+
+/** Looks like a button. A path stays within the portal; a full address leaves it or downloads. */
+export function LinkButton({
+  kind = 'filled',
+  icon,
+  children,
+  ...props
+}: Look & ComponentProps<'a'> & { href: string }) {
+  const Anchor = props.href.startsWith('/') ? Link : 'a';
+  return (
+    <Anchor {...props} className={styles.button} data-kind={kind}>
+      {icon && <Icon path={icon} />}
+      {children && <span>{children}</span>}
+    </Anchor>
+  );
+}

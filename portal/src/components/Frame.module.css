@@ -1,0 +1,73 @@
+.frame {
+  display: flex;
+  flex-direction: column;
+  min-height: 100dvh;
+  & > header {
+    border-top: 4px solid var(--brand);
+    background: var(--card);
+    box-shadow: var(--shadow);
+  }
+  & > main {
+    flex: 1;
+  }
+  & > footer {
+    justify-content: center;
+    gap: 8px 24px;
+    padding: 24px 16px;
+  }
+}
+
+.bar {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  max-width: 1120px;
+  margin: 0 auto;
+  padding: 0 16px;
+  & nav {
+    display: flex;
+    @media (width < 768px) {
+      order: 1;
+      width: 100%;
+    }
+  }
+  & nav a {
+    flex: auto;
+    display: grid;
+    place-items: center;
+    min-height: 48px;
+    padding: 0 16px;
+    border-bottom: 3px solid transparent;
+    color: var(--muted);
+    font-weight: 600;
+    text-decoration: none;
+    @media (width < 768px) {
+      padding: 0 4px;
+    }
+    @media (width >= 768px) {
+      min-height: 64px;
+    }
+    &[aria-current] {
+      border-color: var(--brand);
+      color: var(--brand);
+    }
+  }
+}
+
+.brand {
+  flex: 1;
+  gap: 12px;
+  min-height: 56px;
+  color: inherit;
+  font-size: 1.125rem;
+  font-weight: 700;
+  text-decoration: none;
+  /* Most logos are drawn for a white ground. */
+  & img {
+    max-width: 120px;
+    height: 40px;
+    object-fit: contain;
+    border-radius: 8px;
+    background: white;
+  }
+}

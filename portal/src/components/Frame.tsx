@@ -1,0 +1,67 @@
+import { mdiLogout } from '@mdi/js';
+import { Suspense, useEffect, type ReactNode } from 'react';
+import { Link, useLocation } from 'wouter';
+import { useBrand } from '../hooks/useBrand';
+import { useClient } from '../hooks/useRead';
+import { useStorefront } from '../hooks/useStorefront';
+import { signOut } from '../services/api';
+import { Button } from './Button';
+import styles from './Frame.module.css';
+import { Skeleton } from './States';
+
+const PLACES = [
+  { href: '/', label: 'Book a shoot' },
+  { href: '/jobs', label: 'My jobs' },
+  { href: '/invoices', label: 'Invoices' },
+];
+
+/** The company's own header and footer around every page. */
+export function Frame({ children }: { children: ReactNode }) {
+  const { name, logoUrl, brandColor, contactEmail, contactPhone } = useStorefront();
+  const client = useClient().data;
+  const [location] = useLocation();
+  useBrand(brandColor);
+  useEffect(() => void window.scrollTo(0, 0), [location]);
+
+  return (
+    <div className={styles.frame}>
+      <link rel="icon" href={logoUrl ?? 'data:,'} />
+      <header>
+        <div className={styles.bar}>
+          <Link href="/" className={`inline ${styles.brand}`}>
+            {logoUrl && <img src={logoUrl} alt="" />}
+            {name}
+          </Link>
+          <nav>
+            {PLACES.map(({ href, label }) => (
+              <Link
+                key={href}
+                href={href}
+                aria-current={`/${location.split('/')[1]}` === href ? 'page' : undefined}
+              >
+                {label}
+              </Link>
+            ))}
+          </nav>
+          {client && (
+            <Button
+              kind="text"
+              icon={mdiLogout}
+              title="Sign out"
+              aria-label={`Sign out ${client.name}`}
+              onClick={signOut}
+            />
+          )}
+        </div>
+      </header>
+      <main>
+        <Suspense fallback={<Skeleton />}>{children}</Suspense>
+      </main>
+      <footer className="inline wrap small muted">
+        <span>{name}</span>
+        {contactEmail && <a href={`mailto:${contactEmail}`}>{contactEmail}</a>}
+        {contactPhone && <a href={`tel:${contactPhone}`}>{contactPhone}</a>}
+      </footer>
+    </div>
+  );
+}

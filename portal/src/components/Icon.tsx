@@ -1,0 +1,8 @@
+/** `path` is an icon from @mdi/js. */
+export function Icon({ path, size = 20 }: { path: string; size?: number }) {
+  return (
+    <svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+      <path d={path} fill="currentColor" />
+    </svg>
+  );
+}

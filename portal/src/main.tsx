@@ -1,0 +1,16 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StrictMode } from 'react';
+import { createRoot } from 'react-dom/client';
+import './styles/base.css';
+import { Toasts } from './components/Toasts';
+import { Portal } from './Portal';
+import { queryClient } from './services/api';
+
+createRoot(document.getElementById('root')!).render(
+  <StrictMode>
+    <QueryClientProvider client={queryClient}>
+      <Portal />
+      <Toasts />
+    </QueryClientProvider>
+  </StrictMode>,
+);

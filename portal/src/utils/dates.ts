@@ -1,0 +1,13 @@
+// Through Intl, which browsers already have: the domain's calendar would double the portal's size.
+
+const show = (options: Intl.DateTimeFormatOptions) => (at: string, timeZone: string) =>
+  new Date(at).toLocaleString('en-US', { ...options, timeZone });
+
+/** "10:30 AM" */
+export const timeText = show({ timeStyle: 'short' });
+
+/** "Tue, Jun 15, 2027" */
+export const dateText = show({ weekday: 'short', month: 'short', day: 'numeric', year: 'numeric' });
+
+/** A plain day, such as a due date: "Jun 15, 2027". */
+export const dayText = (day: string) => show({ dateStyle: 'medium' })(day, 'UTC');
