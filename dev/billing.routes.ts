@@ -1,0 +1,4 @@
+import { Router } from 'express';
+import type { Context } from '../backend/src/context';
+
+export const billingRouter = (_ctx: Context) => Router();

@@ -1,0 +1,3 @@
+import type { CannedAnswers } from './cannedAssistant';
+
+export const bookingAnswers: CannedAnswers = {};

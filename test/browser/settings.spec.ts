@@ -1,0 +1,76 @@
+import sharp from 'sharp';
+import { expect, inspect, PHONE, test } from './support/fixtures';
+import {
+  button,
+  card,
+  choose,
+  chooseFiles,
+  fill,
+  goToTab,
+  press,
+  sheet,
+  shown,
+} from './support/steps';
+
+test('an owner sets the brand and tiered prices, and the portal follows', async ({
+  open,
+  studio,
+}) => {
+  const page = await open(studio.owner, '/app', PHONE);
+  await goToTab(page, 'More');
+  await inspect(page, 'settings');
+  await press(page, /^Company and brand/);
+  const buffer = await sharp({ create: { width: 90, height: 90, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+  await chooseFiles(page, button(page, 'Add a logo'), {
+    name: 'logo.png',
+    mimeType: 'image/png',
+    buffer,
+  });
+  await expect(button(page, 'Change logo')).toBeVisible();
+  await inspect(page, 'company');
+  const slug = `eave-${studio.company.id.slice(0, 8)}`;
+  await fill(page, { 'Company name': 'Eave & Co', 'Portal address': slug, Tax: '8,25' });
+  await choose(page, 'Time zone', 'Chicago');
+  await press(page, 'Save');
+
+  await press(page, /^Services and prices/);
+  await press(page, 'New service');
+  await fill(page, { Name: 'Video', Price: '1,250.5' });
+  await press(page, 'Add tier');
+  await fill(card(page, 'Tier 1'), { Price: '1500' });
+  await inspect(page, 'service');
+  await press(page, 'Add service');
+  await expect(shown(page, 'From $1,250.50')).toBeVisible();
+  await inspect(page, 'price-list');
+
+  expect(await studio.owner.call('getCompany')).toMatchObject({
+    taxPercent: 8.25,
+    timeZone: 'America/Chicago',
+  });
+  const portal = await open(null, `/p/${slug}/jobs`, PHONE);
+  await expect(portal).toHaveTitle('Sign in · Eave & Co');
+  await inspect(portal, 'portal-sign-in');
+});
+
+test('a change of role and a removal reach the member’s open app', async ({ open, studio }) => {
+  const [owner, crew] = [
+    await open(studio.owner, '/app/settings/team'),
+    await open(studio.photographer, '/app'),
+  ];
+  await expect(crew.getByRole('tab', { name: 'Schedule' })).toBeVisible();
+  await press(owner, 'Invite someone');
+  await press(sheet(owner), 'Create invite');
+  await expect(card(owner, 'Open invites')).toContainText('expires in 7 days');
+  await inspect(owner, 'team');
+
+  await press(owner, /^Pavel Reyes/);
+  await choose(owner, 'Role', 'Editor');
+  await press(sheet(owner), 'Save');
+  await expect(crew.getByRole('tab', { name: 'My edits' })).toBeVisible();
+
+  await press(owner, 'Remove Pavel Reyes');
+  await press(sheet(owner), 'Remove');
+  await expect(shown(crew, 'Set up your company')).toBeVisible();
+});
