@@ -1,3 +1,4 @@
+import cookieParser from 'cookie-parser';
 import express from 'express';
 import { createServer } from 'vite';
 import type { Context } from '../backend/src/context';
@@ -11,7 +12,7 @@ import { ports } from './settings';
 export async function startFrontDoor(ctx: Context, mail: MailCatcher) {
   const devPages = express()
     .get('/', (_req, res) => res.redirect('/dev'))
-    .use('/dev', express.json(), launcherRouter(ctx), mailboxRouter(mail), billingRouter(ctx));
+    .use('/dev', cookieParser(), launcherRouter(ctx), mailboxRouter(mail), billingRouter(ctx));
 
   const vite = await createServer({
     root: 'portal',

@@ -55,7 +55,7 @@
 }
 
 .brand {
-  flex: 1;
+  flex: 1 1 160px;
   gap: 12px;
   min-height: 56px;
   color: inherit;

@@ -45,8 +45,8 @@ body {
   background: var(--page);
   color: var(--text);
   font:
-    1rem/1.4 system-ui,
-    -apple-system,
+    1rem/1.4 -apple-system,
+    BlinkMacSystemFont,
     'Segoe UI',
     Roboto,
     sans-serif;

@@ -76,7 +76,7 @@ const useStyles = themedStyles((palette) => ({
     boxShadow: palette.shadow,
   },
   action: {
-    flexBasis: 72,
+    flexBasis: 88,
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: 12,
