@@ -1,0 +1,35 @@
+import type { Paging } from '@dormer/domain';
+import { sql, type InferResult } from 'kysely';
+import { ofCompany } from './job.model';
+import { pageBy, type Tenant } from './query';
+
+type ClientTenant = Tenant & { client: { id: string } };
+
+const ofClient = (tenant: ClientTenant) =>
+  ofCompany(tenant)
+    .select(
+      sql<boolean>`EXISTS (SELECT FROM media_files
+        WHERE company_id = jobs.company_id AND job_id = jobs.id AND published)`.as(
+        'hasPublishedFiles',
+      ),
+    )
+    .where('jobs.clientId', '=', tenant.client.id);
+
+export type ClientJobRow = InferResult<ReturnType<typeof ofClient>>[number];
+
+export const find = (tenant: ClientTenant, id: string) =>
+  ofClient(tenant).where('jobs.id', '=', id).executeTakeFirst();
+
+/** Upcoming jobs come soonest first, and any other list latest first. */
+export function page(
+  tenant: ClientTenant,
+  { when, ...paging }: Paging & { when?: 'upcoming' | 'past' },
+  now: string,
+) {
+  const isUpcoming = sql`(jobs.stage = 'pending' AND jobs.end_at > ${now})`;
+  return pageBy(
+    when ? ofClient(tenant).where(isUpcoming, '=', when === 'upcoming') : ofClient(tenant),
+    { keys: ['jobs.startAt', 'jobs.id'], direction: when === 'upcoming' ? 'asc' : 'desc' },
+    paging,
+  );
+}

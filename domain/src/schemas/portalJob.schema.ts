@@ -1,0 +1,18 @@
+import * as z from 'zod';
+import { timestamp } from './common.schema';
+import { job, jobLine } from './job.schema';
+
+export const portalJobStatus = z.enum(['booked', 'editing', 'ready', 'completed', 'cancelled']);
+export type PortalJobStatus = z.infer<typeof portalJobStatus>;
+
+/** A job as its client sees it. */
+export const portalJob = job
+  .omit({ accessNotes: true, historical: true, holdDownloads: true })
+  .extend({
+    lines: z.array(jobLine),
+    quoteTotal: z.int(),
+    status: portalJobStatus,
+    /** The last moment to reschedule or cancel online. Null when it is too late. */
+    changeUntil: timestamp.nullable(),
+  });
+export type PortalJob = z.infer<typeof portalJob>;
