@@ -37,6 +37,7 @@ export * from './contracts/upload.contract';
 export * from './contracts/voiceNote.contract';
 export * from './rules/brandColor';
 export * from './rules/calendar';
+export * from './rules/coordinates';
 export * from './rules/instants';
 export * from './rules/money';
 export * from './rules/permissions';
