@@ -45,6 +45,7 @@ export * from './rules/permissions';
 export * from './rules/portalJob';
 export * from './rules/quote';
 export * from './rules/stages';
+export * from './rules/tasks';
 export * from './rules/trial';
 export * from './rules/words';
 export * from './rules/workingHours';

@@ -1,3 +1,6 @@
-import type { Worker } from './worker';
+import { reportMissedDeadlines } from '../services/editQueue.service';
+import { onSchedule } from './worker';
 
-export const taskWorkers: Worker[] = [];
+export const taskWorkers = [
+  onSchedule('report_missed_deadlines', '* * * * *', reportMissedDeadlines),
+];

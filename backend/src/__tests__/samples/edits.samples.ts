@@ -1,3 +1,27 @@
+import { assignEdit, uploadFinal } from '../../../../test/support/edits';
 import type { Samples } from './samples';
 
-export const editsSamples: Samples = {};
+const besideTask = (studio, server) => assignEdit(studio, server).then(() => ({}));
+const onTask =
+  (input = {}) =>
+  async (studio, server) => ({ id: (await assignEdit(studio, server)).id, ...input });
+
+export const editsSamples: Samples = {
+  getEditQueue: besideTask,
+  listTasks: besideTask,
+  getTask: onTask(),
+  createTask: async ({ book, editor }) => ({
+    id: (await book()).id,
+    editorId: editor.id,
+    deadline: '2027-07-01T21:00:00Z',
+  }),
+  updateTask: onTask({ notes: 'Blue skies' }),
+  removeTask: onTask(),
+  commitTask: onTask({ committedAt: '2027-06-02T09:00:00Z' }),
+  declineTask: onTask({ reason: 'Away' }),
+  async completeTask(studio, server) {
+    const task = await assignEdit(studio, server);
+    await uploadFinal(studio.editor, task);
+    return { id: task.id };
+  },
+};

@@ -1,0 +1,86 @@
+import { dayOf, endOfDay, isOwner, startOfDay, type Parsed, type TaskGroup } from '@dormer/domain';
+import type { CompanyContext, Context, MemberContext } from '../context';
+import * as companyModel from '../models/company.model';
+import * as memberModel from '../models/member.model';
+import * as taskModel from '../models/task.model';
+import { saveTask } from './task.service';
+import { showDeadline, tellOwners } from './taskNotice.service';
+import { write } from './write';
+
+type Tally = Awaited<ReturnType<typeof taskModel.tally>>;
+
+const spanOf = ({ company: { timeZone } }: CompanyContext, day: string) => ({
+  from: startOfDay(day, timeZone),
+  to: endOfDay(day, timeZone),
+});
+
+function addUp(tally: Tally) {
+  const sum = (rows: Tally, figure: 'open' | 'due') =>
+    rows.reduce((total, row) => total + row[figure], 0);
+  const count = (group: TaskGroup) =>
+    sum(
+      tally.filter((row) => row.group === group),
+      'open',
+    );
+  return {
+    open: sum(tally, 'open'),
+    due: sum(tally, 'due'),
+    counts: {
+      unassigned: count('unassigned'),
+      overdue: count('overdue'),
+      assigned: count('assigned'),
+      committed: count('committed'),
+    },
+  };
+}
+
+export function listTasks(ctx: MemberContext, { day, ...filter }: Parsed<'listTasks'>) {
+  const editorId = isOwner(ctx.member) ? filter.editorId : ctx.member.id;
+  const due = day ? spanOf(ctx, day) : undefined;
+  return taskModel.page(ctx, { ...filter, editorId, due }, ctx.now());
+}
+
+/** An owner is listed among the editors only while they have edits of their own. */
+export async function getEditQueue(ctx: CompanyContext) {
+  const today = spanOf(ctx, dayOf(ctx.now(), ctx.company.timeZone));
+  const [team, tally] = await Promise.all([
+    memberModel.list(ctx),
+    taskModel.tally(ctx, today, ctx.now()),
+  ]);
+  const editors = team.flatMap(({ id, name, role }) => {
+    const { open, due, counts } = addUp(tally.filter((row) => row.editorId === id));
+    const load = { id, name, open, dueToday: due, overdue: counts.overdue };
+    return role === 'editor' || open > 0 ? load : [];
+  });
+  return { counts: addUp(tally).counts, editors };
+}
+
+/** A member's open edits for a day, soonest first. Today's include what is overdue. */
+export const listEditsDue = (ctx: CompanyContext, editorId: string, day: string) =>
+  taskModel.listOpen(ctx, { editorId, due: spanOf(ctx, day) }, ctx.now());
+
+/** `due` is what is still to come on the day. The other two are as the queue stands now. */
+export async function countEdits(ctx: CompanyContext, day: string) {
+  const { due, counts } = addUp(await taskModel.tally(ctx, spanOf(ctx, day), ctx.now()));
+  return { due, overdue: counts.overdue, unassigned: counts.unassigned };
+}
+
+async function reportMiss(tx: CompanyContext, id: string) {
+  // It may have been finished, moved, removed or reported since it was listed.
+  const [held] = await taskModel.lock(tx, id);
+  if (!held || held.missReported || held.state === 'done' || held.deadline > tx.now()) return;
+
+  const task = await saveTask(tx, id, { missReported: true });
+  const holder = task.editorName ? `It is with ${task.editorName}.` : 'It has no editor.';
+  await tellOwners(tx, task, {
+    title: 'An edit is overdue',
+    body: `${task.address} was due ${showDeadline(tx, task)}. ${holder}`,
+  });
+}
+
+export async function reportMissedDeadlines(ctx: Context) {
+  for (const { id, companyId } of await taskModel.listUnreportedMisses(ctx, ctx.now())) {
+    const company = await companyModel.find(ctx, companyId);
+    if (company) await write({ ...ctx, company }, (tx) => reportMiss(tx, id));
+  }
+}

@@ -1,0 +1,28 @@
+import { addMinutes, DAY_MINUTES, type EditTask, type Input } from '@dormer/domain';
+import sharp from 'sharp';
+import type { Host, Studio } from './studio';
+
+export const smallJpeg = () =>
+  sharp({ create: { width: 60, height: 40, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
+
+/** By default on a new job, for the studio's editor, due in 24 hours. */
+export const assignEdit = async (
+  studio: Studio,
+  { ctx }: Host,
+  draft: Partial<Input<'createTask'>> = {},
+) =>
+  studio.owner.call('createTask', {
+    id: draft.id ?? (await studio.book()).id,
+    editorId: studio.editor.id,
+    deadline: addMinutes(ctx.now(), DAY_MINUTES),
+    ...draft,
+  });
+
+export const uploadFinal = async (person: Studio['owner'], task: EditTask) =>
+  person.call('addFinal', {
+    id: task.jobId,
+    editTaskId: task.id,
+    fileKey: await person.upload('kitchen.jpg', await smallJpeg()),
+  });
