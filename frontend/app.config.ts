@@ -1,9 +1,9 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
-// A phone build learns its server's address here. The rest of the configuration is in app.json.
-const withServerAddress = ({ config }: ConfigContext): Partial<ExpoConfig> => ({
+// A build takes two settings from its environment. The rest of the configuration is in app.json.
+const withSettings = ({ config }: ConfigContext): Partial<ExpoConfig> => ({
   ...config,
-  extra: { serverAddress: process.env.PUBLIC_URL },
+  extra: { serverAddress: process.env.PUBLIC_URL, sentryDsn: process.env.SENTRY_DSN },
 });
 
-export default withServerAddress;
+export default withSettings;

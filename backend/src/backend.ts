@@ -1,15 +1,19 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import { openDatabase } from './config/database';
 import { openLog } from './config/logger';
 import { migrate } from './config/migrations';
 import type { Settings } from './config/settings';
 import type { Adapters, Context } from './context';
+import { startMetrics } from './metrics';
 import { openSockets } from './realtime/sockets';
 import { workers } from './workers';
-import { startWorkers } from './workers/worker';
+import { startWorkers } from './workers/runner';
+
+// Longer than nginx keeps a connection, so that it never reuses one that is being closed.
+const KEEP_ALIVE_MS = 65_000;
+const DRAIN_MS = 45_000;
 
 export function openContext(settings: Settings, { clock, ...adapters }: Adapters): Context {
   const log = openLog(settings.LOG_LEVEL);
@@ -19,14 +23,19 @@ export function openContext(settings: Settings, { clock, ...adapters }: Adapters
 
 export async function startApi(ctx: Context) {
   const sockets = await openSockets(ctx);
-  const server = createServer(createApp(ctx)).on('upgrade', sockets.upgrade);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(ctx)).on(
+    'upgrade',
+    sockets.upgrade,
+  );
   await once(server.listen(ctx.settings.PORT, ctx.settings.HOST), 'listening');
   return {
-    port: (server.address() as AddressInfo).port,
+    server,
     async stop() {
       const closed = once(server.close(), 'close');
-      await sockets.stop();
-      await closed;
+      const draining = setInterval(() => server.closeIdleConnections(), 50);
+      const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+      await Promise.all([sockets.stop(), closed]);
+      [draining, deadline].forEach(clearTimeout);
     },
   };
 }
@@ -37,12 +46,16 @@ export async function startBackend(settings: Settings, adapters: Adapters) {
   await migrate(settings.DATABASE_URL, ctx.log);
   const worker = settings.PROCESS_ROLE === 'api' ? undefined : await startWorkers(ctx, workers);
   const api = settings.PROCESS_ROLE === 'worker' ? undefined : await startApi(ctx);
-  ctx.log.info('Dormer is running', { role: settings.PROCESS_ROLE, port: api?.port });
+  const metrics = settings.METRICS_PORT
+    ? await startMetrics(ctx, settings.METRICS_PORT, api?.server)
+    : undefined;
+  ctx.log.info('Dormer is running', { role: settings.PROCESS_ROLE, at: api?.server.address() });
   return {
     ctx,
+    workerEnded: worker?.ended,
     /** Finishes the requests and the work in hand. */
     async stop() {
-      await Promise.all([api?.stop(), worker?.stop()]);
+      await Promise.all([api?.stop(), worker?.stop(), metrics?.stop()]);
       await ctx.db.destroy();
     },
   };

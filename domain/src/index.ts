@@ -39,6 +39,7 @@ export * from './rules/brandColor';
 export * from './rules/calendar';
 export * from './rules/coordinates';
 export * from './rules/drive';
+export * from './rules/crashReport';
 export * from './rules/instants';
 export * from './rules/money';
 export * from './rules/permissions';

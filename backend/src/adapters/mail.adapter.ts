@@ -16,6 +16,12 @@ export interface Mailer {
   send(mail: Mail): Promise<void>;
 }
 
+/** Whether the mail server refused the recipient for good, so that trying again is useless. */
+export function isUndeliverable(error: unknown) {
+  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
+  return command === 'RCPT TO' && responseCode >= 550;
+}
+
 const TIMEOUT_MS = 10_000;
 
 export function smtpMailer(url: string, from: string): Mailer {

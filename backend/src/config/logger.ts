@@ -1,5 +1,6 @@
 import { Logger as QueueLogger } from 'graphile-worker';
 import { createLogger, format, transports, type Logger } from 'winston';
+import { reportCrash } from './crashReports';
 
 export const openLog = (level: string) =>
   createLogger({
@@ -10,6 +11,7 @@ export const openLog = (level: string) =>
 
 /** Logs only the stack: a database error's other fields quote the row, access notes and all. */
 export function logFault(log: Logger, message: string, error: unknown) {
+  reportCrash(error);
   log.error(message, { fault: error instanceof Error ? error.stack : String(error) });
 }
 

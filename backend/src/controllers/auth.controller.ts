@@ -1,5 +1,6 @@
 import { requestTeamCode, signInToTeam } from '../services/auth.service';
 import { asMember } from '../services/caller.service';
+import { deleteAccount } from '../services/leaving.service';
 import { endSession, renewSession, TEAM_REALM } from '../services/session.service';
 import { showMembership } from './company.controller';
 import type { Controller } from './controller';
@@ -36,3 +37,5 @@ export const me: Controller<'getMe'> = async (ctx) => {
     ...(joined ? showMembership(joined) : { member: null, company: null }),
   };
 };
+
+export const leave: Controller<'deleteAccount'> = deleteAccount;

@@ -2,6 +2,7 @@ import { isOwner, planAt, type Company } from '@dormer/domain';
 import type { MemberContext } from '../context';
 import { asCompany } from '../services/caller.service';
 import { createCompany, updateCompany } from '../services/company.service';
+import { deleteCompany } from '../services/leaving.service';
 import { openLogo } from '../services/logo.service';
 import { logoUrl, portalUrl } from '../utils/addresses';
 import type { Controller } from './controller';
@@ -29,6 +30,8 @@ export const get: Controller<'getCompany'> = showCompany;
 
 export const update: Controller<'updateCompany'> = async (ctx, changes) =>
   showCompany({ ...ctx, company: await updateCompany(ctx, changes) });
+
+export const remove: Controller<'deleteCompany'> = (ctx, { name }) => deleteCompany(ctx, name);
 
 export const logo: Controller<'getLogo'> = async (ctx, { id }, { res }) => {
   const inCompany = await asCompany(ctx, id);

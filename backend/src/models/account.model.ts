@@ -8,3 +8,6 @@ export const findByEmail = ({ db }: Connection, email: string) =>
 
 export const insert = ({ db }: Connection, values: { email: string; name: string }) =>
   db.insertInto('accounts').values(values).returningAll().executeTakeFirstOrThrow();
+
+export const remove = ({ db }: Connection, id: string) =>
+  db.deleteFrom('accounts').where('id', '=', id).execute();

@@ -45,3 +45,7 @@ export async function reserveSlug({ db, company }: Tenant, slug: string) {
     .executeTakeFirstOrThrow();
   return holder.companyId === company.id;
 }
+
+/** Every company table follows, by its foreign key. */
+export const remove = ({ db, company }: Tenant) =>
+  db.deleteFrom('companies').where('id', '=', company.id).execute();

@@ -1,5 +1,5 @@
 import { sql, type Insertable } from 'kysely';
-import type { Connection } from './query';
+import type { Connection, Tenant } from './query';
 import type { DB } from './tables';
 
 export const findReply = ({ db }: Connection, subject: string, key: string) =>
@@ -18,6 +18,19 @@ export const saveReply = (
   db
     .insertInto('idempotencyKeys')
     .values({ ...values, reply: JSON.stringify(reply) })
+    .execute();
+
+export const forgetReplies = ({ db }: Connection, subject: string) =>
+  db.deleteFrom('idempotencyKeys').where('subject', '=', subject).execute();
+
+export const forgetClientsReplies = ({ db, company }: Tenant) =>
+  db
+    .deleteFrom('idempotencyKeys')
+    .where(
+      'subject',
+      'in',
+      db.selectFrom('clients').select('id').where('companyId', '=', company.id),
+    )
     .execute();
 
 /** Counts a hit in the key's window, starting a new window if the last has ended. */

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Connection } from './query';
+import { MAX_ATTEMPTS } from './queue.model';
 
 export const EVENT_CHANNEL = 'company_events';
 
@@ -19,6 +20,7 @@ export const addWork = ({ db }: Connection, name: string, payload: unknown, opti
     ${name},
     ${JSON.stringify(payload)}::json,
     job_key := ${options.key ?? null},
+    max_attempts := ${MAX_ATTEMPTS},
     priority := ${options.priority ?? 0},
     run_at := now() + make_interval(secs => ${options.delaySeconds ?? 0})
   )`.execute(db);

@@ -64,3 +64,6 @@ export const removeSessionOf = ({ db }: Connection, tokenHash: string) =>
       db.selectFrom('refreshTokens').select('sessionId').where('tokenHash', '=', tokenHash),
     )
     .execute();
+
+export const removeAll = ({ db }: Connection, by: 'subject' | 'realm', id: string) =>
+  db.deleteFrom('refreshTokens').where(by, '=', id).execute();

@@ -25,4 +25,5 @@ export const authRoutes = [
   route('renewSession', auth.renew),
   route('signOut', auth.signOut),
   route('getMe', auth.me),
+  route('deleteAccount', auth.leave),
 ];

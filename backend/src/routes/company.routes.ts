@@ -5,5 +5,6 @@ export const companyRoutes = [
   route('createCompany', company.create),
   route('getCompany', company.get),
   route('updateCompany', company.update),
+  route('deleteCompany', company.remove),
   route('getLogo', company.logo),
 ];

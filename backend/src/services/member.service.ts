@@ -9,6 +9,7 @@ import {
   type Role,
 } from '@dormer/domain';
 import type { CompanyContext, MemberContext } from '../context';
+import * as guardModel from '../models/guard.model';
 import * as memberModel from '../models/member.model';
 import { holdSchedule, releaseShoots } from './job.service';
 import { releaseTasks } from './task.service';
@@ -69,6 +70,7 @@ export function removeMember(ctx: CompanyContext, id: string) {
   return write(ctx, async (tx) => {
     const member = await getMember(tx, id);
     await changeAccess(tx, id, null);
+    await guardModel.forgetReplies(tx, member.authSubject);
     return member;
   });
 }

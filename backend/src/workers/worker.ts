@@ -1,6 +1,6 @@
-import { parseCronItems, run, type Task } from 'graphile-worker';
-import { openPool } from '../config/database';
-import { queueLogger } from '../config/logger';
+import { problemOf } from '@dormer/domain';
+import type { Task } from 'graphile-worker';
+import { reportCrash } from '../config/crashReports';
 import type { Context } from '../context';
 import type { Work } from '../services/write';
 
@@ -23,35 +23,18 @@ export const onSchedule = (
   run: (ctx: Context) => Promise<unknown>,
 ): Worker => ({ name, cron, run });
 
-export const taskListOf = (ctx: Context, workers: Worker[]) =>
-  Object.fromEntries<Task>(
-    workers.map((worker) => [
-      worker.name,
-      async (payload) => void (await worker.run(ctx, payload as never)),
-    ]),
-  );
-
-export async function startWorkers(ctx: Context, workers: Worker[]) {
-  const pgPool = openPool(
-    { connectionString: ctx.settings.DATABASE_URL, max: ctx.settings.WORKER_CONCURRENCY + 1 },
-    ctx.log,
-  );
-  const runner = await run({
-    pgPool,
-    concurrency: ctx.settings.WORKER_CONCURRENCY,
-    noHandleSignals: true,
-    logger: queueLogger(ctx.log),
-    taskList: taskListOf(ctx, workers),
-    parsedCronItems: parseCronItems(
-      workers.flatMap(({ name, cron }) =>
-        cron ? { task: name, match: cron, options: { maxAttempts: 1, backfillPeriod: 0 } } : [],
-      ),
-    ),
-  });
-  return {
-    async stop() {
-      await runner.stop();
-      await pgPool.end();
-    },
+const taskOf =
+  (ctx: Context, worker: Worker): Task =>
+  async (payload, { job }) => {
+    try {
+      await worker.run(ctx, payload as never);
+    } catch (error) {
+      // What the work was about has been deleted since.
+      if (problemOf(error).code === 'NOT_FOUND') return;
+      if (job.attempts === 1) reportCrash(error);
+      throw error;
+    }
   };
-}
+
+export const taskListOf = (ctx: Context, workers: Worker[]) =>
+  Object.fromEntries(workers.map((worker) => [worker.name, taskOf(ctx, worker)]));

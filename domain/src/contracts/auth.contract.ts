@@ -50,4 +50,13 @@ export const authContracts = {
     output: z.object({ account, member: member.nullable(), company: company.nullable() }),
     topics: ['company', 'member'],
   },
+  deleteAccount: {
+    method: 'DELETE',
+    path: '/me',
+    summary: 'Delete the caller’s account. Their work stays with their company',
+    access: 'account',
+    input: noInput,
+    output: noOutput,
+    afterTrial: true,
+  },
 } as const satisfies ContractTable;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { fileOutput, noInput, OWNERS, TEAM, type ContractTable } from '../api/contract';
+import { fileOutput, noInput, noOutput, OWNERS, TEAM, type ContractTable } from '../api/contract';
 import { byId, id } from '../schemas/common.schema';
 import { company, companyDraft, companySettings } from '../schemas/company.schema';
 import { member } from '../schemas/member.schema';
@@ -33,6 +33,16 @@ export const companyContracts = {
     input: companySettings.partial(),
     output: company,
     topics: ['company'],
+  },
+  deleteCompany: {
+    method: 'DELETE',
+    path: '/company',
+    summary: 'Delete the company with all its records and files, as its last owner',
+    access: OWNERS,
+    input: companySettings.pick({ name: true }),
+    output: noOutput,
+    topics: ['company'],
+    afterTrial: true,
   },
   getLogo: {
     method: 'GET',

@@ -4,6 +4,7 @@ import { Suspense, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Stack as Column } from '../components/common/Stack';
 import { Skeleton } from '../components/common/States';
+import { CrashGuard } from '../components/shell/CrashGuard';
 import { Header } from '../components/shell/Header';
 import { UploadTray } from '../components/uploads/UploadTray';
 import { useMembership } from '../hooks/useMembership';
@@ -12,8 +13,10 @@ import { screensFor } from './screens';
 
 const Stack = createStackNavigator<ParamList>();
 
-const whileLoading = ({ children }: { children: ReactElement }) => (
-  <Suspense fallback={<Skeleton />}>{children}</Suspense>
+const aroundScreen = ({ children }: { children: ReactElement }) => (
+  <CrashGuard>
+    <Suspense fallback={<Skeleton />}>{children}</Suspense>
+  </CrashGuard>
 );
 
 export function TabStack({ root }: { root: ScreenName }) {
@@ -23,7 +26,7 @@ export function TabStack({ root }: { root: ScreenName }) {
     <Column fill gap="none" role="main" style={!isShowing && styles.hidden}>
       <Stack.Navigator
         initialRouteName={root}
-        screenLayout={whileLoading}
+        screenLayout={aroundScreen}
         screenOptions={{
           header: (props) => <Header {...props} />,
           headerMode: 'screen',

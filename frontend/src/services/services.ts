@@ -12,6 +12,7 @@ export interface Services {
   realtime: Realtime;
   billing?: Billing;
   push?: PushChannel;
+  reportCrash?(error: unknown): void;
   /** Drawn under the sign-in form. */
   SignInFooter?: ComponentType<{ onSignedIn(): void }>;
 }

@@ -14,10 +14,12 @@ export const coreSamples: Samples = {
   renewSession: ({ owner }, { ctx }) => startSession(ctx, 'team', owner.account.id),
   signOut: none,
   getMe: none,
+  deleteAccount: none,
 
   createCompany: () => ({ name: 'Eave', timeZone: 'UTC', currency: 'USD' }),
   getCompany: none,
   updateCompany: () => ({ brandVoice: 'Warm' }),
+  deleteCompany: ({ company }) => ({ name: company.name }),
   async getLogo({ owner, company }) {
     const create = { width: 8, height: 8, channels: 3, background: 'red' } as const;
     const logoKey = await owner.upload('logo.png', await sharp({ create }).png().toBuffer());

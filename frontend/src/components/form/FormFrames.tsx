@@ -19,14 +19,15 @@ interface Props {
   /** The call that saves it. The button is off while that call cannot be made. */
   call: TeamCall;
   submitLabel: string;
+  destructive?: boolean;
   children: ReactNode;
 }
 
-function SubmitButton({ draft, call, submitLabel }: Omit<Props, 'children'>) {
+function SubmitButton({ draft, call, submitLabel, destructive }: Omit<Props, 'children'>) {
   const { can } = usePermissions();
   return (
     <Button
-      kind="create"
+      kind={destructive ? 'danger' : 'create'}
       label={submitLabel}
       busy={draft.isSubmitting}
       disabled={!can(call)}

@@ -6,6 +6,7 @@ import { Row } from '../../components/common/Row';
 import { Section } from '../../components/common/Section';
 import { SignOutRow } from '../../components/offline/SignOutRow';
 import { PlanRow } from '../../components/plan/PlanRow';
+import { LeavingSection } from '../../components/settings/LeavingSection';
 import { MemberSheet } from '../../components/settings/MemberSheet';
 import { useMembership } from '../../hooks/useMembership';
 import { useWidth } from '../../hooks/useWidth';
@@ -39,6 +40,7 @@ export function SettingsHomeScreen() {
         )}
         <SignOutRow />
       </Section>
+      <LeavingSection />
       {isRenaming && <MemberSheet member={member} onClose={() => setRenaming(false)} />}
     </Page>
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button } from '../../components/common/Button';
 import { CurrencyField, TimeZoneField } from '../../components/form/LocaleFields';
 import { TextField } from '../../components/form/TextField';
+import { useDeleteAccount } from '../../hooks/useDeleteAccount';
 import { useDraft } from '../../hooks/useDraft';
 import { usePerform } from '../../hooks/usePerform';
 import { useAppDispatch } from '../../store/hooks';
@@ -19,6 +20,7 @@ interface FormProps {
 
 export function StartOrJoinScreen({ account }: { account: Account }) {
   const dispatch = useAppDispatch();
+  const deleteAccount = useDeleteAccount();
   const inviteCode = useInviteCode();
   const [wantsToJoin, setWantsToJoin] = useState<boolean>();
   const isJoining = wantsToJoin ?? inviteCode !== undefined;
@@ -49,6 +51,7 @@ export function StartOrJoinScreen({ account }: { account: Account }) {
         label={`Sign out of ${account.email}`}
         onPress={() => dispatch(signOut())}
       />
+      <Button kind="text" label="Delete my account" onPress={deleteAccount} />
     </WelcomeFrame>
   );
 }
