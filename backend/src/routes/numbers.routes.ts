@@ -1,3 +1,10 @@
-import type { Route } from './route';
+import * as numbers from '../controllers/numbers.controller';
+import { planRoutes } from './plan.routes';
+import { route } from './route';
 
-export const numbersRoutes: Route[] = [];
+export const numbersRoutes = [
+  ...planRoutes,
+  route('getGoal', numbers.goal),
+  route('getUnpaid', numbers.unpaid),
+  route('getYearNumbers', numbers.year),
+];

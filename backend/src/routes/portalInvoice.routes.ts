@@ -1,3 +1,8 @@
-import type { Route } from './route';
+import * as invoice from '../controllers/portalInvoice.controller';
+import { route } from './route';
 
-export const portalInvoiceRoutes: Route[] = [];
+export const portalInvoiceRoutes = [
+  route('listOwnInvoices', invoice.list),
+  route('getOwnInvoice', invoice.get),
+  route('reportPayment', invoice.report),
+];

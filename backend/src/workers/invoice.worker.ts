@@ -1,3 +1,8 @@
-import type { Worker } from './worker';
+import { mailInvoice, mailInvoiceWork } from '../services/invoiceMail.service';
+import { sendInvoiceReminders } from '../services/invoiceReminder.service';
+import { onSchedule, onWork } from './worker';
 
-export const invoiceWorkers: Worker[] = [];
+export const invoiceWorkers = [
+  onWork(mailInvoiceWork, mailInvoice),
+  onSchedule('send_invoice_reminders', '*/15 * * * *', sendInvoiceReminders),
+];

@@ -1,6 +1,6 @@
 import type { Contract } from '../api/contract';
 import type { Plan } from '../schemas/company.schema';
-import { addMinutes, DAY_MINUTES } from './instants';
+import { addMinutes, DAY_MINUTES, daysBetween } from './instants';
 
 export const TRIAL_DAYS = 14;
 
@@ -17,3 +17,7 @@ export const planAt = ({ plan, trialEndsAt }: Subscription, now: string): Plan =
 
 export const blockedByPlan = (contract: Contract, company: Subscription, now: string) =>
   contract.method !== 'GET' && !contract.afterTrial && planAt(company, now) === 'expired';
+
+/** Part of a day counts as one. A device whose clock is slow is not promised more than the trial. */
+export const trialDaysLeft = ({ trialEndsAt }: Subscription, now: string) =>
+  Math.min(Math.max(Math.ceil(daysBetween(now, trialEndsAt)), 0), TRIAL_DAYS);

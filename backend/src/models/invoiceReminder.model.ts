@@ -1,0 +1,35 @@
+import type { Paging } from '@dormer/domain';
+import type { Insertable } from 'kysely';
+import { pageBy, type Connection, type Tenant } from './query';
+import type { DB } from './tables';
+
+/** Across every company, the unpaid invoices whose next reminder falls on or before a day. */
+export const pageWaiting = ({ db }: Connection, day: string, paging: Paging) =>
+  pageBy(
+    db
+      .selectFrom('invoices')
+      .innerJoin('companies', 'companies.id', 'invoices.companyId')
+      .select(['invoices.id', 'companyId', 'state', 'dueAt', 'nextReminderOn', 'timeZone'])
+      .where('state', '=', 'sent')
+      .where('nextReminderOn', '<=', day),
+    { keys: ['invoices.nextReminderOn', 'invoices.id'], direction: 'asc' },
+    paging,
+  );
+
+export const listForInvoice = ({ db, company }: Tenant, invoiceId: string) =>
+  db
+    .selectFrom('invoiceReminders')
+    .selectAll()
+    .where('companyId', '=', company.id)
+    .where('invoiceId', '=', invoiceId)
+    .orderBy('daysAfterDue')
+    .execute();
+
+export const insert = (
+  { db, company }: Tenant,
+  values: Omit<Insertable<DB['invoiceReminders']>, 'companyId'>,
+) =>
+  db
+    .insertInto('invoiceReminders')
+    .values({ ...values, companyId: company.id })
+    .execute();

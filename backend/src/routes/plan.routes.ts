@@ -1,0 +1,4 @@
+import * as plan from '../controllers/plan.controller';
+import { route } from './route';
+
+export const planRoutes = [route('getOperator', plan.operator)];

@@ -1,0 +1,63 @@
+import { buffer } from 'node:stream/consumers';
+import { invoiceTitle, type Invoice } from '@dormer/domain';
+import { isAddressRefused } from '../adapters/mailFailure';
+import type { CompanyContext, Context } from '../context';
+import { invoiceLetter } from '../mails/invoice.mail';
+import { clientLetter } from '../mails/letter';
+import * as companyModel from '../models/company.model';
+import { getInvoice, lockInvoice, saveInvoice } from './invoice.service';
+import { openLogo } from './logo.service';
+import { notify } from './notify.service';
+import { enqueue, write, type Work } from './write';
+
+interface InvoiceRef {
+  companyId: string;
+  id: string;
+}
+
+export const mailInvoiceWork: Work<InvoiceRef> = { name: 'mail_invoice' };
+
+export const queueInvoiceMail = (tx: CompanyContext, id: string) =>
+  enqueue(tx, mailInvoiceWork, { companyId: tx.company.id, id }, { key: `mail_invoice ${id}` });
+
+export async function invoiceFile(ctx: CompanyContext, invoice: Invoice) {
+  const { drawInvoice } = await import('../mails/invoice.pdf');
+  const logo = ctx.company.logoKey ? await buffer(await openLogo(ctx)) : undefined;
+  return {
+    filename: `${invoiceTitle(invoice)}.pdf`,
+    contentType: 'application/pdf',
+    content: await buffer(drawInvoice(ctx, invoice, logo)),
+  };
+}
+
+/** Tells the owners, once for each address, that the mail server will not take it. */
+export function noteRefusedAddress(ctx: CompanyContext, id: string) {
+  return write(ctx, async (tx) => {
+    const { number, billedTo, clientEmail, refusedEmail } = await lockInvoice(tx, id);
+    if (refusedEmail === clientEmail) return;
+    await saveInvoice(tx, id, { refusedEmail: clientEmail });
+    await notify(tx, 'owners', {
+      kind: 'invoice',
+      title: `E-mail about ${number} is not reaching ${billedTo.name}`,
+      body: `The mail server refused ${clientEmail}. Check the address.`,
+      path: `/invoices/${id}`,
+    });
+  });
+}
+
+export async function mailInvoice(base: Context, { companyId, id }: InvoiceRef) {
+  const company = await companyModel.find(base, companyId);
+  if (!company) return;
+  const ctx = { ...base, company };
+  const invoice = await getInvoice(ctx, id);
+  if (invoice.state === 'void') return;
+
+  const attachments = [await invoiceFile(ctx, invoice)];
+  try {
+    await ctx.mailer.send(clientLetter(ctx, { ...invoiceLetter(ctx, invoice), attachments }));
+  } catch (error) {
+    if (isAddressRefused(error)) return noteRefusedAddress(ctx, id);
+    throw error;
+  }
+  await write(ctx, (tx) => saveInvoice(tx, id, { mailedAt: tx.now(), refusedEmail: null }));
+}

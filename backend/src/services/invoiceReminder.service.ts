@@ -1,0 +1,84 @@
+import { addDays, dayOf, isReminderHour, reminderDue, timeOf } from '@dormer/domain';
+import { isAddressRefused, isMailServerAway } from '../adapters/mailFailure';
+import type { CompanyContext, Context } from '../context';
+import { reminderLetter } from '../mails/invoice.mail';
+import { clientLetter } from '../mails/letter';
+import * as reminderModel from '../models/invoiceReminder.model';
+import { asCompany } from './caller.service';
+import { companyToday, lockInvoice, saveInvoice } from './invoice.service';
+import { noteRefusedAddress } from './invoiceMail.service';
+import { write } from './write';
+
+const PAGE_SIZE = 500;
+/** Each holds a database connection while the mail server answers. */
+const SENDERS = 4;
+/** After this many in a row, a run does not wait out a time-out for every other invoice. */
+const MAX_UNANSWERED = 8;
+
+export const listReminders = reminderModel.listForInvoice;
+
+async function* invoicesToRemind(ctx: Context, atAnyHour: boolean) {
+  // No time zone is more than a day ahead of UTC.
+  const latestDay = addDays(dayOf(ctx.now(), 'UTC'), 1);
+  let cursor: string | undefined;
+  do {
+    const page = await reminderModel.pageWaiting(ctx, latestDay, { cursor, limit: PAGE_SIZE });
+    for (const { timeZone, ...invoice } of page.items) {
+      const isTime = atAnyHour || isReminderHour(timeOf(ctx.now(), timeZone));
+      if (isTime && reminderDue(invoice, dayOf(ctx.now(), timeZone))) yield invoice;
+    }
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}
+
+/**
+ * The invoice stays locked until the mail server has answered, so another run or a payment comes
+ * wholly before or after. If the mail is not accepted, the count rolls back.
+ */
+function remind(ctx: CompanyContext, id: string) {
+  return write(ctx, async (tx) => {
+    const invoice = await lockInvoice(tx, id);
+    const due = reminderDue(invoice, companyToday(tx));
+    if (!due) return false;
+
+    await reminderModel.insert(tx, {
+      invoiceId: id,
+      daysAfterDue: due.daysAfterDue,
+      email: invoice.clientEmail,
+      sentAt: tx.now(),
+    });
+    await saveInvoice(tx, id, {
+      remindersSent: invoice.remindersSent + 1,
+      lastReminderAt: tx.now(),
+      nextReminderOn: due.nextReminderOn,
+      refusedEmail: null,
+    });
+    await tx.mailer.send(clientLetter(tx, reminderLetter(tx, invoice)));
+    return true;
+  }).catch(async (error: unknown) => {
+    if (isAddressRefused(error)) await noteRefusedAddress(ctx, id);
+    throw error;
+  });
+}
+
+/** Sends every company's reminders that are due. One that fails waits for the next run. */
+export async function sendInvoiceReminders(ctx: Context, { atAnyHour = false } = {}) {
+  const invoices = invoicesToRemind(ctx, atAnyHour);
+  const outcome = { sent: 0, failed: 0 };
+  let unanswered = 0;
+
+  async function sender() {
+    for await (const { companyId, id } of invoices) {
+      try {
+        if (await remind(await asCompany(ctx, companyId), id)) outcome.sent++;
+        unanswered = 0;
+      } catch (error) {
+        outcome.failed++;
+        ctx.log.warn('A reminder was not sent', { invoiceId: id, cause: String(error) });
+        if (isMailServerAway(error) && ++unanswered >= MAX_UNANSWERED) return;
+      }
+    }
+  }
+  await Promise.all(Array.from({ length: SENDERS }, sender));
+  return outcome;
+}

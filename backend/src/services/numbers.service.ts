@@ -1,0 +1,72 @@
+import {
+  addDays,
+  addTallies,
+  ageUnpaid,
+  daysBetween,
+  endOfDay,
+  goalFor,
+  monthsLeftOn,
+  neededPerMonth,
+  newYearsDay,
+  startOfDay,
+  yearOf,
+} from '@dormer/domain';
+import type { CompanyContext } from '../context';
+import * as numbersModel from '../models/numbers.model';
+import { companyToday } from './invoice.service';
+
+const BEST_SERVICES = 10;
+const BEST_CLIENTS = 5;
+
+const periodOf = ({ company: { timeZone } }: CompanyContext, first: string, last: string) => ({
+  from: startOfDay(first, timeZone),
+  to: endOfDay(last, timeZone),
+});
+
+// The days are cut here, because PostgreSQL's list of time zones need not be ours.
+async function paidOnDays(ctx: CompanyContext, first: string, last: string) {
+  const dayStarts = Array.from({ length: daysBetween(first, last) + 1 }, (_, index) =>
+    startOfDay(addDays(first, index), ctx.company.timeZone),
+  );
+  const rows = await numbersModel.paidByDay(ctx, periodOf(ctx, first, last), dayStarts);
+  return rows.map(({ dayIndex, ...tally }) => ({ day: addDays(first, dayIndex), ...tally }));
+}
+
+export async function getGoal(ctx: CompanyContext, today = companyToday(ctx)) {
+  const goal = goalFor(ctx.company, yearOf(today));
+  const paidByDay = await paidOnDays(ctx, newYearsDay(yearOf(today)), today);
+  const paid = addTallies(paidByDay).total;
+  return {
+    goal,
+    paid,
+    monthsLeft: monthsLeftOn(today),
+    neededPerMonth: goal === null ? null : neededPerMonth(goal, paid, today),
+    today,
+    paidByDay,
+  };
+}
+
+export const getUnpaid = async (ctx: CompanyContext, today = companyToday(ctx)) =>
+  ageUnpaid(await numbersModel.unpaidByDueDay(ctx), today);
+
+export async function getYearNumbers(ctx: CompanyContext) {
+  const today = companyToday(ctx);
+  const year = periodOf(ctx, newYearsDay(yearOf(today)), today);
+  const [services, clients, turnaround] = await Promise.all([
+    numbersModel.bestLines(ctx, year, BEST_SERVICES),
+    numbersModel.bestClients(ctx, year, BEST_CLIENTS),
+    numbersModel.turnaround(ctx, year),
+  ]);
+  return { services, clients, turnaround };
+}
+
+/** The money in an owner's briefing for a day. */
+export async function ownerMoney(ctx: CompanyContext, day: string) {
+  const dayBefore = addDays(day, -1);
+  const [payments, { overdue }, { goal, paid, neededPerMonth }] = await Promise.all([
+    paidOnDays(ctx, dayBefore, dayBefore),
+    getUnpaid(ctx, day),
+    getGoal(ctx, day),
+  ]);
+  return { paidYesterday: addTallies(payments), overdue, goal, paidThisYear: paid, neededPerMonth };
+}
