@@ -1,0 +1,30 @@
+// A program of its own: an .xlsx file on standard input, its sheets as JSON on standard output.
+// It is JavaScript so that Node can run it from the source as well as from the build.
+import process from 'node:process';
+import { buffer } from 'node:stream/consumers';
+import readWorkbook from 'read-excel-file/universal';
+
+const MINUTE_MS = 60_000;
+
+/** A workbook's times have no zone, and as fractions of a day they fall just off the minute. */
+function wallClock(date) {
+  const stamp = new Date(Math.round(date / MINUTE_MS) * MINUTE_MS).toISOString();
+  const isTimeAlone = stamp < '1905';
+  return stamp
+    .slice(isTimeAlone ? 11 : 0, 16)
+    .replace('T00:00', '')
+    .replace('T', ' ');
+}
+
+function cellOf(value) {
+  if (value instanceof Date) return wallClock(value);
+  return typeof value === 'number' ? Number(value.toPrecision(15)) : String(value ?? '');
+}
+
+const sheets = (await readWorkbook(await buffer(process.stdin))).map(({ sheet, data }) => ({
+  name: sheet,
+  records: data.map((row) =>
+    row.slice(0, row.findLastIndex((value) => value !== null) + 1).map(cellOf),
+  ),
+}));
+process.stdout.write(JSON.stringify(sheets));
