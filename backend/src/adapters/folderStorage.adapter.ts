@@ -26,7 +26,7 @@ export const folderStorage = (root: string): Storage => ({
 
   async get(key, range) {
     const file = await open(join(root, key));
-    return file.createReadStream(range);
+    return file.createReadStream({ ...range, highWaterMark: BUFFER_BYTES / 4 });
   },
 
   removeFolder: (folder) => rm(join(root, folder), { recursive: true, force: true }),

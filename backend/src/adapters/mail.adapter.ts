@@ -18,8 +18,9 @@ export interface Mailer {
 
 /** Whether the mail server refused the recipient for good, so that trying again is useless. */
 export function isUndeliverable(error: unknown) {
-  const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-  return command === 'RCPT TO' && responseCode >= 550;
+  const { command, response = '' } = error as { command?: string; response?: string };
+  // A 5.7 status, such as "relaying denied", is about our own settings, which can be put right.
+  return command === 'RCPT TO' && /^55\d(?!.5\.7)/.test(response);
 }
 
 const TIMEOUT_MS = 10_000;

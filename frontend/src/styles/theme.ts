@@ -37,6 +37,7 @@ const light = {
   stage: '#000000',
   onStage: '#FFFFFF',
   shadow: '0 1px 3px rgba(0, 0, 0, 0.16)',
+  map: { land: '#F4F1EA', water: '#AAD3EE' },
   tones: {
     neutral: tone('#545454', '#EEEEEE'),
     info: tone('#1565C0', '#E3F2FD'),
@@ -63,6 +64,7 @@ const dark: Palette = {
   danger: '#EF5350',
   onFill: '#0B0B0B',
   shadow: '0 1px 3px rgba(0, 0, 0, 0.6)',
+  map: { land: '#2A2D31', water: '#0F2C44' },
   tones: {
     neutral: tone('#D6D6D6', '#383838'),
     info: tone('#90CAF9', '#14304A'),

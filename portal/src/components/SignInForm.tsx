@@ -1,7 +1,7 @@
 import { email, personName, signInCode } from '@dormer/domain';
-import { useState } from 'react';
 import * as z from 'zod';
 import { useDraft } from '../hooks/useDraft';
+import { forgetKept, useKept } from '../hooks/useKept';
 import { call, signIn } from '../services/api';
 import { Button } from './Button';
 import { Field, Form } from './Form';
@@ -12,7 +12,7 @@ type Visitor = z.infer<typeof visitor>;
 
 /** Proves an e-mail address in place, so that the page around it keeps what was typed. */
 export function SignInForm({ askName = false }: { askName?: boolean }) {
-  const [sentTo, setSentTo] = useState<Visitor>();
+  const [sentTo, setSentTo] = useKept<Visitor | undefined>('code sent to', undefined);
   const draft = useDraft(visitor, { email: '' }, (values) =>
     call('signInClient', values).then(() => setSentTo(values)),
   );
@@ -28,7 +28,7 @@ export function SignInForm({ askName = false }: { askName?: boolean }) {
 
 function CodeForm({ sentTo, onBack }: { sentTo: Visitor; onBack(): void }) {
   const draft = useDraft(z.object({ code: signInCode }), { code: '' }, ({ code }) =>
-    signIn({ ...sentTo, code }),
+    signIn({ ...sentTo, code }).then(() => forgetKept('code sent to')),
   );
   return (
     <>

@@ -10,3 +10,5 @@ export function useKept<T>(name: string, initial: T) {
   useEffect(() => sessionStorage.setItem(key, JSON.stringify(value ?? null)), [key, value]);
   return [value, setValue] as const;
 }
+
+export const forgetKept = (name: string) => sessionStorage.removeItem(`${slug} ${name}`);

@@ -88,5 +88,6 @@ export async function signIn(input: PortalInput<'signInClient'> & { code: string
 export async function signOut() {
   await send('signOutClient', {});
   // A fresh page holds nothing of theirs.
+  sessionStorage.clear();
   window.location.assign(`/p/${slug}`);
 }
