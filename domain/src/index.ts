@@ -42,6 +42,8 @@ export * from './rules/coordinates';
 export * from './rules/crashReport';
 export * from './rules/drive';
 export * from './rules/goal';
+export * from './rules/fileNames';
+export * from './rules/finals';
 export * from './rules/instants';
 export * from './rules/invoice';
 export * from './rules/money';

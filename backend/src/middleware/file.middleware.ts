@@ -1,4 +1,5 @@
 import { pipeline } from 'node:stream/promises';
+import { safeFileName } from '@dormer/domain';
 import contentDisposition from 'content-disposition';
 import type { Request, Response } from 'express';
 import type { FileReply } from '../controllers/controller';
@@ -31,7 +32,7 @@ export async function sendFile(req: Request, res: Response, file: FileReply) {
     'Content-Security-Policy': "default-src 'none'; sandbox",
   });
   if (file.downloadAs)
-    res.set('Content-Disposition', contentDisposition(file.downloadAs.replace(/[/\\]/g, '-')));
+    res.set('Content-Disposition', contentDisposition(safeFileName(file.downloadAs)));
   if (file.ranges) res.set('Accept-Ranges', 'bytes');
   if (length !== undefined) res.set('Content-Length', String(length));
   if (range)

@@ -1,3 +1,11 @@
-import type { Route } from './route';
+import * as source from '../controllers/source.controller';
+import { route } from './route';
 
-export const sourceRoutes: Route[] = [];
+export const sourceRoutes = [
+  route('addSource', source.add),
+  route('listSources', source.list),
+  route('getSourceSummary', source.summary),
+  route('removeSource', source.remove),
+  route('getSourceContent', source.content),
+  route('getSourcesArchive', source.archive),
+];

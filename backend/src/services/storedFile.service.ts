@@ -1,4 +1,9 @@
+import { createWriteStream } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
 import { addMinutes, DAY_MINUTES, found } from '@dormer/domain';
 import type { ByteRange } from '../adapters/storage.adapter';
 import type { CompanyContext, Context } from '../context';
@@ -33,6 +38,31 @@ export function readFile(ctx: CompanyContext, file: UploadRow, range?: ByteRange
     }
   }
   return Readable.from(pieces(), { objectMode: false });
+}
+
+/** The part of a file reply that sends a file byte for byte. It reads nothing until it is opened. */
+export const storedContent = (ctx: CompanyContext, fileKey: string, bytes: number) => ({
+  bytes,
+  ranges: true,
+  version: fileKey,
+  open: async (range?: ByteRange) => readFile(ctx, await getFile(ctx, fileKey), range),
+});
+
+/** Lends a file as a path on this machine, for a library that would otherwise hold it in memory. */
+export async function withLocalCopy<T>(
+  ctx: CompanyContext,
+  fileKey: string,
+  use: (path: string) => Promise<T>,
+) {
+  const file = await getFile(ctx, fileKey);
+  const folder = await mkdtemp(join(tmpdir(), 'dormer-'));
+  const path = join(folder, 'file');
+  try {
+    await pipeline(readFile(ctx, file), createWriteStream(path, { highWaterMark: 2 ** 20 }));
+    return await use(path);
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
 }
 
 /** Forgets a file that nothing refers to any more. Its bytes go once that has committed. */

@@ -1,3 +1,14 @@
-import type { Worker } from './worker';
+import {
+  measureFinal,
+  measureVideoWork,
+  requeueStalledPhotos,
+  sizeFinal,
+  sizePhotoWork,
+} from '../services/sizing.service';
+import { onSchedule, onWork } from './worker';
 
-export const mediaWorkers: Worker[] = [];
+export const mediaWorkers = [
+  onWork(sizePhotoWork, sizeFinal),
+  onWork(measureVideoWork, measureFinal),
+  onSchedule('requeue_stalled_photos', '* * * * *', requeueStalledPhotos),
+];

@@ -1,0 +1,71 @@
+import { canBeCover, coverAmong, Refusal, type Parsed } from '@dormer/domain';
+import type { CompanyContext } from '../context';
+import { galleryReadyMail } from '../mails/galleryReady.mail';
+import * as finalModel from '../models/final.model';
+import * as galleryModel from '../models/jobGallery.model';
+import { getClient } from './client.service';
+import { changeFiles, idsOf, listFinals, pickFinals } from './final.service';
+import { getJob } from './job.service';
+import { queueMail } from './mail.service';
+
+/** A job's finals in gallery order, with a cover from among them. */
+export async function getGallery(
+  ctx: CompanyContext,
+  jobId: string,
+  { publishedOnly }: { publishedOnly: boolean },
+) {
+  const saved = await galleryModel.find(ctx, jobId);
+  const files = (await listFinals(ctx, jobId)).filter((file) => file.published || !publishedOnly);
+  return {
+    files,
+    cover: coverAmong(files, saved?.coverId),
+    tourLinks: saved?.tourLinks ?? [],
+    mailedAt: saved?.mailedAt ?? null,
+  };
+}
+
+export function arrangeGallery(
+  ctx: CompanyContext,
+  { id: jobId, order, ...changes }: Parsed<'arrangeGallery'>,
+) {
+  return changeFiles(ctx, jobId, async (tx) => {
+    if (changes.coverId && !(await pickFinals(tx, jobId, [changes.coverId])).every(canBeCover)) {
+      throw new Refusal('NOT_A_PICTURE', 'The cover must be a photo that is ready.');
+    }
+    if (order) {
+      const finals = [...(await pickFinals(tx, jobId, order)), ...(await listFinals(tx, jobId))];
+      await finalModel.reorder(tx, [...new Set(idsOf(finals))]);
+    }
+    await galleryModel.save(tx, jobId, changes);
+  });
+}
+
+export function mailGallery(ctx: CompanyContext, jobId: string) {
+  return changeFiles(ctx, jobId, async (tx) => {
+    const { files } = await getGallery(tx, jobId, { publishedOnly: true });
+    if (files.length === 0) throw new Refusal('NOTHING_PUBLISHED', 'Publish a file first.');
+    const job = await getJob(tx, jobId);
+    await queueMail(tx, galleryReadyMail(tx, await getClient(tx, job.clientId), job, files));
+    await galleryModel.save(tx, jobId, { mailedAt: tx.now() });
+  });
+}
+
+export function publishFiles(ctx: CompanyContext, { id: jobId, fileIds }: Parsed<'publishFiles'>) {
+  return changeFiles(ctx, jobId, async (tx) => {
+    const finals = await pickFinals(tx, jobId, fileIds);
+    const ready = finals.filter(({ status }) => status === 'ready');
+    if (ready.length === 0) {
+      throw new Refusal('NOTHING_TO_PUBLISH', 'There is no file that is ready to publish.');
+    }
+    await finalModel.update(tx, idsOf(ready), { published: true });
+
+    const isFirstTime = !(await galleryModel.find(tx, jobId))?.mailedAt;
+    if (isFirstTime) await mailGallery(tx, jobId);
+    return { published: ready.length, notReady: finals.length - ready.length, mailed: isFirstTime };
+  });
+}
+
+export const unpublishFiles = (ctx: CompanyContext, { id, fileIds }: Parsed<'unpublishFiles'>) =>
+  changeFiles(ctx, id, async (tx) => {
+    await finalModel.update(tx, idsOf(await pickFinals(tx, id, fileIds)), { published: false });
+  });

@@ -1,0 +1,89 @@
+import { buffer } from 'node:stream/consumers';
+import { addMinutes, Refusal, type SizedBytes } from '@dormer/domain';
+import type { CompanyContext, Context } from '../context';
+import { sizePhoto } from '../media/photoSizes';
+import { readVideoFacts } from '../media/videoFacts';
+import * as companyModel from '../models/company.model';
+import * as finalModel from '../models/final.model';
+import type { FinalChanges, FinalRow } from '../models/final.model';
+import { sizedObject } from './finalContent.service';
+import { discardFile, getFile, readFile, withLocalCopy } from './storedFile.service';
+import { announce, enqueue, write, type Work } from './write';
+
+const AFTER_MAIL = 10;
+const STALLED_AFTER_MINUTES = 5;
+const MAX_OPEN_TRIES = 3;
+
+type FinalRef = Pick<FinalRow, 'id' | 'companyId'>;
+
+export const sizePhotoWork: Work<FinalRef> = { name: 'size_photo' };
+export const measureVideoWork: Work<FinalRef> = { name: 'measure_video' };
+
+const queueing =
+  (work: Work<FinalRef>) =>
+  (tx: Context, { id, companyId }: FinalRef) =>
+    enqueue(tx, work, { id, companyId }, { key: `final ${id}`, priority: AFTER_MAIL });
+
+export const queueSizing = queueing(sizePhotoWork);
+export const queueMeasuring = queueing(measureVideoWork);
+
+/** Work on a final, which lapses if its company has been deleted. */
+const onFinal =
+  (work: (ctx: CompanyContext, id: string) => Promise<void>) =>
+  async (ctx: Context, { id, companyId }: FinalRef) => {
+    const company = await companyModel.find(ctx, companyId);
+    if (company) await work({ ...ctx, company }, id);
+  };
+
+const record = (ctx: CompanyContext, final: FinalRow, changes: FinalChanges) =>
+  write(ctx, async (tx) => {
+    const [kept] = await finalModel.update(tx, [final.id], changes);
+    if (kept) await announce(tx, 'file.updated', { jobId: final.jobId });
+    // It was deleted meanwhile, perhaps before its sizes were stored.
+    else await discardFile(tx, final.fileKey);
+  });
+
+async function storeSizes(ctx: CompanyContext, final: FinalRow): Promise<FinalChanges> {
+  // A picture that takes its worker down with it must not do so for ever.
+  if (final.openTries > MAX_OPEN_TRIES) {
+    throw new Refusal('TOO_LARGE', 'This picture is too heavy to resize. Export a smaller JPEG.');
+  }
+  const { width, height, copies } = await withLocalCopy(ctx, final.fileKey, sizePhoto);
+  await Promise.all(
+    copies.map(({ size, jpeg }) =>
+      ctx.storage.put(sizedObject(ctx, final, size), jpeg, jpeg.length),
+    ),
+  );
+  const lengths = copies.map(({ size, jpeg }) => [size, jpeg.length]);
+  return { status: 'ready', width, height, sizedBytes: Object.fromEntries(lengths) as SizedBytes };
+}
+
+/** Only a refusal is the picture's fault. Anything else is thrown, for the queue to try again. */
+export const sizeFinal = onFinal(async (ctx, id) => {
+  const final = await finalModel.openTry(ctx, id, ctx.now());
+  if (!final) return;
+  try {
+    await record(ctx, final, await storeSizes(ctx, final));
+  } catch (error) {
+    if (error instanceof Refusal) {
+      return record(ctx, final, { status: 'failed', failure: error.message });
+    }
+    await finalModel.update(ctx, [id], { openTries: 0 });
+    throw error;
+  }
+});
+
+export const measureFinal = onFinal(async (ctx, id) => {
+  const final = await finalModel.find(ctx, id);
+  if (!final) return;
+  const file = await getFile(ctx, final.fileKey);
+  const facts = await readVideoFacts(file.bytes, (range) => buffer(readFile(ctx, file, range)));
+  if (facts) await record(ctx, final, facts);
+});
+
+/** The queue would leave a killed worker's photos locked for four hours. */
+export const requeueStalledPhotos = (ctx: Context) =>
+  write(ctx, async (tx) => {
+    const cutoff = addMinutes(tx.now(), -STALLED_AFTER_MINUTES);
+    for (const final of await finalModel.takeStalled(tx, cutoff)) await queueSizing(tx, final);
+  });
