@@ -4,7 +4,7 @@ import manifest from './package.json' with { type: 'json' };
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/server.ts', 'src/ops.ts'],
+  entryPoints: ['src/server.ts', 'src/ops.ts', 'src/workbookReader.js'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

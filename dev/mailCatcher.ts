@@ -6,16 +6,21 @@ import { SMTPServer } from 'smtp-server';
 export type CaughtMail = ParsedMail & { recipient: string };
 export type MailCatcher = Awaited<ReturnType<typeof startMailCatcher>>;
 
+const failure = (responseCode: number, text: string) =>
+  Object.assign(new Error(text), { responseCode });
+
 /** A real SMTP server on loopback that keeps what it is sent, newest first. */
 export async function startMailCatcher(port = 0) {
   const mails: CaughtMail[] = [];
+  const refused = new Set<string>();
   let isDown = false;
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onConnect: (_session, done) =>
-      done(isDown ? Object.assign(new Error('Try later'), { responseCode: 421 }) : null),
+    onConnect: (_session, done) => done(isDown ? failure(421, 'Try later') : null),
+    onRcptTo: ({ address }, _session, done) =>
+      done(refused.has(address) ? failure(550, 'No such mailbox') : null),
     onData(stream, { envelope }, done) {
       simpleParser(stream).then((mail) => {
         mails.unshift(...envelope.rcptTo.map(({ address }) => ({ ...mail, recipient: address })));
@@ -36,6 +41,7 @@ export async function startMailCatcher(port = 0) {
       to(address).flatMap(({ subject }) => subject?.match(/^\d{6}/) ?? [])[0],
     /** While down, it turns every connection away. */
     setDown: (down: boolean) => void (isDown = down),
+    refuse: (address: string) => void refused.add(address),
     stop: () => new Promise<void>((resolve) => server.close(resolve)),
   };
 }

@@ -15,6 +15,7 @@ await createDevDatabase().catch((error: Error) => {
   process.exit(1);
 });
 
+console.log('Preparing the database and the demo company…');
 const ctx = openContext(devSettings, productionAdapters(devSettings));
 await migrate(devSettings.DATABASE_URL, ctx.log);
 await seedDemo(ctx);

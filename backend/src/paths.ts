@@ -6,5 +6,6 @@ const fromRoot = (path: string) => fileURLToPath(new URL(`../../${path}`, import
 export const paths = {
   migrations: fromRoot('database/migrations'),
   teamApp: fromRoot('frontend/dist/web'),
+  workbookReader: fileURLToPath(new URL('./workbookReader.js', import.meta.url)),
   portal: fromRoot('portal/dist'),
 };

@@ -43,7 +43,6 @@ async function foundCompany(ctx: Context) {
 /** Makes a busy company around today's date, unless it is already there. */
 export async function seedDemo(base: Context) {
   if (await findPortal(base, DEMO_SLUG)) return;
-  console.log('Making the demo company…');
 
   // Weeks of history would bury the mail catcher.
   const ctx = { ...base, mailer: { send: () => Promise.resolve() } };

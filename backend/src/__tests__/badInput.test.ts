@@ -100,10 +100,10 @@ test.each(Object.keys(contracts).map((name, index) => [name as CallName, index])
 test.each([
   ['broken JSON', '{"name":', 400],
   ['JSON that is no object', '"text"', 400],
-  ['deep nesting', `{"name":${'['.repeat(50_000)}${']'.repeat(50_000)}}`, 400],
+  ['deep nesting', `{"refreshToken":${'['.repeat(50_000)}${']'.repeat(50_000)}}`, 400],
   ['an oversized body', JSON.stringify({ name: 'x'.repeat(300_000) }), 413],
 ])('%s is refused', async (_name, body, status) => {
-  const reply = await request(server.origin).post('/api/v1/auth/signup').type('json').send(body);
+  const reply = await request(server.origin).post('/api/v1/auth/refresh').type('json').send(body);
   expect([reply.status, reply.body.success]).toEqual([status, false]);
 });
 

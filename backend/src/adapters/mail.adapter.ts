@@ -23,10 +23,12 @@ export function isUndeliverable(error: unknown) {
   return command === 'RCPT TO' && /^55\d(?!.5\.7)/.test(response);
 }
 
+export const addressOf = (from: string) => addressparser(from)[0]?.address ?? from;
+
 const TIMEOUT_MS = 10_000;
 
 export function smtpMailer(url: string, from: string): Mailer {
-  const address = addressparser(from)[0]?.address ?? from;
+  const address = addressOf(from);
   const transport = createTransport({
     url,
     connectionTimeout: TIMEOUT_MS,

@@ -65,7 +65,17 @@ export const jobContracts = {
     access: TEAM,
     input: byId,
     output: jobDetail,
-    topics: ['job', 'client', 'member', 'task', 'file', 'voice_note', 'reel_script', 'invoice'],
+    topics: [
+      'job',
+      'client',
+      'member',
+      'task',
+      'file',
+      'voice_note',
+      'reel_script',
+      'invoice',
+      'company',
+    ],
   },
   updateJob: {
     method: 'PATCH',
