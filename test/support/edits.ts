@@ -26,3 +26,18 @@ export const uploadFinal = async (person: Studio['owner'], task: EditTask) =>
     editTaskId: task.id,
     fileKey: await person.upload('kitchen.jpg', await smallJpeg()),
   });
+
+export const HANDWRITTEN_REEL: Omit<Input<'createReelScript'>, 'id'> = {
+  answers: {
+    highlights: 'Walk-in closet, roof deck',
+    targetBuyer: 'Commuters',
+    tone: 'Calm',
+    seconds: 15,
+  },
+  hook: 'The best room here has no ceiling',
+  shots: [
+    { shotType: 'Wide', subject: 'The wheelchair ramp and porch', seconds: 5 },
+    { shotType: 'Pan', subject: 'The walk-in closet', seconds: 4 },
+    { shotType: 'Reveal', subject: 'The roof deck', seconds: 6 },
+  ],
+};

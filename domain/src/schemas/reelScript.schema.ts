@@ -19,7 +19,7 @@ export const reelBrief = reelAnswers.extend({
   highlights: requiredText(2000, 'Name at least one highlight'),
 });
 
-const shotDraft = z.object({
+export const shotDraft = z.object({
   shotType: requiredText(60, 'Choose a shot type'),
   subject: requiredText(300, 'Say what the shot shows'),
   seconds: wholeNumber(1, 60),
