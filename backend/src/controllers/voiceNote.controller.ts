@@ -1,7 +1,30 @@
 import type { VoiceNote } from '@dormer/domain';
 import type { MemberContext } from '../context';
+import type { VoiceNoteRow } from '../models/voiceNote.model';
+import { getFile, readFile } from '../services/storedFile.service';
+import { addVoiceNote, getVoiceNote, listVoiceNotes } from '../services/voiceNote.service';
+import { signedLink } from '../utils/signing';
+import type { Controller } from './controller';
 
-export const voiceNotesOfJob = async (
-  _ctx: MemberContext,
-  _jobId: string,
-): Promise<VoiceNote[]> => [];
+const showVoiceNote = (ctx: MemberContext, note: VoiceNoteRow): VoiceNote => ({
+  ...note,
+  url: signedLink(ctx, 'playVoiceNote', { id: note.id }),
+});
+
+export const voiceNotesOfJob = async (ctx: MemberContext, jobId: string) =>
+  (await listVoiceNotes(ctx, jobId)).map((note) => showVoiceNote(ctx, note));
+
+export const add: Controller<'addVoiceNote'> = async (ctx, draft) =>
+  showVoiceNote(ctx, await addVoiceNote(ctx, draft));
+
+export const play: Controller<'playVoiceNote'> = async (ctx, { id }) => {
+  const { fileKey, contentType } = await getVoiceNote(ctx, id);
+  const file = await getFile(ctx, fileKey);
+  return {
+    contentType,
+    bytes: file.bytes,
+    ranges: true,
+    version: fileKey,
+    open: (range) => readFile(ctx, file, range),
+  };
+};

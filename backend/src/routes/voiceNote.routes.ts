@@ -1,3 +1,7 @@
-import type { Route } from './route';
+import * as voiceNote from '../controllers/voiceNote.controller';
+import { route } from './route';
 
-export const voiceNoteRoutes: Route[] = [];
+export const voiceNoteRoutes = [
+  route('addVoiceNote', voiceNote.add),
+  route('playVoiceNote', voiceNote.play),
+];

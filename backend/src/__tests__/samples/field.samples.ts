@@ -1,3 +1,27 @@
+import type { Studio } from '../../../../test/support/studio';
 import type { Samples } from './samples';
 
-export const fieldSamples: Samples = {};
+const recording = async ({ owner, book }: Studio) => ({
+  id: (await book()).id,
+  fileKey: await owner.upload('note.wav', Buffer.from('RIFF....WAVEfmt ')),
+  seconds: 1,
+});
+
+async function jobThread({ editor, book }: Studio) {
+  const threadId = (await book()).id;
+  await editor.call('sendMessage', { threadId, body: 'On it' });
+  return { threadId };
+}
+
+export const fieldSamples: Samples = {
+  addVoiceNote: recording,
+  playVoiceNote: async (studio) =>
+    (await studio.owner.call('addVoiceNote', await recording(studio))).url,
+
+  listThreads: (studio) => jobThread(studio).then(() => ({})),
+  getThread: jobThread,
+  countUnreadMessages: () => ({}),
+  listMessages: jobThread,
+  sendMessage: async (studio) => ({ ...(await jobThread(studio)), body: 'Thanks' }),
+  markThreadRead: async (studio) => ({ ...(await jobThread(studio)), number: 1 }),
+};
