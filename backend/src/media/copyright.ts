@@ -58,7 +58,8 @@ export async function copyrightOf(path: string, metadata: Metadata) {
   const notice = tags && (await copyrightTag(tags).catch(() => undefined));
   const rights = rightsIn(metadata.xmpAsString) ?? (notice && escape(notice));
   return (copy: Sharp) => {
-    if (notice) copy.withExif({ IFD0: { Copyright: notice } });
+    // libvips drops the last bracketed part of a tag, taking it for a note of its own.
+    if (notice) copy.withExif({ IFD0: { Copyright: `${notice} ()` } });
     return rights ? copy.withXmp(xmpOf(rights)) : copy;
   };
 }

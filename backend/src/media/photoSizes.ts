@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { fitLongEdge, MAX_MEGAPIXELS, Refusal, type PhotoSize } from '@dormer/domain';
+import { parse as parseProfile } from 'icc';
 import pLimit from 'p-limit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { copyrightOf } from './copyright';
@@ -24,7 +25,14 @@ sharp.cache(false);
 const shapeAt = ({ autoOrient }: Metadata, edge: number) =>
   ({ ...fitLongEdge(autoOrient, edge), fit: 'fill' }) as const;
 
-const isSrgb = ({ icc, space }: Metadata) => !icc && space !== 'cmyk';
+// By its whole name, since phones call their P3 profiles such things as "sRGB EOTF with DCI-P3".
+function isSrgb(profile: Buffer) {
+  try {
+    return /^sRGB( IEC61966-2\.1| built-in|2014)?$/.test(parseProfile(profile).description ?? '');
+  } catch {
+    return false;
+  }
+}
 
 /** Streams the picture down to the largest size, upright and in sRGB. */
 async function decode(path: string, metadata: Metadata) {
@@ -33,7 +41,7 @@ async function decode(path: string, metadata: Metadata) {
   const shrunk = sharp(path, { autoOrient: true, ignoreIcc: true, failOn })
     .resize(shapeAt(metadata, PHOTO_EDGES[0].edge))
     .timeout({ seconds: MAX_DECODE_SECONDS });
-  if (!metadata.icc || isSrgb(metadata)) return shrunk;
+  if (!metadata.icc || isSrgb(metadata.icc)) return shrunk;
 
   // Converting colours costs more than decoding, so it waits until there are few pixels left.
   const unconverted = shrunk.keepIccProfile().toColourspace(metadata.space);
@@ -58,14 +66,16 @@ async function makeCopies(path: string) {
 
   const withCopyright = await copyrightOf(path, metadata);
   const copies: { size: PhotoSize; jpeg: Buffer }[] = [];
-  let above = (await decode(path, metadata)).flatten({ background: 'white' });
+  let above = await decode(path, metadata);
   for (const { size, edge } of PHOTO_EDGES) {
     const { data, info } = await above
       .resize(shapeAt(metadata, edge))
       .raw()
       .toBuffer({ resolveWithObject: true });
-    copies.push({ size, jpeg: await encode(withCopyright(sharp(data, { raw: info }))) });
-    above = sharp(data, { raw: info });
+    const onWhite = () =>
+      sharp(data, { raw: { ...info, premultiplied: false } }).flatten({ background: 'white' });
+    copies.push({ size, jpeg: await encode(withCopyright(onWhite())) });
+    above = onWhite();
   }
   return { ...metadata.autoOrient, copies };
 }

@@ -13,7 +13,6 @@ import type { CompanyContext, MemberContext } from '../context';
 import * as finalModel from '../models/final.model';
 import type { FinalRow } from '../models/final.model';
 import { takeTurn } from '../models/query';
-import type { UploadRow } from '../models/upload.model';
 import { getJob } from './job.service';
 import { queueMeasuring, queueSizing } from './sizing.service';
 import { discardFile, readFile } from './storedFile.service';
@@ -57,12 +56,6 @@ async function taskFor(tx: MemberContext, jobId: string, taskId?: string | null)
   throw new Refusal('NOT_ALLOWED', 'You can upload finals only to an edit that is yours.');
 }
 
-// From a stream, since the first few kilobytes alone do not tell a TIFF from a camera's RAW.
-async function contentTypeOf(ctx: CompanyContext, upload: UploadRow) {
-  const content = readFile(ctx, upload);
-  return (await fileTypeFromStream(content).finally(() => content.destroy()))?.mime ?? '';
-}
-
 export function addFinal(ctx: MemberContext, { id: jobId, ...given }: Parsed<'addFinal'>) {
   return changeFiles(ctx, jobId, async (tx) => {
     const editTaskId = await taskFor(tx, jobId, given.editTaskId);
@@ -72,7 +65,8 @@ export function addFinal(ctx: MemberContext, { id: jobId, ...given }: Parsed<'ad
     }
 
     const upload = await claimUpload(tx, given.fileKey);
-    const contentType = await contentTypeOf(tx, upload);
+    // From a stream, since the first few kilobytes do not tell a TIFF from a camera's RAW.
+    const contentType = (await fileTypeFromStream(readFile(tx, upload)))?.mime ?? '';
     const kind = finalKindOf(contentType);
     const final = await finalModel.insert(tx, {
       jobId,

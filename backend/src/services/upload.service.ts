@@ -7,7 +7,8 @@ import { discardFile, objectKey } from './storedFile.service';
 import { write } from './write';
 
 export const CHUNK_BYTES = 8 * 2 ** 20;
-const MAX_CHUNKS = 5000;
+// Enough for the largest file in the smallest chunks that the app sends.
+const MAX_CHUNKS = 10_000;
 
 const wrongOffset = (offset: number) =>
   new Refusal('WRONG_OFFSET', `The upload continues from byte ${offset}.`, { offset });
@@ -38,6 +39,7 @@ export async function receiveChunk(
   if (bytes > CHUNK_BYTES || offset + bytes > upload.bytes) {
     throw new Refusal('TOO_LARGE', 'The chunk is larger than chunkSize or than what is left.');
   }
+  if (bytes === 0) return offset;
   if (upload.chunkNames.length >= MAX_CHUNKS) {
     throw new Refusal('TOO_LARGE', `A file can come in at most ${MAX_CHUNKS} chunks.`);
   }
@@ -45,8 +47,12 @@ export async function receiveChunk(
   const chunk = { name: `${offset}-${randomUUID()}`, bytes };
   await ctx.storage.put(objectKey(ctx, id, chunk.name), content, bytes);
   const appended = await uploadModel.appendChunk(ctx, upload, chunk, ctx.now());
-  if (!appended) throw wrongOffset((await getUpload(ctx, id)).received);
-  return appended.received;
+  if (appended) return appended.received;
+
+  const latest = await uploadModel.find(ctx, id);
+  // It was cancelled while this chunk came in, perhaps after its folder was cleared.
+  if (!latest) await discardFile(ctx, id);
+  throw wrongOffset(found(latest, 'upload').received);
 }
 
 export async function getWholeUpload(ctx: MemberContext, id: string) {

@@ -31,6 +31,12 @@ export function createFileNamer() {
   };
 }
 
+/** As a file manager sorts them: 2.jpg before 10.jpg. */
+export function inNameOrder<F extends { name: string }>(files: F[]) {
+  const collator = new Intl.Collator('en', { numeric: true });
+  return [...files].sort((a, b) => collator.compare(a.name, b.name));
+}
+
 interface Final {
   name: string;
   kind: MediaKind;
