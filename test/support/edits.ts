@@ -1,11 +1,6 @@
 import { addMinutes, DAY_MINUTES, type EditTask, type Input } from '@dormer/domain';
-import sharp from 'sharp';
+import { addFinal } from './media';
 import type { Host, Studio } from './studio';
-
-export const smallJpeg = () =>
-  sharp({ create: { width: 60, height: 40, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
 
 /** By default on a new job, for the studio's editor, due in 24 hours. */
 export const assignEdit = async (
@@ -20,12 +15,8 @@ export const assignEdit = async (
     ...draft,
   });
 
-export const uploadFinal = async (person: Studio['owner'], task: EditTask) =>
-  person.call('addFinal', {
-    id: task.jobId,
-    editTaskId: task.id,
-    fileKey: await person.upload('kitchen.jpg', await smallJpeg()),
-  });
+export const uploadFinal = (person: Studio['owner'], task: EditTask) =>
+  addFinal(person, task.jobId, 'kitchen.jpg', undefined, task.id);
 
 export const HANDWRITTEN_REEL: Omit<Input<'createReelScript'>, 'id'> = {
   answers: {

@@ -137,12 +137,3 @@ export const unassignOpen = (tenant: Tenant, editorId: string) =>
 
 export const remove = ({ db, company }: Tenant, id: string) =>
   db.deleteFrom('editTasks').where('companyId', '=', company.id).where('id', '=', id).execute();
-
-export const findPhoto = ({ db, company }: Tenant, jobId: string, id: string) =>
-  db
-    .selectFrom('mediaFiles')
-    .select('name')
-    .where('companyId', '=', company.id)
-    .where('jobId', '=', jobId)
-    .where('id', '=', id)
-    .executeTakeFirst();

@@ -15,6 +15,7 @@ import type { CompanyContext } from '../context';
 import * as memberModel from '../models/member.model';
 import * as taskModel from '../models/task.model';
 import type { TaskChanges } from '../models/task.model';
+import { getFinal } from './final.service';
 import { holdSchedule, lockJob } from './job.service';
 import { notify } from './notify.service';
 import { tellEditors, tellOwners } from './taskNotice.service';
@@ -115,7 +116,7 @@ export function requestRevision(
   { jobId, fileId, notes }: { jobId: string; fileId: string; notes: string },
 ) {
   return write(ctx, async (tx) => {
-    const { name } = found(await taskModel.findPhoto(tx, jobId, fileId), 'photo');
+    const { name } = await getFinal(tx, fileId);
     const task = await addTask(tx, {
       jobId,
       notes,

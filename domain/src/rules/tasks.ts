@@ -1,7 +1,13 @@
 import type { Problem } from '../api/refusal';
 import type { EditTask, TaskGroup, TaskState } from '../schemas/task.schema';
+import { dayOf, instantAt } from './calendar';
+import { addDays } from './instants';
 
 export const REVISION_DAYS = 2;
+
+/** What the form suggests: the morning after the shoot, or tomorrow's if the shoot is past. */
+export const usualDeadline = ({ startAt }: { startAt: string }, now: string, zone: string) =>
+  instantAt(addDays(dayOf(startAt > now ? startAt : now, zone), 1), '09:00', zone);
 
 export const TASK_STATE_LABELS: Record<TaskState, string> = {
   unassigned: 'Unassigned',

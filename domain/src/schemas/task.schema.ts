@@ -24,6 +24,8 @@ export const taskDraft = z.object({
   deadline: instant,
   notes: text(4000).optional(),
 });
+export type TaskDraft = z.infer<typeof taskDraft>;
+
 export const taskPromise = z.object({ committedAt: instant });
 export const taskDecline = z.object({ reason: requiredText(1000, 'Say why you cannot take it') });
 
