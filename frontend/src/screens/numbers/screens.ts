@@ -1,3 +1,5 @@
+import { OWNERS } from '@dormer/domain';
+import { lazy } from 'react';
 import type { Screens } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -7,5 +9,10 @@ declare module '../../navigation/screen' {
 }
 
 export const numbersScreens: Screens = {
-  Numbers: { component: () => null, title: 'Goal & Numbers', path: 'numbers', roles: ['owner'] },
+  Numbers: {
+    component: lazy(() => import('./NumbersScreen')),
+    title: 'Goal & Numbers',
+    path: 'numbers',
+    roles: OWNERS,
+  },
 };

@@ -1,4 +1,6 @@
+import { OWNERS } from '@dormer/domain';
 import type { Screens } from '../../navigation/screen';
+import { PlanScreen } from './PlanScreen';
 
 declare module '../../navigation/screen' {
   interface ScreenParams {
@@ -8,10 +10,10 @@ declare module '../../navigation/screen' {
 
 export const planScreens: Screens = {
   Plan: {
-    component: () => null,
+    component: PlanScreen,
     title: 'Plan',
     path: 'settings/plan',
     under: 'Settings',
-    roles: ['owner'],
+    roles: OWNERS,
   },
 };

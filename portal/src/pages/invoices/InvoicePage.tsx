@@ -1,3 +1,80 @@
+import {
+  amountOfLine,
+  invoiceTitle,
+  isUnpaid,
+  showMoney,
+  showQuantity,
+  showTotals,
+  type ClientInvoice,
+} from '@dormer/domain';
+import { mdiFileDownloadOutline, mdiFormatListBulleted, mdiHomeOutline } from '@mdi/js';
+import { Link, useParams } from 'wouter';
+import { LinkButton } from '../../components/Button';
+import { Loaded } from '../../components/States';
+import { Fact, Page, Section } from '../../components/Surfaces';
+import { useRead } from '../../hooks/useRead';
+import { useStorefront } from '../../hooks/useStorefront';
+import { HowToPay } from './HowToPay';
+import styles from './InvoicePage.module.css';
+import { InvoicePill, InvoiceStanding } from './InvoiceStanding';
+
 export default function InvoicePage() {
-  return null;
+  const { id } = useParams<{ id: string }>();
+  const { currency } = useStorefront();
+  return (
+    <Loaded from={useRead('getOwnInvoice', { id })}>
+      {(invoice) => (
+        <Page title={invoiceTitle(invoice)}>
+          <Section>
+            <div className="inline spread">
+              <p className={styles.amount}>{showMoney(invoice.total, currency)}</p>
+              <InvoicePill invoice={invoice} />
+            </div>
+            <div className="stack tight">
+              <InvoiceStanding invoice={invoice} />
+              <Fact icon={mdiHomeOutline}>
+                <Link href={`/jobs/${invoice.jobId}`}>{invoice.billedTo.address}</Link>
+              </Fact>
+            </div>
+          </Section>
+          {isUnpaid(invoice) && <HowToPay invoice={invoice} />}
+          <Section title="Details" icon={mdiFormatListBulleted}>
+            <Lines invoice={invoice} />
+            <div className="inline">
+              <LinkButton kind="outlined" icon={mdiFileDownloadOutline} href={invoice.pdfUrl}>
+                Download PDF
+              </LinkButton>
+            </div>
+          </Section>
+        </Page>
+      )}
+    </Loaded>
+  );
+}
+
+function Lines({ invoice }: { invoice: ClientInvoice }) {
+  const { currency } = useStorefront();
+  return (
+    <table className={styles.lines}>
+      <tbody>
+        {invoice.lines.map((line, index) => (
+          <tr key={index}>
+            <th scope="row">
+              {line.label}
+              <p className="small muted">{showQuantity(line, currency)}</p>
+            </th>
+            <td>{showMoney(amountOfLine(line), currency)}</td>
+          </tr>
+        ))}
+      </tbody>
+      <tfoot>
+        {showTotals(invoice, currency).map(({ label, value }) => (
+          <tr key={label}>
+            <th scope="row">{label}</th>
+            <td>{value}</td>
+          </tr>
+        ))}
+      </tfoot>
+    </table>
+  );
 }

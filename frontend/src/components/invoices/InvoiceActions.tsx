@@ -1,0 +1,86 @@
+import { invoiceCanBe, isUnpaid, type InvoiceDetail } from '@dormer/domain';
+import { Linking } from 'react-native';
+import { useCopy } from '../../hooks/useCopy';
+import { useMembership, usePermissions } from '../../hooks/useMembership';
+import { usePerform, useToast } from '../../hooks/usePerform';
+import { useGo } from '../../navigation/screen';
+import { useConfirm } from '../common/Confirm';
+import { ActionTile, Tiles } from '../common/Tiles';
+
+const VOID = {
+  title: 'Void this invoice?',
+  message: 'Nothing will be owed on it, and the job can have a new one. This cannot be undone.',
+  action: 'Void invoice',
+  dismiss: 'Keep it',
+};
+
+const UNDO = {
+  title: 'Mark this invoice unpaid?',
+  message: 'The payment leaves your numbers. Reminders and any hold on downloads start again.',
+  action: 'Mark unpaid',
+};
+
+export function InvoiceActions({ invoice }: { invoice: InvoiceDetail }) {
+  const go = useGo();
+  const copy = useCopy();
+  const toast = useToast();
+  const perform = usePerform();
+  const confirm = useConfirm();
+  const { can } = usePermissions();
+  const { portalUrl } = useMembership().company;
+  const { id } = invoice;
+
+  async function resend() {
+    await perform('resendInvoice', { id });
+    toast(`On its way to ${invoice.clientEmail}`);
+  }
+
+  return (
+    <Tiles>
+      {invoiceCanBe('changed', invoice) && (
+        <ActionTile
+          icon="pencil-outline"
+          label="Edit draft"
+          disabled={!can('updateInvoice')}
+          onPress={() => go.navigate('InvoiceForm', { id })}
+        />
+      )}
+      <ActionTile
+        icon="file-download-outline"
+        label="PDF"
+        onPress={() => Linking.openURL(invoice.pdfUrl)}
+      />
+      {isUnpaid(invoice) && (
+        <ActionTile
+          icon="link-variant"
+          label="Copy pay link"
+          onPress={() => copy(`${portalUrl}/invoices/${id}`, 'Pay link')}
+        />
+      )}
+      {invoiceCanBe('sent again', invoice) && (
+        <ActionTile
+          icon="email-sync-outline"
+          label="Send again"
+          disabled={!can('resendInvoice')}
+          onPress={resend}
+        />
+      )}
+      {invoiceCanBe('marked unpaid', invoice) && (
+        <ActionTile
+          icon="undo"
+          label="Undo payment"
+          disabled={!can('markInvoiceUnpaid')}
+          onPress={async () => (await confirm(UNDO)) && perform('markInvoiceUnpaid', { id })}
+        />
+      )}
+      {invoiceCanBe('voided', invoice) && (
+        <ActionTile
+          icon="cancel"
+          label="Void"
+          disabled={!can('voidInvoice')}
+          onPress={async () => (await confirm(VOID)) && perform('voidInvoice', { id })}
+        />
+      )}
+    </Tiles>
+  );
+}

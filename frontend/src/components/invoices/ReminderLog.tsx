@@ -1,0 +1,51 @@
+import {
+  isUnpaid,
+  reminderDue,
+  showDay,
+  showWhen,
+  dayOf,
+  type InvoiceDetail,
+} from '@dormer/domain';
+import { useMembership } from '../../hooks/useMembership';
+import { useNow } from '../../hooks/useNow';
+import { Row } from '../common/Row';
+import { Section } from '../common/Section';
+
+function whatComesNext(invoice: InvoiceDetail, today: string) {
+  if (!invoice.nextReminderOn) return 'No more reminders will go out';
+  return reminderDue(invoice, today)
+    ? 'A reminder is waiting to go out, between 8 AM and 6 PM'
+    : `Next reminder on ${showDay(invoice.nextReminderOn)}`;
+}
+
+export function ReminderLog({ invoice }: { invoice: InvoiceDetail }) {
+  const { timeZone } = useMembership().company;
+  const today = dayOf(useNow(), timeZone);
+  const { mailedAt, refusedEmail, reminders } = invoice;
+  return (
+    <Section title="Reminder log" icon="email-fast-outline" rows>
+      {mailedAt ? (
+        <Row
+          icon="email-check-outline"
+          title="Invoice e-mailed"
+          subtitle={showWhen(mailedAt, timeZone)}
+        />
+      ) : (
+        <Row
+          icon="email-sync-outline"
+          title={invoice.state === 'void' ? 'Invoice not e-mailed' : 'Invoice not e-mailed yet'}
+          subtitle={refusedEmail && 'Correct the client’s address, then send it again.'}
+        />
+      )}
+      {reminders.map(({ daysAfterDue, email, sentAt }, index) => (
+        <Row
+          key={daysAfterDue}
+          icon="bell-check-outline"
+          title={`Reminder ${index + 1}`}
+          subtitle={`${showWhen(sentAt, timeZone)} · ${email}`}
+        />
+      ))}
+      {isUnpaid(invoice) && <Row icon="clock-outline" title={whatComesNext(invoice, today)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,61 @@
+import { showMoney, type Output } from '@dormer/domain';
+import { mdiCheck, mdiCreditCardOutline, mdiOpenInNew } from '@mdi/js';
+import { useState } from 'react';
+import { Button, LinkButton } from '../../components/Button';
+import { Notice, Section, Sheet } from '../../components/Surfaces';
+import { useStorefront } from '../../hooks/useStorefront';
+import { perform } from '../../services/api';
+import styles from './InvoicePage.module.css';
+
+export function HowToPay({ invoice }: { invoice: Output<'getOwnInvoice'> }) {
+  const { name, currency, contactEmail, contactPhone } = useStorefront();
+  const [isAsking, setAsking] = useState(false);
+  const { id, number, paymentUrl, paymentInstructions, paymentReportedAt } = invoice;
+  const total = showMoney(invoice.total, currency);
+  const contact = [contactEmail, contactPhone].filter(Boolean).join(' or ');
+
+  return (
+    <Section title="How to pay" icon={mdiCreditCardOutline}>
+      {paymentReportedAt && (
+        <Notice tone="success">
+          Thank you. {name} will mark this invoice paid once your payment arrives.
+        </Notice>
+      )}
+      {paymentInstructions && <p className={styles.instructions}>{paymentInstructions}</p>}
+      {!paymentInstructions && !paymentUrl && (
+        <p>
+          Ask {name} how to pay{contact && `, at ${contact}`}.
+        </p>
+      )}
+      <p className="small muted">Please give {number} as the reference.</p>
+      <div className="inline wrap">
+        {paymentUrl && (
+          <LinkButton
+            kind={paymentReportedAt ? 'outlined' : 'filled'}
+            icon={mdiOpenInNew}
+            href={paymentUrl}
+            target="_blank"
+            rel="noreferrer"
+          >
+            Pay {total}
+          </LinkButton>
+        )}
+        {!paymentReportedAt && (
+          <Button kind="outlined" icon={mdiCheck} onClick={() => setAsking(true)}>
+            I’ve paid
+          </Button>
+        )}
+      </div>
+      {isAsking && (
+        <Sheet title="Already paid?" onClose={() => setAsking(false)}>
+          <p>
+            This tells {name} to look out for your {total}. It does not make a payment.
+          </p>
+          <Button onClick={() => perform('reportPayment', { id }).then(() => setAsking(false))}>
+            Yes, I’ve paid
+          </Button>
+        </Sheet>
+      )}
+    </Section>
+  );
+}
