@@ -1,6 +1,6 @@
-import addressparser from 'nodemailer/lib/addressparser';
+import { addressOf } from '../adapters/mail.adapter';
 import type { Controller } from './controller';
 
-export const operator: Controller<'getOperator'> = ({ settings: { MAIL_FROM } }) => ({
-  email: addressparser(MAIL_FROM)[0]?.address ?? MAIL_FROM,
+export const operator: Controller<'getOperator'> = ({ settings }) => ({
+  email: addressOf(settings.MAIL_FROM),
 });

@@ -92,8 +92,8 @@ function drawHowToPay(paper: Paper, ctx: CompanyContext, invoice: Invoice) {
   paper.together(cells.map((cell) => [cell]));
 }
 
-export function drawInvoice(ctx: CompanyContext, invoice: Invoice, logo?: Buffer) {
-  const paper = openPaper(invoiceTitle(invoice), ctx.company.name);
+export async function drawInvoice(ctx: CompanyContext, invoice: Invoice, logo?: Buffer) {
+  const paper = await openPaper(invoiceTitle(invoice), ctx.company.name);
   if (logo) paper.logo(logo);
   drawHeading(paper, ctx, invoice);
   drawTable(paper, ctx, invoice);

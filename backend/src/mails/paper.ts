@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
+import { buffer } from 'node:stream/consumers';
 import { sum } from '@dormer/domain';
-import PDFDocument from 'pdfkit';
 
 // PDF's built-in fonts stop at Western European letters.
 const fontFile = (name: string) =>
@@ -27,10 +27,11 @@ export interface Cell {
   link?: string;
 }
 
-export type Paper = ReturnType<typeof openPaper>;
+export type Paper = Awaited<ReturnType<typeof openPaper>>;
 
 /** A PDF on US Letter, written from top to bottom in rows that are not split between pages. */
-export function openPaper(title: string, author: string) {
+export async function openPaper(title: string, author: string) {
+  const { default: PDFDocument } = await import('pdfkit');
   const pdf = new PDFDocument({
     margin: MARGIN,
     font: REGULAR,
@@ -95,8 +96,8 @@ export function openPaper(title: string, author: string) {
       rows.forEach(row);
     },
 
-    /** Numbers the pages, and gives the file as a stream. */
-    finish(): NodeJS.ReadableStream {
+    /** Numbers the pages, and gives the file. */
+    finish() {
       const { count } = pdf.bufferedPageRange();
       for (let index = 0; index < count; index++) {
         pdf.switchToPage(index);
@@ -106,7 +107,7 @@ export function openPaper(title: string, author: string) {
         row([{ text, size: 8, muted: true, align: 'right' }]);
       }
       pdf.end();
-      return pdf;
+      return buffer(pdf);
     },
   };
 }

@@ -1,8 +1,9 @@
 import { buffer } from 'node:stream/consumers';
 import { invoiceTitle, type Invoice } from '@dormer/domain';
-import { isAddressRefused } from '../adapters/mailFailure';
+import { isUndeliverable } from '../adapters/mail.adapter';
 import type { CompanyContext, Context } from '../context';
 import { invoiceLetter } from '../mails/invoice.mail';
+import { drawInvoice } from '../mails/invoice.pdf';
 import { clientLetter } from '../mails/letter';
 import * as companyModel from '../models/company.model';
 import { getInvoice, lockInvoice, saveInvoice } from './invoice.service';
@@ -21,12 +22,11 @@ export const queueInvoiceMail = (tx: CompanyContext, id: string) =>
   enqueue(tx, mailInvoiceWork, { companyId: tx.company.id, id }, { key: `mail_invoice ${id}` });
 
 export async function invoiceFile(ctx: CompanyContext, invoice: Invoice) {
-  const { drawInvoice } = await import('../mails/invoice.pdf');
   const logo = ctx.company.logoKey ? await buffer(await openLogo(ctx)) : undefined;
   return {
     filename: `${invoiceTitle(invoice)}.pdf`,
     contentType: 'application/pdf',
-    content: await buffer(drawInvoice(ctx, invoice, logo)),
+    content: await drawInvoice(ctx, invoice, logo),
   };
 }
 
@@ -56,7 +56,7 @@ export async function mailInvoice(base: Context, { companyId, id }: InvoiceRef) 
   try {
     await ctx.mailer.send(clientLetter(ctx, { ...invoiceLetter(ctx, invoice), attachments }));
   } catch (error) {
-    if (isAddressRefused(error)) return noteRefusedAddress(ctx, id);
+    if (isUndeliverable(error)) return noteRefusedAddress(ctx, id);
     throw error;
   }
   await write(ctx, (tx) => saveInvoice(tx, id, { mailedAt: tx.now(), refusedEmail: null }));

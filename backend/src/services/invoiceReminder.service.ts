@@ -1,5 +1,5 @@
 import { addDays, dayOf, isReminderHour, reminderDue, timeOf } from '@dormer/domain';
-import { isAddressRefused, isMailServerAway } from '../adapters/mailFailure';
+import { isUndeliverable } from '../adapters/mail.adapter';
 import type { CompanyContext, Context } from '../context';
 import { reminderLetter } from '../mails/invoice.mail';
 import { clientLetter } from '../mails/letter';
@@ -14,6 +14,9 @@ const PAGE_SIZE = 500;
 const SENDERS = 4;
 /** After this many in a row, a run does not wait out a time-out for every other invoice. */
 const MAX_UNANSWERED = 8;
+
+// Nodemailer names the step at which it failed.
+const isMailServerAway = (error: unknown) => (error as { command?: string }).command === 'CONN';
 
 export const listReminders = reminderModel.listForInvoice;
 
@@ -56,7 +59,7 @@ function remind(ctx: CompanyContext, id: string) {
     await tx.mailer.send(clientLetter(tx, reminderLetter(tx, invoice)));
     return true;
   }).catch(async (error: unknown) => {
-    if (isAddressRefused(error)) await noteRefusedAddress(ctx, id);
+    if (isUndeliverable(error)) await noteRefusedAddress(ctx, id);
     throw error;
   });
 }

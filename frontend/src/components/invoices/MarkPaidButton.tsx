@@ -1,10 +1,10 @@
-import { dayOf, invoiceCanBe, payment, type Invoice } from '@dormer/domain';
+import { invoiceCanBe, payment, type Invoice } from '@dormer/domain';
 import { useState } from 'react';
 import { useDraft } from '../../hooks/useDraft';
-import { useMembership, usePermissions } from '../../hooks/useMembership';
+import { usePermissions } from '../../hooks/useMembership';
 import { useMoney } from '../../hooks/useMoney';
-import { useNow } from '../../hooks/useNow';
 import { usePerform } from '../../hooks/usePerform';
+import { useToday } from '../../hooks/useToday';
 import { Button } from '../common/Button';
 import { Inline } from '../common/Stack';
 import { Txt } from '../common/Txt';
@@ -30,7 +30,7 @@ export function MarkPaidButton({ invoice }: { invoice: Invoice }) {
 }
 
 function PaymentSheet({ invoice, onClose }: { invoice: Invoice; onClose(): void }) {
-  const today = dayOf(useNow(), useMembership().company.timeZone);
+  const today = useToday();
   const money = useMoney();
   const perform = usePerform();
   const draft = useDraft(payment, { paidAt: today, paymentRef: '' }, (values) =>

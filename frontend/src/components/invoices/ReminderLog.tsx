@@ -1,13 +1,6 @@
-import {
-  isUnpaid,
-  reminderDue,
-  showDay,
-  showWhen,
-  dayOf,
-  type InvoiceDetail,
-} from '@dormer/domain';
+import { isUnpaid, reminderDue, showDay, showWhen, type InvoiceDetail } from '@dormer/domain';
 import { useMembership } from '../../hooks/useMembership';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
 
@@ -20,7 +13,7 @@ function whatComesNext(invoice: InvoiceDetail, today: string) {
 
 export function ReminderLog({ invoice }: { invoice: InvoiceDetail }) {
   const { timeZone } = useMembership().company;
-  const today = dayOf(useNow(), timeZone);
+  const today = useToday();
   const { mailedAt, refusedEmail, reminders } = invoice;
   return (
     <Section title="Reminder log" icon="email-fast-outline" rows>

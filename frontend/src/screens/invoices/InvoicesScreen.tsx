@@ -16,7 +16,7 @@ import { useWidth } from '../../hooks/useWidth';
 import type { ScreenProps } from '../../navigation/screen';
 import { space } from '../../styles/theme';
 
-export function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>) {
+export default function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>) {
   const { isDesk } = useWidth();
   const [search, setSearch] = useState('');
   const [state, setState] = useState<InvoiceState>();

@@ -1,9 +1,6 @@
 import { OWNERS } from '@dormer/domain';
+import { lazy } from 'react';
 import type { Screens } from '../../navigation/screen';
-import { InvoiceFormScreen } from './InvoiceFormScreen';
-import { InvoiceScreen } from './InvoiceScreen';
-import { InvoicesScreen } from './InvoicesScreen';
-import { PaymentsScreen } from './PaymentsScreen';
 
 declare module '../../navigation/screen' {
   interface ScreenParams {
@@ -17,16 +14,26 @@ declare module '../../navigation/screen' {
 const forOwners = { under: 'Invoices', roles: OWNERS } as const;
 
 export const invoicesScreens: Screens = {
-  Invoices: { component: InvoicesScreen, title: 'Invoices', path: 'invoices', roles: OWNERS },
-  Invoice: { ...forOwners, component: InvoiceScreen, title: 'Invoice', path: 'invoices/:id' },
+  Invoices: {
+    component: lazy(() => import('./InvoicesScreen')),
+    title: 'Invoices',
+    path: 'invoices',
+    roles: OWNERS,
+  },
+  Invoice: {
+    ...forOwners,
+    component: lazy(() => import('./InvoiceScreen')),
+    title: 'Invoice',
+    path: 'invoices/:id',
+  },
   InvoiceForm: {
     ...forOwners,
-    component: InvoiceFormScreen,
+    component: lazy(() => import('./InvoiceFormScreen')),
     title: 'Edit draft',
     path: 'invoices/:id/edit',
   },
   Payments: {
-    component: PaymentsScreen,
+    component: lazy(() => import('./PaymentsScreen')),
     title: 'Getting paid',
     path: 'settings/payments',
     under: 'Settings',

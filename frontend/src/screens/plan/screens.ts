@@ -1,6 +1,6 @@
 import { OWNERS } from '@dormer/domain';
+import { lazy } from 'react';
 import type { Screens } from '../../navigation/screen';
-import { PlanScreen } from './PlanScreen';
 
 declare module '../../navigation/screen' {
   interface ScreenParams {
@@ -10,7 +10,7 @@ declare module '../../navigation/screen' {
 
 export const planScreens: Screens = {
   Plan: {
-    component: PlanScreen,
+    component: lazy(() => import('./PlanScreen')),
     title: 'Plan',
     path: 'settings/plan',
     under: 'Settings',
