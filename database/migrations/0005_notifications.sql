@@ -13,3 +13,4 @@ CREATE TABLE notifications (
   FOREIGN KEY (company_id, member_id) REFERENCES members (company_id, id)
 );
 CREATE INDEX ON notifications (company_id, member_id, position);
+CREATE INDEX ON notifications (company_id, member_id) WHERE read_at IS NULL;

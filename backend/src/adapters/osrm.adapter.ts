@@ -14,7 +14,7 @@ const tableReply = z.object({
 export const osrmRouter = (url: string): Router => ({
   async minutesBetween(points) {
     const coordinates = points.map(({ lat, lng }) => `${lng.toFixed(6)},${lat.toFixed(6)}`);
-    const address = `${url.replace(/\/$/, '')}/table/v1/driving/${coordinates.join(';')}`;
+    const address = `${url}/table/v1/driving/${coordinates.join(';')}`;
     const response = await fetch(address, { signal: AbortSignal.timeout(TIMEOUT_MS) });
     if (!response.ok) throw new Error(`OSRM answered ${response.status}: ${await response.text()}`);
 

@@ -1,6 +1,8 @@
+import { plural } from '@dormer/domain';
+import { sendDueBriefings } from '../services/briefingRun.service';
 import type { Command } from './command';
 
 export const briefingsCommand: Command = {
   usage: 'briefings',
-  run: () => Promise.reject(new Error('Not built yet')),
+  run: async (ctx) => `Sent ${plural(await sendDueBriefings(ctx), 'briefing')}.`,
 };

@@ -40,10 +40,13 @@ export const insertTimeOff = (
     .returningAll()
     .executeTakeFirstOrThrow();
 
-export const removeTimeOff = ({ db, company }: Tenant, id: string) =>
+export const findTimeOff = ({ db, company }: Tenant, id: string) =>
   db
-    .deleteFrom('timeOff')
+    .selectFrom('timeOff')
+    .selectAll()
     .where('companyId', '=', company.id)
     .where('id', '=', id)
-    .returning('memberId')
     .executeTakeFirst();
+
+export const removeTimeOff = ({ db, company }: Tenant, id: string) =>
+  db.deleteFrom('timeOff').where('companyId', '=', company.id).where('id', '=', id).execute();

@@ -1,3 +1,4 @@
-import type { Route } from './route';
+import * as briefing from '../controllers/briefing.controller';
+import { route } from './route';
 
-export const briefingRoutes: Route[] = [];
+export const briefingRoutes = [route('getBriefing', briefing.get)];

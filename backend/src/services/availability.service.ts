@@ -1,7 +1,16 @@
-import { canShoot, USUAL_DAY_HOURS, WEEKDAY_NAMES, type Availability } from '@dormer/domain';
-import type { CompanyContext } from '../context';
+import {
+  canShoot,
+  managesHoursOf,
+  Refusal,
+  USUAL_DAY_HOURS,
+  WEEKDAY_NAMES,
+  type Availability,
+  type Parsed,
+} from '@dormer/domain';
+import type { CompanyContext, MemberContext } from '../context';
 import * as availabilityModel from '../models/availability.model';
-import * as memberModel from '../models/member.model';
+import { getMember, listMembers } from './member.service';
+import { announce, write } from './write';
 
 /** Every member's weekly hours, with their time off from `fromDay` through `toDay`. */
 export async function availabilityOf(
@@ -9,7 +18,7 @@ export async function availabilityOf(
   fromDay: string,
   toDay?: string,
 ): Promise<Availability[]> {
-  const members = await memberModel.list(ctx);
+  const members = await listMembers(ctx);
   const hours = await availabilityModel.listHours(ctx);
   const timeOff = await availabilityModel.listTimeOff(ctx, fromDay, toDay);
   return members.map((member) => {
@@ -20,5 +29,22 @@ export async function availabilityOf(
       weeklyHours: own?.weeklyHours ?? WEEKDAY_NAMES.map(() => USUAL_DAY_HOURS),
       timeOff: timeOff.filter(({ memberId }) => memberId === member.id),
     };
+  });
+}
+
+export async function getManagedMember(ctx: MemberContext, id: string) {
+  const member = await getMember(ctx, id);
+  if (managesHoursOf(ctx.member, id)) return member;
+  throw new Refusal('NOT_ALLOWED', 'Only an owner can change someone else’s hours or time off.');
+}
+
+export function updateAvailability(
+  ctx: MemberContext,
+  { id, ...changes }: Parsed<'updateAvailability'>,
+) {
+  return write(ctx, async (tx) => {
+    await getManagedMember(tx, id);
+    await availabilityModel.saveHours(tx, id, changes);
+    await announce(tx, 'schedule.updated', {});
   });
 }

@@ -1,11 +1,12 @@
 import { isOwner } from '@dormer/domain';
 import type { CompanyContext, MemberContext } from '../context';
 import * as memberModel from '../models/member.model';
+import type { MemberRow } from '../models/member.model';
 import * as notificationModel from '../models/notification.model';
 import { announce, enqueue, type Work } from './write';
 
 export interface Notice {
-  kind: 'briefing' | 'booking' | 'shoot' | 'task' | 'invoice';
+  kind: 'briefing' | 'booking' | 'shoot' | 'task' | 'invoice' | 'time_off';
   title: string;
   /** Never access notes. */
   body: string;
@@ -17,21 +18,26 @@ export interface Notice {
 
 export const pushWork: Work<Notice & { memberId: string }> = { name: 'push' };
 
+export async function notifyMember(
+  tx: CompanyContext,
+  { id: memberId, pushEnabled }: MemberRow,
+  { urgent = false, ...notice }: Notice,
+) {
+  const { id } = await notificationModel.insert(tx, { ...notice, memberId, createdAt: tx.now() });
+  const pushed = urgent && pushEnabled;
+  if (pushed) await enqueue(tx, pushWork, { ...notice, memberId });
+  await announce(tx, 'notification.created', { notificationId: id, pushed }, { memberId });
+}
+
 /** Puts a notice in members' inboxes. Nobody is told of what they did themselves. */
 export async function notify(
   tx: CompanyContext | MemberContext,
   to: string[] | 'owners',
-  { urgent = false, ...notice }: Notice,
+  notice: Notice,
 ) {
   const actorId = 'member' in tx ? tx.member.id : undefined;
   for (const member of await memberModel.list(tx)) {
-    const memberId = member.id;
-    if (memberId === actorId || !(to === 'owners' ? isOwner(member) : to.includes(memberId)))
-      continue;
-
-    const { id } = await notificationModel.insert(tx, { ...notice, memberId, createdAt: tx.now() });
-    const pushed = urgent && member.pushEnabled;
-    if (pushed) await enqueue(tx, pushWork, { ...notice, memberId });
-    await announce(tx, 'notification.created', { notificationId: id, pushed }, { memberId });
+    const isNamed = to === 'owners' ? isOwner(member) : to.includes(member.id);
+    if (isNamed && member.id !== actorId) await notifyMember(tx, member, notice);
   }
 }

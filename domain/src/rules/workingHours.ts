@@ -1,5 +1,7 @@
-import type { Availability } from '../schemas/schedule.schema';
-import { instantAt } from './calendar';
+import type { Member } from '../schemas/member.schema';
+import type { Availability, TimeOff } from '../schemas/schedule.schema';
+import { instantAt, showDay } from './calendar';
+import { isOwner } from './permissions';
 
 type Hours = Pick<Availability, 'weeklyHours' | 'timeOff'>;
 
@@ -12,3 +14,10 @@ export function workingSpan(member: Hours, day: string, zone: string) {
   if (!hours || timeOffOn(member, day)) return null;
   return { startAt: instantAt(day, hours.from, zone), endAt: instantAt(day, hours.to, zone) };
 }
+
+/** Changing someone's hours and time off, and seeing why they are off and how far from home. */
+export const managesHoursOf = (actor: Pick<Member, 'id' | 'role'>, memberId: string | null) =>
+  isOwner(actor) || actor.id === memberId;
+
+export const showTimeOff = ({ firstDay, lastDay }: TimeOff) =>
+  firstDay === lastDay ? showDay(firstDay) : `${showDay(firstDay)} – ${showDay(lastDay)}`;

@@ -1,5 +1,9 @@
 import * as z from 'zod';
-import { day, id, optionalText } from './common.schema';
+import { day, id, optionalText, timestamp } from './common.schema';
+import { job } from './job.schema';
+
+/** For one member, counting what is not yet over. */
+export const MAX_TIME_OFF_ENTRIES = 200;
 
 /** In the order of a member's weekly hours. */
 export const WEEKDAY_NAMES = [
@@ -51,3 +55,26 @@ export const availability = z.object({
   timeOff: z.array(timeOff),
 });
 export type Availability = z.infer<typeof availability>;
+
+/** The drive to a shoot. An unknown one has no `leaveBy`. */
+const driveLeg = z.object({
+  driveMin: z.int().nullable(),
+  leaveBy: timestamp.nullable(),
+  /** How late the crew would be, leaving as the shoot before ends. */
+  shortByMin: z.int(),
+});
+export type DriveLeg = z.infer<typeof driveLeg>;
+
+/** A drive from home is shown only to those who may see the home base. */
+export const routeStop = job.extend({ endAt: timestamp, leg: driveLeg.optional() });
+export type RouteStop = z.infer<typeof routeStop>;
+
+/** One photographer's day. A former one has no `memberId`, and unassigned shoots no `name` either. */
+export const crewDay = z.object({
+  memberId: id.nullable(),
+  name: z.string().nullable(),
+  hours: z.object({ startAt: timestamp, endAt: timestamp }).nullable(),
+  hasTimeOff: z.boolean(),
+  stops: z.array(routeStop),
+});
+export type CrewDay = z.infer<typeof crewDay>;

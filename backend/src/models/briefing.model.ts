@@ -1,0 +1,33 @@
+import type { Connection, Tenant } from './query';
+
+export const listTimeZones = ({ db }: Connection) =>
+  db.selectFrom('companies').select('timeZone').distinct().execute();
+
+/** The companies in a time zone that have a member still to be briefed on a day. */
+export const listWaiting = ({ db }: Connection, timeZone: string, day: string) =>
+  db
+    .selectFrom('companies')
+    .innerJoin('members', 'members.companyId', 'companies.id')
+    .leftJoin('briefings', (join) =>
+      join
+        .onRef('briefings.companyId', '=', 'members.companyId')
+        .onRef('briefings.memberId', '=', 'members.id')
+        .on('briefings.day', '=', day),
+    )
+    .select(['companies.id', 'companies.plan', 'companies.trialEndsAt'])
+    .distinct()
+    .where('companies.timeZone', '=', timeZone)
+    .where('members.authSubject', 'is not', null)
+    .where('briefings.memberId', 'is', null)
+    .execute();
+
+/** True for only one caller, however many ask for the same member and day. */
+export async function claim({ db, company }: Tenant, memberId: string, day: string) {
+  const claimed = await db
+    .insertInto('briefings')
+    .values({ companyId: company.id, memberId, day })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('day')
+    .executeTakeFirst();
+  return claimed !== undefined;
+}

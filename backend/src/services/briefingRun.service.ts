@@ -1,0 +1,59 @@
+import { briefingDayAt, briefingLines, planAt, showWeekday } from '@dormer/domain';
+import type { Context } from '../context';
+import * as briefingModel from '../models/briefing.model';
+import { prepareBriefings } from './briefing.service';
+import { asCompany } from './caller.service';
+import { listMembers } from './member.service';
+import { notifyMember } from './notify.service';
+import { enqueue, write, type Work } from './write';
+
+export const briefCompanyWork: Work<{ companyId: string }> = { name: 'brief_company' };
+
+async function* companiesDue(ctx: Context) {
+  for (const { timeZone } of await briefingModel.listTimeZones(ctx)) {
+    const day = briefingDayAt(ctx.now(), timeZone);
+    for (const company of day ? await briefingModel.listWaiting(ctx, timeZone, day) : []) {
+      if (planAt(company, ctx.now()) !== 'expired') yield company.id;
+    }
+  }
+}
+
+/** Briefs the members who have not been briefed today, and resolves to how many were sent one. */
+export async function briefCompany(base: Context, companyId: string) {
+  const ctx = await asCompany(base, companyId);
+  const day = briefingDayAt(ctx.now(), ctx.company.timeZone);
+  if (!day) return 0;
+
+  const members = await listMembers(ctx);
+  const briefingOf = await prepareBriefings(ctx, day, members);
+  let sent = 0;
+  for (const member of members) {
+    const body = briefingLines(await briefingOf(member), ctx.company, ctx.now()).join('\n');
+    await write(ctx, async (tx) => {
+      if (!(await briefingModel.claim(tx, member.id, day)) || !body) return;
+      const title = `Your briefing for ${showWeekday(day)}`;
+      await notifyMember(tx, member, {
+        kind: 'briefing',
+        title,
+        body,
+        path: '/briefing',
+        urgent: true,
+      });
+      sent += 1;
+    });
+  }
+  return sent;
+}
+
+/** Each company is work of its own, so that all workers share the run and a failure stops nobody else. */
+export async function queueBriefings(ctx: Context) {
+  for await (const companyId of companiesDue(ctx)) {
+    await enqueue(ctx, briefCompanyWork, { companyId }, { key: `brief ${companyId}`, priority: 1 });
+  }
+}
+
+export async function sendDueBriefings(ctx: Context) {
+  let sent = 0;
+  for await (const companyId of companiesDue(ctx)) sent += await briefCompany(ctx, companyId);
+  return sent;
+}

@@ -1,0 +1,70 @@
+import {
+  addMinutes,
+  canShoot,
+  contracts,
+  DAY_MINUTES,
+  found,
+  isOwner,
+  requestFor,
+} from '@dormer/domain';
+import type { Context, MemberContext } from '../context';
+import * as feedModel from '../models/calendarFeed.model';
+import * as memberModel from '../models/member.model';
+import * as scheduleModel from '../models/schedule.model';
+import { shootCalendar } from '../utils/shootCalendar';
+import { digest } from '../utils/signing';
+import { asCompany } from './caller.service';
+import { announce, write } from './write';
+
+const DAYS_BACK = 60;
+const DAYS_AHEAD = 365;
+
+const keyOf = (ctx: Context, value: string) => digest(ctx, 'calendar feed', value);
+
+const urlOf = (ctx: Context, { id }: { id: string }) =>
+  ctx.settings.PUBLIC_URL + requestFor(contracts.readCalendarFeed, { id, key: keyOf(ctx, id) }).url;
+
+export async function findFeedUrl(ctx: MemberContext) {
+  const feed = await feedModel.findForMember(ctx, ctx.member.id);
+  return feed ? urlOf(ctx, feed) : null;
+}
+
+export function createFeed(ctx: MemberContext) {
+  const memberId = ctx.member.id;
+  return write(ctx, async (tx) => {
+    const feed = await feedModel.ensure(tx, memberId);
+    await announce(tx, 'schedule.updated', {}, { memberId });
+    return urlOf(tx, feed);
+  });
+}
+
+export function revokeFeed(ctx: MemberContext) {
+  const memberId = ctx.member.id;
+  return write(ctx, async (tx) => {
+    await feedModel.remove(tx, memberId);
+    await announce(tx, 'schedule.updated', {}, { memberId });
+  });
+}
+
+/** A feed follows its member: it shows what their role may see now, and ends when they leave. */
+async function asSubscriber(ctx: Context, id: string, key: string) {
+  // Both sides are hashed again, so the time that comparing takes says nothing about the key.
+  const isSigned = keyOf(ctx, key) === keyOf(ctx, keyOf(ctx, id));
+  const feed = isSigned && (await feedModel.find(ctx, id));
+  if (!feed) return undefined;
+  const inCompany = await asCompany(ctx, feed.companyId);
+  const member = await memberModel.find(inCompany, feed.memberId);
+  return member && canShoot(member) ? { ...inCompany, member } : undefined;
+}
+
+/** An owner's feed has the whole company's shoots, and a photographer's their own. */
+export async function readFeed(base: Context, id: string, key: string) {
+  const ctx = found(await asSubscriber(base, id, key), 'calendar');
+  const shoots = await scheduleModel.listShoots(
+    ctx,
+    addMinutes(ctx.now(), -DAYS_BACK * DAY_MINUTES),
+    addMinutes(ctx.now(), DAYS_AHEAD * DAY_MINUTES),
+    isOwner(ctx.member) ? undefined : ctx.member.id,
+  );
+  return shootCalendar(ctx, shoots);
+}
