@@ -1,10 +1,8 @@
-import { dayOf } from '@dormer/domain';
 import moment from 'moment';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
-import { useMembership } from '../../hooks/useMembership';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
 import { radius, TOUCH_TARGET, usePalette } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 import { IconButton } from '../common/Button';
@@ -26,16 +24,16 @@ interface Props {
 export default function ThemedCalendar({ selected, min, marks = {}, onPick, onMonth }: Props) {
   const styles = useStyles();
   const palette = usePalette();
-  const today = dayOf(useNow(), useMembership().company.timeZone);
-  const [paged, setPaged] = useState<{ month: string; from: Props['selected'] }>();
-  const month =
-    paged && paged.from === selected ? paged.month : `${(selected || today).slice(0, 7)}-01`;
+  const today = useToday();
+  const [paged, setPaged] = useState({ from: selected, months: 0 });
+  if (paged.from !== selected) setPaged({ from: selected, months: 0 });
+  const turn = (months: number) => setPaged({ ...paged, months: paged.months + months });
+  const month = moment(selected || today)
+    .add(paged.months, 'month')
+    .format('YYYY-MM-01');
 
-  function turn(months: number) {
-    const next = moment(month).add(months, 'month').format('YYYY-MM-DD');
-    setPaged({ month: next, from: selected });
-    onMonth?.(next);
-  }
+  const announce = useEffectEvent((shown: string) => onMonth?.(shown));
+  useEffect(() => void announce(month), [month]);
 
   const marked: NonNullable<CalendarProps['markedDates']> = {};
   for (const day of [...Object.keys(marks), today, selected || today]) {

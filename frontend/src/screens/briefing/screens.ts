@@ -1,4 +1,6 @@
 import type { Screens } from '../../navigation/screen';
+import { BriefingScreen } from './BriefingScreen';
+import { InboxScreen } from './InboxScreen';
 
 declare module '../../navigation/screen' {
   interface ScreenParams {
@@ -8,6 +10,6 @@ declare module '../../navigation/screen' {
 }
 
 export const briefingScreens: Screens = {
-  Briefing: { component: () => null, title: 'Briefing', path: 'briefing' },
-  Inbox: { component: () => null, title: 'Inbox', path: 'inbox' },
+  Briefing: { component: BriefingScreen, title: 'Briefing', path: 'briefing' },
+  Inbox: { component: InboxScreen, title: 'Inbox', path: 'inbox' },
 };
