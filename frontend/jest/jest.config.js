@@ -4,7 +4,6 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src', '<rootDir>/../dev/app'],
   testMatch: ['**/*.test.ts?(x)'],
-  resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/jest/nativeModules.ts',

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import * as Paper from 'react-native-paper';
+import { Button as PaperButton, FAB, IconButton as PaperIconButton } from 'react-native-paper';
 import { usePress } from '../../hooks/usePerform';
 import { radius, space, TOUCH_TARGET, usePalette } from '../../styles/theme';
 import type { IconName } from './Icon';
@@ -31,7 +31,7 @@ export function Button({
   const pressing = usePress(onPress);
   const isFilled = kind !== 'outlined' && kind !== 'text';
   return (
-    <Paper.Button
+    <PaperButton
       {...props}
       mode={isFilled ? 'contained' : kind}
       buttonColor={isFilled ? palette[kind] : undefined}
@@ -41,7 +41,7 @@ export function Button({
       contentStyle={styles.button}
     >
       {label}
-    </Paper.Button>
+    </PaperButton>
   );
 }
 
@@ -53,7 +53,7 @@ export function IconButton({
 }: Action & { icon: IconName; color?: string }) {
   const { press, busy } = usePress(onPress);
   return (
-    <Paper.IconButton
+    <PaperIconButton
       {...props}
       accessibilityLabel={label}
       iconColor={color}
@@ -69,7 +69,7 @@ export function CreateButton({ label, icon = 'plus', onPress, disabled }: Action
   const palette = usePalette();
   const { press, busy } = usePress(onPress);
   return (
-    <Paper.FAB
+    <FAB
       icon={icon}
       accessibilityLabel={label}
       disabled={disabled}

@@ -1,5 +1,5 @@
 import { STAGE_LABELS, type Job, type Stage } from '@dormer/domain';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { Animated } from 'react-native';
 import { radius, space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 import { Txt } from '../common/Txt';
@@ -10,18 +10,12 @@ const ABOVE_FINGER = 64;
 interface Props {
   job: Job;
   target?: Stage;
-  position: SharedValue<{ x: number; y: number }>;
+  position: Animated.ValueXY;
 }
 
 export function CarriedCard({ job, target, position }: Props) {
   const styles = useStyles();
-  const place = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: position.get().x - WIDTH / 2 },
-      { translateY: position.get().y - ABOVE_FINGER },
-      { rotate: '2deg' },
-    ],
-  }));
+  const place = { transform: [...position.getTranslateTransform(), { rotate: '2deg' }] };
   return (
     <Animated.View style={[styles.card, place]}>
       <Txt kind="label" numberOfLines={2}>
@@ -37,6 +31,8 @@ export function CarriedCard({ job, target, position }: Props) {
 const useStyles = themedStyles((palette) => ({
   card: {
     position: 'absolute',
+    left: -WIDTH / 2,
+    top: -ABOVE_FINGER,
     width: WIDTH,
     padding: space.md,
     borderRadius: radius.card,

@@ -1,7 +1,6 @@
 import { PIPELINE_STAGES, type Job, type Stage } from '@dormer/domain';
 import { useMemo, useRef, useState } from 'react';
-import type { View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { Animated, type View } from 'react-native';
 import { useMoveJob } from '../../hooks/useMoves';
 
 const SWIPE_DISTANCE = 70;
@@ -22,7 +21,7 @@ export function useCardDrag({ columnWidth, showsAll }: { columnWidth: number; sh
   const moveJob = useMoveJob();
   const board = useRef<View>(null);
   const grip = useRef({ left: 0, top: 0, startX: 0, lastMoveAt: 0 });
-  const position = useSharedValue({ x: 0, y: 0 });
+  const [position] = useState(() => new Animated.ValueXY());
   const [carried, setCarried] = useState<{ job: Job; target?: Stage }>();
 
   const drag = useMemo(() => {
@@ -44,7 +43,7 @@ export function useCardDrag({ columnWidth, showsAll }: { columnWidth: number; sh
       },
       carry(job: Job, pointer: Pointer) {
         grip.current.lastMoveAt = Date.now();
-        position.set({
+        position.setValue({
           x: pointer.absoluteX - grip.current.left,
           y: pointer.absoluteY - grip.current.top,
         });
