@@ -13,7 +13,7 @@ import { seedEdits } from './edits';
 import { seedGalleries } from './galleries';
 import { seedInvoices } from './invoices';
 import { bookJobs, moveJobs } from './jobs';
-import { seedSchedules } from './schedules';
+import { seedBriefings, seedSchedules } from './schedules';
 import { seedTalk } from './talk';
 
 async function foundCompany(ctx: Context) {
@@ -58,7 +58,15 @@ export async function seedDemo(base: Context) {
         noHandleSignals: true,
       }),
   };
-  for (const step of [seedSchedules, seedGalleries, seedEdits, seedInvoices, seedTalk, moveJobs])
+  for (const step of [
+    seedSchedules,
+    seedGalleries,
+    seedEdits,
+    seedInvoices,
+    seedTalk,
+    moveJobs,
+    seedBriefings,
+  ])
     await step(demo);
   await demo.work();
 }

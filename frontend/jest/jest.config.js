@@ -1,7 +1,14 @@
+const SOURCE = '\\.[jt]sx?$';
+const [babel, options] = require('jest-expo/jest-preset').transform[SOURCE];
+
 module.exports = {
   displayName: 'frontend',
   rootDir: '..',
   preset: 'jest-expo',
+  // Jest cannot run import(), by which most screens are loaded.
+  transform: {
+    [SOURCE]: [babel, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }],
+  },
   roots: ['<rootDir>/src', '<rootDir>/../dev/app'],
   testMatch: ['**/*.test.ts?(x)'],
   setupFiles: [

@@ -19,7 +19,10 @@ export function useLeaveWarning(hasUnsavedWork: boolean) {
   usePreventRemove(hasUnsavedWork, async ({ data }) => {
     if (await confirm(DISCARD)) go.dispatch(data.action);
   });
+  useCloseWarning(hasUnsavedWork);
+}
 
+export function useCloseWarning(hasUnsavedWork: boolean) {
   useEffect(() => {
     if (Platform.OS !== 'web' || !hasUnsavedWork) return;
     const warn = (event: Event) => event.preventDefault();

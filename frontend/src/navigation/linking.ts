@@ -6,6 +6,7 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
+import Constants from 'expo-constants';
 import { screensFor } from './screens';
 import { tabName, tabsFor } from './tabs';
 
@@ -19,7 +20,7 @@ export function linkingFor(role: Role, origin: string): LinkingOptions<ParamList
   const roots = tabsFor(role).map(({ root }) => root);
 
   return {
-    prefixes: ['dormer://', origin],
+    prefixes: [`${Constants.expoConfig?.scheme ?? 'dormer'}://`, origin],
 
     getStateFromPath(address) {
       const route = getStateFromPath(address, config)?.routes[0];

@@ -33,7 +33,7 @@
   background: var(--card);
   color: var(--text);
   &::backdrop {
-    background: rgb(0 0 0 / 55%);
+    background: var(--scrim);
   }
   @media (width < 768px) {
     max-width: none;

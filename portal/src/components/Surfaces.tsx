@@ -81,7 +81,7 @@ export function Notice({ tone, children }: { tone: Tone; children: ReactNode }) 
   );
 }
 
-const showModal = (dialog: HTMLDialogElement | null) => dialog?.showModal();
+export const showModal = (dialog: HTMLDialogElement | null) => dialog?.showModal();
 
 /** A bottom sheet on a phone and a dialog elsewhere. It is open for as long as it is drawn. */
 export function Sheet({

@@ -15,6 +15,9 @@
   --warning-tint: #fff3e0;
   --danger: #b71c1c;
   --danger-tint: #ffebee;
+  --stage: #000000;
+  --on-stage: #ffffff;
+  --scrim: rgb(0 0 0 / 55%);
   --shadow: 0 1px 3px rgb(0 0 0 / 16%);
 }
 

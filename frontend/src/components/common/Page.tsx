@@ -26,6 +26,24 @@ export function Page({ width = 'medium', children }: { width?: PageWidth; childr
   );
 }
 
+/** The bar under a `Page` that holds its main button. */
+export function FootBar({
+  width = 'medium',
+  children,
+}: {
+  width?: PageWidth;
+  children: ReactNode;
+}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <Stack gap="sm" style={[centred(width), styles.inBar]}>
+        {children}
+      </Stack>
+    </View>
+  );
+}
+
 /** Two columns at a desk, and one above the other elsewhere. */
 export function Columns({ main, side }: { main: ReactNode; side: ReactNode }) {
   const styles = useStyles();
@@ -52,6 +70,12 @@ export function ListBeside({ list, detail }: { list: ReactNode; detail: ReactNod
 
 const useStyles = themedStyles((palette) => ({
   page: { padding: space.md, paddingBottom: FOOT_ROOM, gap: space.md },
+  bar: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.divider,
+    backgroundColor: palette.card,
+  },
+  inBar: { paddingHorizontal: space.md, paddingVertical: space.sm },
   columns: { flexDirection: 'row', alignItems: 'flex-start' },
   main: { flex: 3 },
   side: { flex: 2 },

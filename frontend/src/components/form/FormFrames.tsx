@@ -1,16 +1,13 @@
 import type { TeamCall } from '@dormer/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { DraftStatus } from '../../hooks/useDraft';
 import { DISCARD, useLeaveWarning } from '../../hooks/useLeaveWarning';
 import { usePermissions } from '../../hooks/useMembership';
-import { space } from '../../styles/theme';
-import { themedStyles } from '../../styles/themedStyles';
 import { AboveKeyboard } from '../common/AboveKeyboard';
 import { Button } from '../common/Button';
 import { useQuestion } from '../common/Confirm';
 import { Notice } from '../common/Notice';
-import { centred, Page } from '../common/Page';
+import { FootBar, Page } from '../common/Page';
 import { Sheet } from '../common/Sheet';
 import { Inline, Stack } from '../common/Stack';
 
@@ -38,7 +35,6 @@ function SubmitButton({ draft, call, submitLabel, destructive }: Omit<Props, 'ch
 
 /** A screen of section cards above a bar that saves them. It asks before work is thrown away. */
 export function FormPage({ children, summary, ...form }: Props & { summary?: ReactNode }) {
-  const styles = useStyles();
   const { isDirty, isSubmitting, hasFieldErrors } = form.draft;
   // The field at fault may have scrolled out of view.
   const problem = form.draft.problem ?? (hasFieldErrors && 'Check the fields marked in red.');
@@ -46,17 +42,15 @@ export function FormPage({ children, summary, ...form }: Props & { summary?: Rea
   return (
     <AboveKeyboard>
       <Page>{children}</Page>
-      <View style={styles.bar}>
-        <Stack gap="sm" style={styles.inBar}>
-          {problem && <Notice tone="danger">{problem}</Notice>}
-          <Inline>
-            <Stack fill gap="none">
-              {summary}
-            </Stack>
-            <SubmitButton {...form} />
-          </Inline>
-        </Stack>
-      </View>
+      <FootBar>
+        {problem && <Notice tone="danger">{problem}</Notice>}
+        <Inline>
+          <Stack fill gap="none">
+            {summary}
+          </Stack>
+          <SubmitButton {...form} />
+        </Inline>
+      </FootBar>
     </AboveKeyboard>
   );
 }
@@ -83,12 +77,3 @@ export function FormSheet({
     </Sheet>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  bar: {
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: palette.divider,
-    backgroundColor: palette.card,
-  },
-  inBar: { ...centred('medium'), paddingHorizontal: space.md, paddingVertical: space.sm },
-}));

@@ -78,6 +78,8 @@ const useStyles = themedStyles((palette) => ({
     justifyContent: 'space-between',
     gap: space.xs,
     minHeight: 50,
+    // As much room for the label as Paper's own input leaves.
+    marginTop: 6,
     paddingLeft: space.md - 1,
     paddingRight: space.sm,
     paddingVertical: space.sm,
