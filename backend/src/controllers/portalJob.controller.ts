@@ -1,6 +1,8 @@
 import { changeDeadline, minutesBetween, portalJobStatusOf, type PortalJob } from '@dormer/domain';
 import type { CompanyContext } from '../context';
 import type { ClientJobRow } from '../models/clientJob.model';
+import { cancelClientJob, findDaysToMoveTo, listClientJobs, rescheduleClientJob } from '../services/portalJob.service';
+import type { Controller } from './controller';
 
 /** A job for its client. The contract's `portalJob` schema drops what is only the team's. */
 export const showPortalJob = (ctx: CompanyContext, row: ClientJobRow): PortalJob => ({
@@ -10,3 +12,18 @@ export const showPortalJob = (ctx: CompanyContext, row: ClientJobRow): PortalJob
   status: portalJobStatusOf(row),
   changeUntil: changeDeadline(row, ctx.company, ctx.now()),
 });
+
+export const list: Controller<'listOwnJobs'> = async (ctx, filter) => {
+  const { items, nextCursor } = await listClientJobs(ctx, filter);
+  return { items: items.map((job) => showPortalJob(ctx, job)), nextCursor };
+};
+
+export const days: Controller<'listDaysToMoveTo'> = async (ctx, { id, from }) => ({
+  days: await findDaysToMoveTo(ctx, id, from),
+});
+
+export const reschedule: Controller<'rescheduleOwnJob'> = async (ctx, { id, startAt }) =>
+  showPortalJob(ctx, await rescheduleClientJob(ctx, id, startAt));
+
+export const cancel: Controller<'cancelOwnJob'> = async (ctx, { id }) =>
+  showPortalJob(ctx, await cancelClientJob(ctx, id));

@@ -1,3 +1,8 @@
-import type { Route } from './route';
+import * as desk from '../controllers/bookingDesk.controller';
+import { route } from './route';
 
-export const bookingDeskRoutes: Route[] = [];
+export const bookingDeskRoutes = [
+  route('listSkippedServices', desk.listSkipped),
+  route('setSkippedServices', desk.setSkipped),
+  route('getConversation', desk.conversation),
+];

@@ -1,3 +1,4 @@
-import type { Worker } from './worker';
+import { retireConversations } from '../services/conversation.service';
+import { onSchedule } from './worker';
 
-export const bookingWorkers: Worker[] = [];
+export const bookingWorkers = [onSchedule('retire_conversations', '32 * * * *', retireConversations)];

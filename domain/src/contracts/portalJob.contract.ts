@@ -1,3 +1,41 @@
+import * as z from 'zod';
 import type { ContractTable } from '../api/contract';
+import { openDays } from '../schemas/booking.schema';
+import { day, id, instant, pageOf, paging } from '../schemas/common.schema';
+import { onPortal } from '../schemas/company.schema';
+import { portalJob } from '../schemas/portalJob.schema';
 
-export const portalJobContracts = {} as const satisfies ContractTable;
+export const portalJobContracts = {
+  listOwnJobs: {
+    method: 'GET',
+    path: '/portal/:slug/jobs',
+    summary: 'The client’s own jobs',
+    access: 'client',
+    input: onPortal.extend({ when: z.enum(['upcoming', 'past']).optional(), ...paging }),
+    output: pageOf(portalJob),
+  },
+  listDaysToMoveTo: {
+    method: 'GET',
+    path: '/portal/:slug/jobs/:id/days',
+    summary: 'The days and slots that a job could move to, in the four weeks from `from`',
+    access: 'client',
+    input: onPortal.extend({ id, from: day }),
+    output: openDays,
+  },
+  rescheduleOwnJob: {
+    method: 'POST',
+    path: '/portal/:slug/jobs/:id/reschedule',
+    summary: 'Move a shoot to another slot, up to the company’s cut-off',
+    access: 'client',
+    input: onPortal.extend({ id, startAt: instant }),
+    output: portalJob,
+  },
+  cancelOwnJob: {
+    method: 'POST',
+    path: '/portal/:slug/jobs/:id/cancel',
+    summary: 'Cancel a shoot, up to the company’s cut-off',
+    access: 'client',
+    input: onPortal.extend({ id }),
+    output: portalJob,
+  },
+} as const satisfies ContractTable;

@@ -1,3 +1,35 @@
+import { cannedAssistant } from '../../../../test/assistant/cannedAssistant';
+import type { Studio } from '../../../../test/support/studio';
+import { asCompany } from '../../services/caller.service';
+import { chatToBook } from '../../services/chat.service';
 import type { Samples } from './samples';
 
-export const bookingSamples: Samples = {};
+const day = '2027-06-15';
+const startAt = `${day}T14:00:00Z`;
+const order = ({ service }: Studio) => ({
+  address: '12 Oak St',
+  serviceIds: [service.id],
+  startAt,
+  quoteTotal: service.price,
+});
+
+export const bookingSamples: Samples = {
+  listSlots: ({ service }) => ({ day, serviceIds: [service.id] }),
+  listOpenDays: ({ service }) => ({ from: day, serviceIds: [service.id] }),
+  confirmBooking: order,
+  chatToBook: () => ({ message: 'Photos, please' }),
+
+  listOwnJobs: ({ book }) => book().then(() => ({})),
+  listDaysToMoveTo: async ({ book }) => ({ id: (await book()).id, from: day }),
+  rescheduleOwnJob: async ({ book }) => ({ id: (await book()).id, startAt }),
+  cancelOwnJob: async ({ book }) => ({ id: (await book()).id }),
+
+  listSkippedServices: () => ({}),
+  setSkippedServices: ({ owner, service }) => ({ memberId: owner.id, serviceIds: [service.id] }),
+  async getConversation(studio, { ctx }) {
+    const portal = await asCompany({ ...ctx, assistant: cannedAssistant }, studio.company.id);
+    const { conversationId } = await chatToBook(portal, { message: 'Photos, please' });
+    const job = await studio.client.call('confirmBooking', { ...order(studio), conversationId });
+    return { id: job.id };
+  },
+};

@@ -1,0 +1,4 @@
+import { chatToBook } from '../services/chat.service';
+import type { Controller } from './controller';
+
+export const chat: Controller<'chatToBook'> = chatToBook;

@@ -1,0 +1,51 @@
+import { DAY_MINUTES, Refusal, showMoney, type Parsed } from '@dormer/domain';
+import type { ClientContext } from '../context';
+import { tellOfBooking } from './bookingNotice.service';
+import { confirmConversation, getOpenConversation } from './conversation.service';
+import { hitCounter } from './guard.service';
+import { createJob, holdSchedule } from './job.service';
+import { getClientJob } from './portalJob.service';
+import { photographersFor, quoteShoot } from './slot.service';
+import { write } from './write';
+
+const MAX_BOOKINGS_A_DAY = 100;
+
+/** Counted in the transaction, so only a booking that is made counts. */
+async function checkBookingRate(tx: ClientContext) {
+  const { hits } = await hitCounter(tx, DAY_MINUTES).count(`bookings ${tx.client.id}`);
+  if (hits <= MAX_BOOKINGS_A_DAY) return;
+  throw new Refusal(
+    'TOO_MANY_REQUESTS',
+    `You can book ${MAX_BOOKINGS_A_DAY} shoots a day online. Please contact us for more.`,
+  );
+}
+
+function checkPrice({ company }: ClientContext, quoted: number, quoteTotal: number) {
+  if (quoted === quoteTotal) return;
+  const [was, is] = [quoted, quoteTotal].map((amount) => showMoney(amount, company.currency));
+  throw new Refusal('QUOTE_CHANGED', `The price has changed from ${was} to ${is}.`, { quoteTotal });
+}
+
+/** The only way in which a client's draft becomes a job. */
+export function confirmBooking(
+  ctx: ClientContext,
+  { slug: _, quoteTotal, conversationId, ...draft }: Parsed<'confirmBooking'>,
+) {
+  return write(ctx, async (tx) => {
+    await holdSchedule(tx);
+    await checkBookingRate(tx);
+    const wanted = await quoteShoot(tx, draft);
+    checkPrice(tx, quoteTotal, wanted.total);
+    const [photographerId] = await photographersFor(tx, wanted, draft.startAt);
+    const chat = conversationId ? await getOpenConversation(tx, conversationId) : undefined;
+
+    const job = await createJob(
+      tx,
+      { ...draft, clientId: tx.client.id, photographerId },
+      chat ? 'assistant' : 'portal',
+    );
+    if (chat) await confirmConversation(tx, chat.id, job.id);
+    await tellOfBooking(tx, 'booked', job);
+    return getClientJob(tx, job.id);
+  });
+}

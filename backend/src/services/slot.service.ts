@@ -1,0 +1,71 @@
+import {
+  addDays,
+  dayOf,
+  endOfDay,
+  homeStopOf,
+  openSlots,
+  pickServices,
+  quote,
+  Refusal,
+  showWhen,
+  startOfDay,
+  type BookingDraft,
+  type WantedShoot,
+} from '@dormer/domain';
+import type { CompanyContext } from '../context';
+import * as bookingModel from '../models/booking.model';
+import { bookableCrew } from './bookingCrew.service';
+import { driveTimes } from './drive.service';
+import { listServices } from './service.service';
+
+/** With an `id`, it is a job that is being moved, and is not in its own way. */
+type Wanted = WantedShoot & { id?: string };
+
+/** What a client asks for, priced and timed from the company's own list. */
+export async function quoteShoot(
+  ctx: CompanyContext,
+  { serviceIds, sqft, address }: Pick<BookingDraft, 'serviceIds' | 'sqft'> & { address?: string },
+) {
+  const services = pickServices(await listServices(ctx), serviceIds);
+  return { ...quote(services, sqft), address, lat: null, lng: null };
+}
+
+async function slotsByDay(ctx: CompanyContext, wanted: Wanted, firstDay: string, count: number) {
+  const { company } = ctx;
+  const zone = company.timeZone;
+  const lastDay = addDays(firstDay, count - 1);
+  const crew = await bookableCrew(ctx, firstDay, lastDay);
+  const busy = await bookingModel.listBusy(ctx, startOfDay(firstDay, zone), endOfDay(lastDay, zone));
+
+  const days = Array.from({ length: count }, (_, index) => addDays(firstDay, index));
+  return Promise.all(
+    days.map(async (day) => {
+      const [from, to] = [startOfDay(day, zone), endOfDay(day, zone)];
+      const jobs = busy.filter((job) => job.id !== wanted.id && job.startAt < to && job.endAt > from);
+      const driveTime = await driveTimes(ctx, [wanted, ...crew.map(homeStopOf), ...jobs]);
+      return { day, slots: openSlots({ day, now: ctx.now(), company, wanted, crew, jobs, driveTime }) };
+    }),
+  );
+}
+
+/** Of `count` days, those that have room, each with its start times. */
+export const findOpenDays = async (ctx: CompanyContext, wanted: Wanted, firstDay: string, count: number) =>
+  (await slotsByDay(ctx, wanted, firstDay, count))
+    .filter(({ slots }) => slots.length > 0)
+    .map(({ day, slots }) => ({ day, slots: slots.map(({ startAt }) => startAt) }));
+
+export const findStartTimes = async (ctx: CompanyContext, wanted: Wanted, firstDay: string, count = 1) =>
+  (await findOpenDays(ctx, wanted, firstDay, count)).flatMap(({ slots }) => slots);
+
+/** Who can take a slot, best first. Hold the schedule, so that they are still free when booked. */
+export async function photographersFor(tx: CompanyContext, wanted: Wanted, startAt: string) {
+  const zone = tx.company.timeZone;
+  const [thatDay] = await slotsByDay(tx, wanted, dayOf(startAt, zone), 1);
+  const slot = thatDay?.slots.find((each) => each.startAt === startAt);
+  if (slot) return slot.photographerIds;
+  throw Refusal.ofField(
+    'SLOT_TAKEN',
+    'startAt',
+    `${showWhen(startAt, zone)} is taken. Please choose another time.`,
+  );
+}
