@@ -1,7 +1,12 @@
 import { changeDeadline, minutesBetween, portalJobStatusOf, type PortalJob } from '@dormer/domain';
 import type { CompanyContext } from '../context';
 import type { ClientJobRow } from '../models/clientJob.model';
-import { cancelClientJob, findDaysToMoveTo, listClientJobs, rescheduleClientJob } from '../services/portalJob.service';
+import {
+  cancelClientJob,
+  findDaysToMoveTo,
+  listClientJobs,
+  rescheduleClientJob,
+} from '../services/portalJob.service';
 import type { Controller } from './controller';
 
 /** A job for its client. The contract's `portalJob` schema drops what is only the team's. */

@@ -25,7 +25,11 @@ export const listSkipped = ({ db, company }: Tenant) =>
     .groupBy('memberId')
     .execute();
 
-export async function replaceSkipped({ db, company }: Tenant, memberId: string, serviceIds: string[]) {
+export async function replaceSkipped(
+  { db, company }: Tenant,
+  memberId: string,
+  serviceIds: string[],
+) {
   await db
     .deleteFrom('skippedServices')
     .where('companyId', '=', company.id)

@@ -20,7 +20,11 @@ export async function chatToBook(
 
   const services = await listActiveServices(ctx);
   const known = form ? { ...form, wish: form.startAt ? undefined : chat?.draft.wish } : chat?.draft;
-  const { phrase, draft } = await readMessage(ctx, services, { turns, draft: known ?? {}, message });
+  const { phrase, draft } = await readMessage(ctx, services, {
+    turns,
+    draft: known ?? {},
+    message,
+  });
   const { sentences, ...answer } = await answerDraft(ctx, services, draft);
   const reply = [phrase, ...sentences].join(' ').trim();
 

@@ -29,7 +29,10 @@ const namesOf = (services: Service[], type: 'conjunction' | 'disjunction') =>
 /** Only a slot that is open becomes the draft's time. A wish that cannot be met changes nothing. */
 async function settleTime(ctx: CompanyContext, wanted: WantedShoot, draft: ChatMemory) {
   const zone = ctx.company.timeZone;
-  const held = draft.startAt && { day: dayOf(draft.startAt, zone), time: timeOf(draft.startAt, zone) };
+  const held = draft.startAt && {
+    day: dayOf(draft.startAt, zone),
+    time: timeOf(draft.startAt, zone),
+  };
   const kept = held
     ? (await findStartTimes(ctx, wanted, held.day)).find((slot) => slot === draft.startAt)
     : undefined;

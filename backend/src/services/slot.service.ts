@@ -35,27 +35,45 @@ async function slotsByDay(ctx: CompanyContext, wanted: Wanted, firstDay: string,
   const zone = company.timeZone;
   const lastDay = addDays(firstDay, count - 1);
   const crew = await bookableCrew(ctx, firstDay, lastDay);
-  const busy = await bookingModel.listBusy(ctx, startOfDay(firstDay, zone), endOfDay(lastDay, zone));
+  const busy = await bookingModel.listBusy(
+    ctx,
+    startOfDay(firstDay, zone),
+    endOfDay(lastDay, zone),
+  );
 
   const days = Array.from({ length: count }, (_, index) => addDays(firstDay, index));
   return Promise.all(
     days.map(async (day) => {
       const [from, to] = [startOfDay(day, zone), endOfDay(day, zone)];
-      const jobs = busy.filter((job) => job.id !== wanted.id && job.startAt < to && job.endAt > from);
+      const jobs = busy.filter(
+        (job) => job.id !== wanted.id && job.startAt < to && job.endAt > from,
+      );
       const driveTime = await driveTimes(ctx, [wanted, ...crew.map(homeStopOf), ...jobs]);
-      return { day, slots: openSlots({ day, now: ctx.now(), company, wanted, crew, jobs, driveTime }) };
+      return {
+        day,
+        slots: openSlots({ day, now: ctx.now(), company, wanted, crew, jobs, driveTime }),
+      };
     }),
   );
 }
 
 /** Of `count` days, those that have room, each with its start times. */
-export const findOpenDays = async (ctx: CompanyContext, wanted: Wanted, firstDay: string, count: number) =>
+export const findOpenDays = async (
+  ctx: CompanyContext,
+  wanted: Wanted,
+  firstDay: string,
+  count: number,
+) =>
   (await slotsByDay(ctx, wanted, firstDay, count))
     .filter(({ slots }) => slots.length > 0)
     .map(({ day, slots }) => ({ day, slots: slots.map(({ startAt }) => startAt) }));
 
-export const findStartTimes = async (ctx: CompanyContext, wanted: Wanted, firstDay: string, count = 1) =>
-  (await findOpenDays(ctx, wanted, firstDay, count)).flatMap(({ slots }) => slots);
+export const findStartTimes = async (
+  ctx: CompanyContext,
+  wanted: Wanted,
+  firstDay: string,
+  count = 1,
+) => (await findOpenDays(ctx, wanted, firstDay, count)).flatMap(({ slots }) => slots);
 
 /** Who can take a slot, best first. Hold the schedule, so that they are still free when booked. */
 export async function photographersFor(tx: CompanyContext, wanted: Wanted, startAt: string) {

@@ -19,7 +19,9 @@ export const portalAssistantContracts = {
     output: z.object({
       conversationId: id,
       reply: z.string(),
-      draft: bookingDraft.extend({ accessNotes: z.string().nullish(), startAt: timestamp }).partial(),
+      draft: bookingDraft
+        .extend({ accessNotes: z.string().nullish(), startAt: timestamp })
+        .partial(),
       slots: z.array(timestamp),
       proposal: bookingProposal.optional(),
     }),

@@ -45,7 +45,10 @@ export const homeStopOf = ({ homeBase }: BookableMember): Stop =>
 /** Whether one person could not do both, with the drive between them. */
 function collide(one: Shoot, other: Shoot, drive: Drive) {
   const [first, second] = one.startAt <= other.startAt ? [one, other] : [other, one];
-  return first.endAt > second.startAt || minutesBetween(first.endAt, second.startAt) < drive(first, second);
+  return (
+    first.endAt > second.startAt ||
+    minutesBetween(first.endAt, second.startAt) < drive(first, second)
+  );
 }
 
 const isFree = ({ hours, shoots }: Shooter, shoot: Shoot, drive: Drive) =>
@@ -67,7 +70,12 @@ function addedDriving(shooter: Shooter, shoot: Shoot, drive: Drive) {
  * Whether each unassigned job still has someone once `taken` is booked. A job that `taken` could do
  * needs another who can. Any other job uses somebody up, even if nobody is suited to it.
  */
-function leavesCover(taken: Shooter, free: Shooter[], waiting: Shoot[], able: Map<Shoot, Shooter[]>) {
+function leavesCover(
+  taken: Shooter,
+  free: Shooter[],
+  waiting: Shoot[],
+  able: Map<Shoot, Shooter[]>,
+) {
   const busyUntil = new Map<Shooter, string>();
   return waiting.every((job) => {
     const suited = able.get(job) ?? [];
@@ -88,7 +96,10 @@ export function openSlots({ day, now, company, wanted, crew, jobs, driveTime }: 
   });
   const unassigned: Shoot[] = jobs.filter((job) => !job.photographerId);
   const able = new Map(
-    unassigned.map((job) => [job, shooters.filter((one) => does(one, job) && isFree(one, job, drive))]),
+    unassigned.map((job) => [
+      job,
+      shooters.filter((one) => does(one, job) && isFree(one, job, drive)),
+    ]),
   );
 
   function takersOf(shoot: Shoot) {
@@ -108,7 +119,11 @@ export function openSlots({ day, now, company, wanted, crew, jobs, driveTime }: 
   for (let minute = 0; minute + wanted.durationMin <= openMinutes; minute += SLOT_STEP_MINUTES) {
     const startAt = addMinutes(opens, minute);
     if (startAt <= now || startAt < earliest) continue;
-    const photographerIds = takersOf({ ...wanted, startAt, endAt: addMinutes(startAt, wanted.durationMin) });
+    const photographerIds = takersOf({
+      ...wanted,
+      startAt,
+      endAt: addMinutes(startAt, wanted.durationMin),
+    });
     if (photographerIds.length > 0) slots.push({ startAt, photographerIds });
   }
   return slots;
