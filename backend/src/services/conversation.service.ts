@@ -5,14 +5,18 @@ import * as conversationModel from '../models/conversation.model';
 const QUIET_MINUTES = DAY_MINUTES;
 const KEPT_MINUTES = 30 * DAY_MINUTES;
 
-export const chatEnded = (code = 'CHAT_ENDED') =>
-  Refusal.ofField(code, 'conversationId', 'That chat has ended. Please try again.');
+export const chatEnded = () =>
+  Refusal.ofField(
+    'CHAT_ENDED',
+    'conversationId',
+    'That chat already led to a booking. It is in My jobs.',
+  );
 
 /** A conversation belongs to whoever holds its id until it has a client, and then to them alone. */
 export async function getOpenConversation(ctx: VisitorContext, id: string) {
   const chat = await conversationModel.find(ctx, id);
   if (!chat || (chat.clientEmail && chat.clientEmail !== ctx.client?.email)) {
-    throw chatEnded('NOT_FOUND');
+    throw Refusal.ofField('NOT_FOUND', 'conversationId', 'That chat has ended. Please try again.');
   }
   if (chat.state === 'confirmed') throw chatEnded();
   return chat;

@@ -1,3 +1,4 @@
+import { lazy } from 'react';
 import type { Screens } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -8,7 +9,7 @@ declare module '../../navigation/screen' {
 
 export const bookingScreens: Screens = {
   OnlineBooking: {
-    component: () => null,
+    component: lazy(() => import('./OnlineBookingScreen')),
     title: 'Online booking',
     path: 'settings/booking',
     under: 'Settings',

@@ -1,0 +1,21 @@
+/** The colours that a company is offered. They are data for its portal, and no part of our theme. */
+export const BRAND_SWATCHES = {
+  Blue: '#1976D2',
+  Navy: '#1E3A5F',
+  Indigo: '#4338CA',
+  Violet: '#7C3AED',
+  Plum: '#86198F',
+  Rose: '#BE185D',
+  Red: '#C62828',
+  Wine: '#7F1D1D',
+  Terracotta: '#C2410C',
+  Amber: '#B45309',
+  Gold: '#A16207',
+  Walnut: '#5D4037',
+  Olive: '#4D7C0F',
+  Forest: '#166534',
+  Teal: '#0F766E',
+  Lagoon: '#0E7490',
+  Slate: '#475569',
+  Black: '#111111',
+};

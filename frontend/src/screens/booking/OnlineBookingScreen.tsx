@@ -1,0 +1,60 @@
+import { companySettings } from '@dormer/domain';
+import { BookableCrew } from '../../components/booking/BookableCrew';
+import { BrandColorField } from '../../components/booking/BrandColorField';
+import { Section } from '../../components/common/Section';
+import { FormPage } from '../../components/form/FormFrames';
+import { NumberField } from '../../components/form/NumberField';
+import { useDraft } from '../../hooks/useDraft';
+import { useMembership } from '../../hooks/useMembership';
+import { usePerform, useToast } from '../../hooks/usePerform';
+import type { ScreenProps } from '../../navigation/screen';
+
+const schema = companySettings.pick({
+  brandColor: true,
+  bookingNoticeHours: true,
+  changeCutoffHours: true,
+  defaultDriveMin: true,
+});
+
+export default function OnlineBookingScreen({ navigation }: ScreenProps<'OnlineBooking'>) {
+  const perform = usePerform();
+  const toast = useToast();
+  const draft = useDraft(schema, useMembership().company, async (values) => {
+    await perform('updateCompany', values);
+    toast('Booking settings saved');
+    navigation.goBack();
+  });
+
+  return (
+    <FormPage draft={draft} call="updateCompany" submitLabel="Save">
+      <BookableCrew />
+      <Section title="Times" icon="clock-outline">
+        <NumberField
+          label="Notice"
+          unit="hours"
+          hint="Clients cannot book a shoot that starts sooner than this."
+          {...draft.field('bookingNoticeHours')}
+        />
+        <NumberField
+          label="Cut-off for changes"
+          unit="hours"
+          hint="Closer to the shoot than this, clients contact you to reschedule or cancel."
+          {...draft.field('changeCutoffHours')}
+        />
+        <NumberField
+          label="Usual drive"
+          unit="min"
+          hint="Left between two shoots when the distance is not known."
+          {...draft.field('defaultDriveMin')}
+        />
+      </Section>
+      <Section title="Your colour" icon="palette-outline">
+        <BrandColorField
+          label="Colour"
+          hint="For your portal and e-mails. It is darkened or lightened where text needs that."
+          {...draft.field('brandColor')}
+        />
+      </Section>
+    </FormPage>
+  );
+}

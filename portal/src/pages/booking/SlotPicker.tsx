@@ -1,0 +1,66 @@
+import { addDays, CALENDAR_DAYS } from '@dormer/domain';
+import { useEffect, useState } from 'react';
+import { Loaded } from '../../components/States';
+import { toast } from '../../components/Toasts';
+import { useStorefront } from '../../hooks/useStorefront';
+import { DayGrid } from './DayGrid';
+import { dayIn, pageStartOf, whenText, zoneText } from './days';
+import { SlotButtons } from './SlotButtons';
+import styles from './SlotPicker.module.css';
+import { useOpenDays, type Shoot } from './useOpenDays';
+
+interface Props {
+  shoot: Shoot;
+  /** A start time, or blank. */
+  value: string;
+  onChange(startAt: string): void;
+}
+
+/** A calendar of the days that have room, and one day's slots. */
+export function SlotPicker({ shoot, value, onChange }: Props) {
+  const { timeZone } = useStorefront();
+  const [today] = useState(() => dayIn(Date.now(), timeZone));
+  const chosenDay = value && dayIn(value, timeZone);
+  // The calendar follows a time that is chosen elsewhere, such as in the chat.
+  const [browsing, browse] = useState({ value, day: chosenDay || today });
+  if (browsing.value !== value) browse({ value, day: chosenDay || browsing.day });
+
+  const from = pageStartOf(browsing.day, today);
+  const { reading, isCurrent } = useOpenDays(shoot, from);
+  const days = reading.data?.days ?? [];
+  const shown = days.find(({ day }) => day >= browsing.day) ?? days[0];
+
+  const isOnPage = chosenDay >= from && chosenDay < addDays(from, CALENDAR_DAYS);
+  const isLost = isCurrent && isOnPage && !days.some(({ slots }) => slots.includes(value));
+  useEffect(() => {
+    if (!isLost) return;
+    toast(`${whenText(value, timeZone)} is no longer open. Please choose another time.`);
+    onChange('');
+  }, [isLost, value, timeZone, onChange]);
+
+  return (
+    <div className={styles.picker}>
+      <DayGrid
+        from={from}
+        today={today}
+        open={days.map(({ day }) => day)}
+        value={shown?.day}
+        onChange={(day) => browse({ value, day })}
+      />
+      <div className="stack">
+        <Loaded from={reading}>
+          {() =>
+            shown ? (
+              <>
+                <SlotButtons slots={shown.slots} value={value} onChange={onChange} />
+                <p className="small muted">Times are in {zoneText(timeZone)}.</p>
+              </>
+            ) : (
+              <p className="muted">There is no room in these weeks. Please try later ones.</p>
+            )
+          }
+        </Loaded>
+      </div>
+    </div>
+  );
+}
