@@ -1,0 +1,92 @@
+import { at, DAY, jobsOf, orderOf, slotsOf, soloStudio } from './support/booking';
+import { refusalOf, testServer } from './support/server';
+
+const server = testServer();
+let studio, client, job;
+beforeEach(async () => {
+  studio = await soloStudio(server);
+  client = studio.client;
+  job = await client.call('confirmBooking', orderOf(studio, { accessNotes: 'Gate 9' }));
+});
+
+async function latestEntry() {
+  await server.work();
+  const letter = server.mail.to(client.email).find(({ subject }) => !subject.includes('booked'));
+  return String(letter.attachments[0].content).split('\r\n');
+}
+
+test('a client’s jobs are listed as upcoming and past, in a client’s words', async () => {
+  const sooner = await studio.book();
+  const shot = await studio.book({ startAt: at('10:00', '2027-05-20') });
+  await studio.owner.call('moveJob', { ...shot, to: 'shot' });
+  const dropped = await client.call('cancelOwnJob', await studio.book());
+  await studio.book({ clientId: (await studio.addClient('Tobin Vale')).id });
+
+  const list = (filter) => client.call('listOwnJobs', filter);
+  expect((await list({ when: 'upcoming' })).items).toMatchObject([
+    { id: sooner.id },
+    { id: job.id },
+  ]);
+  expect((await list({ when: 'past' })).items).toMatchObject([
+    { id: dropped.id, status: 'cancelled' },
+    { id: shot.id, status: 'editing' },
+  ]);
+  const first = await list({ limit: 3 });
+  expect(JSON.stringify(first)).not.toContain('Gate 9');
+  expect((await list({ cursor: first.nextCursor })).items).toMatchObject([{ id: shot.id }]);
+});
+
+test('a shoot moves over its own time, at its own price, and its calendar entry follows', async () => {
+  await studio.owner.call('updateService', { id: studio.service.id, price: 1, active: false });
+  const { days } = await client.call('listDaysToMoveTo', { id: job.id, from: DAY });
+  expect(days[0].slots).toContain(at('10:30'));
+  expect(await client.call('rescheduleOwnJob', { id: job.id, startAt: at('10:30') })).toMatchObject(
+    {
+      startAt: at('10:30'),
+      durationMin: 60,
+      quoteTotal: 20_000,
+    },
+  );
+  expect(await latestEntry()).toEqual(
+    expect.arrayContaining([`UID:${job.id}`, 'SEQUENCE:1', 'DTSTART:20270615T143000Z']),
+  );
+});
+
+test('a move keeps the photographer if it can, and needs a free one', async () => {
+  await studio.book({ startAt: at('14:00') });
+  const move = (time) => client.call('rescheduleOwnJob', { id: job.id, startAt: at(time) });
+  expect((await refusalOf(move('14:00'))).code).toBe('SLOT_TAKEN');
+  await studio.owner.call('updateAvailability', { id: studio.owner.id, takesBookings: true });
+  expect((await move('08:00')).photographerId).toBe(studio.photographer.id);
+  expect((await move('14:00')).photographerId).toBe(studio.owner.id);
+});
+
+test('cancelling frees the slot, and tells the team and the client’s calendar', async () => {
+  await client.call('cancelOwnJob', job);
+  expect(await slotsOf(studio)).toContain(job.startAt);
+  expect(await latestEntry()).toContain('STATUS:CANCELLED');
+  const subjects = ({ email }) =>
+    server.mail
+      .to(email)
+      .map(({ subject }) => subject)
+      .join();
+  expect(subjects(studio.owner)).toContain('Mara Quinn cancelled a shoot');
+  expect(subjects(studio.photographer)).toContain('Shoot cancelled');
+});
+
+test.each([
+  ['past the cut-off', () => server.setTime(at('10:01', '2027-06-14'))],
+  ['once it is shot', () => studio.owner.call('moveJob', { ...job, to: 'shot' })],
+])('a client cannot change a shoot %s', async (_, happen) => {
+  expect(job.changeUntil).toBe(at('10:00', '2027-06-14'));
+  await happen();
+  const before = await jobsOf(studio);
+  for (const call of ['cancelOwnJob', 'rescheduleOwnJob']) {
+    const refusal = await refusalOf(
+      client.call(call, { id: job.id, startAt: at('10:00', '2027-06-20') }),
+    );
+    expect(refusal.code).toBe('TOO_LATE_TO_CHANGE');
+  }
+  expect(await jobsOf(studio)).toEqual(before);
+  expect((await client.call('listOwnJobs')).items[0].changeUntil).toBeNull();
+});
