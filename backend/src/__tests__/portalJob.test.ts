@@ -1,3 +1,4 @@
+import { addFinal } from '../../../test/support/media';
 import { at, DAY, jobsOf, orderOf, slotsOf, soloStudio } from './support/booking';
 import { refusalOf, testServer } from './support/server';
 
@@ -34,6 +35,19 @@ test('a client’s jobs are listed as upcoming and past, in a client’s words',
   const first = await list({ limit: 3 });
   expect(JSON.stringify(first)).not.toContain('Gate 9');
   expect((await list({ cursor: first.nextCursor })).items).toMatchObject([{ id: shot.id }]);
+});
+
+test('a job says that its photos are ready for as long as any is published', async () => {
+  const statusAfter = async (call) => {
+    await studio.owner.call(call, { id: job.id });
+    return (await client.call('listOwnJobs')).items[0].status;
+  };
+  await addFinal(studio.owner, job.id);
+  await server.work();
+  expect([await statusAfter('publishFiles'), await statusAfter('unpublishFiles')]).toEqual([
+    'ready',
+    'booked',
+  ]);
 });
 
 test('a shoot moves over its own time, at its own price, and its calendar entry follows', async () => {
