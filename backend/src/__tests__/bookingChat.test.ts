@@ -75,7 +75,8 @@ test('one message is quoted with real slots, only Confirm books it, and the owne
     proposedJobId: job.id,
     turns: [{ text: message }, { text: reply }],
   });
-  expect((await refusalOf(say('And another'))).code).toBe('CHAT_ENDED');
+  const more = studio.client.call('chatToBook', { message: 'And another', conversationId });
+  expect((await refusalOf(more)).code).toBe('CHAT_ENDED');
 });
 
 test('the assistant asks for what is missing, and remembers the rest', async () => {
