@@ -86,7 +86,10 @@ export function PointField({
           tone="warning"
           action={
             problem === 'denied' &&
-            Platform.OS !== 'web' && { label: 'Settings', onPress: () => Linking.openSettings() }
+            Platform.OS !== 'web' && {
+              label: 'Open settings',
+              onPress: () => Linking.openSettings(),
+            }
           }
         >
           {PROBLEMS[problem]}
