@@ -1,3 +1,8 @@
-import type { Route } from './route';
+import * as shareLink from '../controllers/shareLink.controller';
+import { route } from './route';
 
-export const galleryRoutes: Route[] = [];
+export const galleryRoutes = [
+  route('listShareLinks', shareLink.list),
+  route('createShareLink', shareLink.create),
+  route('revokeShareLink', shareLink.revoke),
+];

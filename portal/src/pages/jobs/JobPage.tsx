@@ -1,3 +1,69 @@
+import type { DeliveredFile, PortalJobDetail } from '@dormer/domain';
+import { mdiImageMultipleOutline, mdiShareVariantOutline } from '@mdi/js';
+import { useState } from 'react';
+import { useParams } from 'wouter';
+import { Button } from '../../components/Button';
+import { EmptyState, Loaded } from '../../components/States';
+import { Page } from '../../components/Surfaces';
+import { useRead } from '../../hooks/useRead';
+import { call } from '../../services/api';
+import { dateText } from '../../utils/dates';
+import { useStorefront } from '../../hooks/useStorefront';
+import { Cover } from '../gallery/Cover';
+import { Gallery } from '../gallery/Gallery';
+import { RevisionSheet } from '../gallery/RevisionSheet';
+import { ShareSheet } from '../gallery/ShareSheet';
+import { JobDetails } from './JobDetails';
+
 export default function JobPage() {
-  return null;
+  const { id } = useParams<{ id: string }>();
+  return (
+    <Loaded from={useRead('getPortalJob', { id })}>
+      {(job) => (job.files.length > 0 ? <Delivered job={job} /> : <Awaited job={job} />)}
+    </Loaded>
+  );
+}
+
+function Awaited({ job }: { job: PortalJobDetail }) {
+  return (
+    <Page title={job.address}>
+      <JobDetails job={job} />
+      {(job.status === 'booked' || job.status === 'editing') && (
+        <EmptyState
+          icon={mdiImageMultipleOutline}
+          title="Your gallery will be here"
+          message="We will e-mail you as soon as it is ready."
+        />
+      )}
+    </Page>
+  );
+}
+
+function Delivered({ job }: { job: PortalJobDetail }) {
+  const { timeZone, takingBookings } = useStorefront();
+  const [isSharing, setSharing] = useState(false);
+  const [revising, setRevising] = useState<DeliveredFile>();
+  const takesRevisions = takingBookings && job.status !== 'cancelled';
+  return (
+    <>
+      <Cover gallery={job} byline={`Shot on ${dateText(job.startAt, timeZone)}`} />
+      <Page title={job.address} heading={null} width="wide">
+        <Gallery
+          gallery={job}
+          prepare={(choice) => call('prepareDownload', { id: job.id, ...choice })}
+          revisingIds={job.revisingFileIds}
+          onRevise={takesRevisions ? setRevising : undefined}
+        >
+          <Button kind="outlined" icon={mdiShareVariantOutline} onClick={() => setSharing(true)}>
+            Share
+          </Button>
+        </Gallery>
+        <JobDetails job={job} />
+      </Page>
+      {isSharing && <ShareSheet job={job} onClose={() => setSharing(false)} />}
+      {revising && (
+        <RevisionSheet jobId={job.id} photo={revising} onClose={() => setRevising(undefined)} />
+      )}
+    </>
+  );
 }

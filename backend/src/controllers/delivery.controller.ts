@@ -1,0 +1,106 @@
+import {
+  DOWNLOAD_SIZES,
+  type ArchiveChoice,
+  type DeliveredGallery,
+  type DownloadChoice,
+  type FileSize,
+  type Input,
+} from '@dormer/domain';
+import type { CompanyContext } from '../context';
+import * as deliveries from '../services/delivery.service';
+import type { Delivery } from '../services/delivery.service';
+import { getFinal } from '../services/final.service';
+import { bytesAt } from '../services/finalContent.service';
+import { getJob } from '../services/job.service';
+import { getClientJob } from '../services/portalJob.service';
+import { portalUrl } from '../utils/addresses';
+import { signedLink } from '../utils/signing';
+import type { Controller } from './controller';
+import { showPortalJob } from './portalJob.controller';
+import { showShareLinks } from './shareLink.controller';
+
+const PREVIEW_SIZES = ['thumbnail', '1024', '2048'] as const;
+
+/** Where one viewer fetches a gallery's files: signed addresses, or under a share link. */
+export interface Addresses {
+  file(request: Input<'getDeliveredFile'>): string;
+  archive(choice: ArchiveChoice): string;
+}
+
+const signedAddresses = (ctx: CompanyContext, jobId: string): Addresses => ({
+  file: (request) => signedLink(ctx, 'getDeliveredFile', request),
+  archive: (choice) => signedLink(ctx, 'getDeliveredArchive', { id: jobId, ...choice }),
+});
+
+const bySize = <Size extends FileSize, T>(sizes: readonly Size[], valueAt: (size: Size) => T) =>
+  Object.fromEntries(sizes.map((size) => [size, valueAt(size)])) as Record<Size, T>;
+
+export const showDelivery = (
+  ctx: CompanyContext,
+  { address, files, cover, tourLinks, hold }: Delivery,
+  addresses: Addresses,
+): DeliveredGallery => ({
+  address,
+  tourLinks,
+  coverId: cover?.id ?? null,
+  hold: hold ? { payUrl: hold.invoiceId && `${portalUrl(ctx)}/invoices/${hold.invoiceId}` } : null,
+  files: files.map((file) => ({
+    ...file,
+    previews:
+      hold && file.kind !== 'photo'
+        ? null
+        : bySize(PREVIEW_SIZES, (size) =>
+            addresses.file({ id: file.id, size, held: !!hold || undefined }),
+          ),
+    downloads: hold
+      ? null
+      : bySize(DOWNLOAD_SIZES, (size) => addresses.file({ id: file.id, size, download: true })),
+    downloadBytes: bySize(DOWNLOAD_SIZES, (size) => bytesAt(file, size)),
+  })),
+});
+
+export function showDownload(
+  ctx: CompanyContext,
+  delivery: Delivery,
+  choice: DownloadChoice,
+  addresses: Addresses,
+) {
+  const archive = deliveries.checkChoice(ctx, delivery, choice);
+  const id = choice.fileIds?.length === 1 && choice.fileIds[0];
+  return {
+    url: id
+      ? addresses.file({ id, size: choice.size, download: true })
+      : addresses.archive(archive),
+  };
+}
+
+export const job: Controller<'getPortalJob'> = async (ctx, { id }) => {
+  const job = await getClientJob(ctx, id);
+  const [delivery, shareLinks, revisingFileIds] = await Promise.all([
+    deliveries.getDelivery(ctx, job),
+    showShareLinks(ctx, job),
+    deliveries.listRevisingFileIds(ctx, job),
+  ]);
+  return {
+    ...showPortalJob(ctx, job),
+    ...showDelivery(ctx, delivery, signedAddresses(ctx, id)),
+    shareLinks,
+    revisingFileIds,
+  };
+};
+
+export const prepare: Controller<'prepareDownload'> = async (ctx, { id, ...choice }) => {
+  const delivery = await deliveries.getDelivery(ctx, await getClientJob(ctx, id));
+  return showDownload(ctx, delivery, choice, signedAddresses(ctx, id));
+};
+
+export const file: Controller<'getDeliveredFile'> = async (ctx, request) => {
+  const final = await getFinal(ctx, request.id);
+  return deliveries.deliverFile(ctx, await getJob(ctx, final.jobId), final, request);
+};
+
+export const archive: Controller<'getDeliveredArchive'> = async (ctx, { id, ...choice }) =>
+  deliveries.deliverArchive(ctx, await deliveries.getDelivery(ctx, await getJob(ctx, id)), choice);
+
+export const revise: Controller<'askForRevision'> = async (ctx, { id, fileId, notes }) =>
+  deliveries.askForRevision(ctx, await getClientJob(ctx, id), await getFinal(ctx, fileId), notes);

@@ -1,0 +1,100 @@
+import type { DeliveredFile, DeliveredGallery, DownloadChoice } from '@dormer/domain';
+import { mdiCreditCardOutline, mdiDownload, mdiRotate3d } from '@mdi/js';
+import { useState, type ReactNode } from 'react';
+import { Button, LinkButton } from '../../components/Button';
+import { Notice } from '../../components/Surfaces';
+import { toast } from '../../components/Toasts';
+import { DownloadSheet } from './DownloadSheet';
+import { contentsText, filesOfKind } from './files';
+import styles from './Gallery.module.css';
+import { Documents, Videos } from './OtherFiles';
+import { PhotoGrid } from './PhotoGrid';
+import { PhotoViewer } from './PhotoViewer';
+import { useOpenedPhoto } from './useOpenedPhoto';
+
+interface Props {
+  gallery: DeliveredGallery;
+  /** Asked at the press, so that the address is fresh and a refusal can be shown. */
+  prepare(choice: DownloadChoice): Promise<{ url: string }>;
+  revisingIds?: string[];
+  onRevise?(photo: DeliveredFile): void;
+  /** More buttons, beside Download all. */
+  children?: ReactNode;
+}
+
+export function Gallery({ gallery, prepare, revisingIds = [], onRevise, children }: Props) {
+  const { files, hold, tourLinks } = gallery;
+  const photos = filesOfKind(gallery, 'photo');
+  const opened = useOpenedPhoto();
+  const [sizing, setSizing] = useState<DeliveredFile[]>();
+
+  async function save(chosen: DeliveredFile[], size: DownloadChoice['size']) {
+    const { url } = await prepare({ size, fileIds: chosen.map(({ id }) => id) });
+    Object.assign(document.createElement('a'), { href: url, download: '' }).click();
+    setSizing(undefined);
+    toast('Your download has started');
+  }
+
+  const download = (chosen: DeliveredFile[]) =>
+    chosen.some(({ kind }) => kind === 'photo') ? setSizing(chosen) : save(chosen, 'original');
+  const onDownload = hold ? undefined : download;
+
+  return (
+    <div className={`stack ${styles.gallery}`}>
+      <div className="stack">
+        <div className={`inline wrap ${styles.actions}`}>
+          <p className="muted">{contentsText(files)}</p>
+          {tourLinks.map(({ label, url }, index) => (
+            <LinkButton key={index} kind="outlined" icon={mdiRotate3d} href={url} target="_blank">
+              {label}
+            </LinkButton>
+          ))}
+          {children}
+          {onDownload && (
+            <Button icon={mdiDownload} onClick={() => onDownload(files)}>
+              Download all
+            </Button>
+          )}
+          {hold?.payUrl && (
+            <LinkButton icon={mdiCreditCardOutline} href={hold.payUrl}>
+              Pay invoice
+            </LinkButton>
+          )}
+        </div>
+        {hold && (
+          <Notice tone="brand">
+            These are watermarked previews. Downloads open once the invoice has been paid.
+          </Notice>
+        )}
+      </div>
+      <Videos files={filesOfKind(gallery, 'video')} onDownload={onDownload} />
+      {photos.length > 0 && (
+        <PhotoGrid
+          photos={photos}
+          revisingIds={revisingIds}
+          onOpen={opened.open}
+          onDownload={onDownload}
+        />
+      )}
+      <Documents files={filesOfKind(gallery, 'document')} onDownload={onDownload} />
+      {opened.id && (
+        <PhotoViewer
+          key={opened.id}
+          photos={photos}
+          firstId={opened.id}
+          revisingIds={revisingIds}
+          onDownload={onDownload}
+          onRevise={onRevise}
+          onClose={opened.close}
+        />
+      )}
+      {sizing && (
+        <DownloadSheet
+          files={sizing}
+          onPick={(size) => save(sizing, size)}
+          onClose={() => setSizing(undefined)}
+        />
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,26 @@
+import { useState, type PointerEvent } from 'react';
+
+const MIN_SWIPE_PIXELS = 48;
+
+/** Follows one finger sideways. A second finger is a pinch, and is left to the browser. */
+export function useSwipe(onSwipe: (step: 1 | -1) => void) {
+  const [drag, setDrag] = useState<{ from: number; to: number }>();
+  const offset = drag ? drag.to - drag.from : 0;
+
+  const handlers = {
+    onPointerDown({ isPrimary, button, clientX, currentTarget, pointerId }: PointerEvent) {
+      const isZoomed = (window.visualViewport?.scale ?? 1) > 1;
+      if (!isPrimary || button !== 0 || isZoomed) return setDrag(undefined);
+      currentTarget.setPointerCapture(pointerId);
+      setDrag({ from: clientX, to: clientX });
+    },
+    onPointerMove: ({ clientX }: PointerEvent) => setDrag((now) => now && { ...now, to: clientX }),
+    onPointerUp({ clientX }: PointerEvent) {
+      setDrag(undefined);
+      if (drag && Math.abs(clientX - drag.from) >= MIN_SWIPE_PIXELS)
+        onSwipe(clientX < drag.from ? 1 : -1);
+    },
+    onPointerCancel: () => setDrag(undefined),
+  };
+  return { offset, handlers };
+}

@@ -1,0 +1,105 @@
+import sharp from 'sharp';
+import { isWatermarked, publishedJob } from '../support/delivery';
+import { sentInvoice } from '../support/invoices';
+import { plainPhoto } from '../support/media';
+import { expect, inspect, PHONE, test } from './support/fixtures';
+import { button, card, fill, press, sheet, shown } from './support/steps';
+
+async function publish(studio) {
+  const photo = await plainPhoto({ width: 2400, height: 1600 });
+  const allReady = async (id) =>
+    (await studio.owner.call('getJob', { id })).files.every(({ status }) => status === 'ready');
+  return publishedJob(
+    studio,
+    (id) => expect.poll(() => allReady(id)).toBe(true),
+    ['front.jpg', 'kitchen.jpg', 'yard.jpg'].map((name) => [name, photo]),
+    { address: '12 Oak St, Austin, TX' },
+  );
+}
+
+async function downloadAt(page, size: RegExp) {
+  const [download] = await Promise.all([page.waitForEvent('download'), press(sheet(page), size)]);
+  return download;
+}
+
+test('a client downloads a photo at 1024 px and a selection, and asks for a change', async ({
+  open,
+  studio,
+}) => {
+  const { id } = await publish(studio);
+  const page = await open(studio.client, `/p/${studio.company.portalSlug}/jobs/${id}`);
+  await press(page, /^Photo 1,/);
+  await page.keyboard.press('ArrowRight');
+  await expect(shown(page, '2 of 3')).toBeVisible();
+  await inspect(page, 'portal-viewer');
+
+  await press(page, 'Download');
+  const photo = await downloadAt(page, /^1024 px/);
+  expect(photo.suggestedFilename()).toBe('kitchen-1024.jpg');
+  expect(await sharp(await photo.path()).metadata()).toMatchObject({ width: 1024, height: 683 });
+
+  await press(page, 'Ask for a change');
+  await fill(page, { 'What should change?': 'Remove the kettle' });
+  await page.keyboard.press('Escape');
+  await press(page, 'Ask for a change');
+  await press(page, 'Send request');
+  await expect(shown(sheet(page), 'Change requested')).toBeVisible();
+  expect((await studio.owner.call('getJob', { id })).editTasks).toMatchObject([
+    { notes: 'Remove the kettle' },
+  ]);
+  await press(page, 'Close viewer');
+  await expect(button(page, /^Photo 1,/)).toBeFocused();
+
+  for (const name of ['Select', /^Photo 1,/, /^Photo 3,/]) await press(page, name);
+  await inspect(page, 'portal-gallery');
+  await press(page, 'Download selected');
+  const archive = await downloadAt(page, /^Original/);
+  expect(archive.suggestedFilename()).toBe('12 Oak St, Austin, TX.zip');
+  expect(await archive.failure()).toBeNull();
+});
+
+test('an unbranded link names nobody, is watermarked until paid, and ends when revoked', async ({
+  open,
+  studio,
+}) => {
+  await studio.owner.call('updateCompany', { holdDownloads: true, paymentInstructions: 'Cheque' });
+  const { id } = await publish(studio);
+  const invoice = await sentInvoice(studio, { id });
+  const client = await open(studio.client, `/p/${studio.company.portalSlug}/jobs/${id}`, PHONE);
+  await expect(client.getByRole('link', { name: 'Pay invoice' })).toHaveAttribute(
+    'href',
+    new RegExp(`/invoices/${invoice.id}$`),
+  );
+  await press(client, 'Share');
+  for (const name of ['Create link', 'Copy']) await press(card(client, 'Unbranded link'), name);
+  await expect(shown(client, 'Link copied')).toBeVisible();
+
+  const visitor = await open(
+    null,
+    await client.evaluate(() => navigator.clipboard.readText()),
+    PHONE,
+  );
+  await press(visitor, /^Photo 1,/);
+  await visitor.mouse.move(280, 280);
+  await visitor.mouse.down();
+  await visitor.mouse.move(120, 280, { steps: 5 });
+  await visitor.mouse.up();
+  await expect(shown(visitor, '2 of 3')).toBeVisible();
+  const address = await sheet(visitor).getByRole('img').getAttribute('src');
+  expect(await isWatermarked(await (await visitor.request.get(address)).body())).toBe(true);
+  await visitor.goBack();
+  await expect(visitor.getByRole('dialog')).toHaveCount(0);
+  await expect(button(visitor, 'Download all')).toHaveCount(0);
+  expect(await visitor.content()).not.toMatch(/gable|mara/i);
+
+  await studio.owner.call('markInvoicePaid', { id: invoice.id });
+  expect(await (await visitor.reload()).text()).toContain('<title>12 Oak St, Austin, TX</title>');
+  await expect(button(visitor, 'Download all')).toBeVisible();
+  await inspect(visitor, 'shared-gallery');
+
+  await press(client, 'Revoke');
+  await press(client, 'Revoke link');
+  await expect(button(client, 'Create link')).toHaveCount(2);
+  await visitor.reload();
+  await expect(shown(visitor, /This gallery is not available/)).toBeVisible();
+});
