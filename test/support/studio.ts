@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays, instantAt, type Input, type Role } from '@dormer/domain';
 import type { Context } from '../../backend/src/context';
 import * as accountModel from '../../backend/src/models/account.model';
+import { startSession } from '../../backend/src/services/session.service';
 import { signAccessToken } from '../../backend/src/utils/signing';
 import { actor } from './actor';
 
@@ -75,4 +76,21 @@ export async function createStudio(host: Host, draft: Partial<Input<'createCompa
 
   const visitor = actor(host.origin, undefined, company.portalSlug);
   return { company, owner, photographer, editor, client, visitor, service, book, hire, addClient };
+}
+
+export type Person = Studio['owner'] | Studio['client'];
+
+/** The cookie with which a browser is already signed in as this person. */
+export async function sessionCookieFor({ ctx }: Host, person: Person) {
+  const isMember = 'account' in person;
+  const realm = isMember ? 'team' : person.companyId;
+  const { refreshToken } = await startSession(ctx, realm, isMember ? person.account.id : person.id);
+  const path = isMember ? '/api/v1/auth' : '/api/v1/portal';
+  return {
+    name: `session_${realm}`,
+    value: refreshToken,
+    domain: '127.0.0.1',
+    path,
+    httpOnly: true,
+  };
 }

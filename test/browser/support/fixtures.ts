@@ -3,12 +3,17 @@ import { test as base, expect, type BrowserContextOptions, type Page } from '@pl
 import { productionAdapters } from '../../../backend/src/adapters/production';
 import { openContext } from '../../../backend/src/backend';
 import { readSettings } from '../../../backend/src/config/settings';
-import { startSession } from '../../../backend/src/services/session.service';
 import type { MailCatcher } from '../../../dev/mailCatcher';
 import { cannedAssistant } from '../../assistant/cannedAssistant';
 import { startModelServer, type ModelServer } from '../../assistant/modelServer';
 import { startProductionServer } from '../../support/productionServer';
-import { createStudio, type Host, type Studio } from '../../support/studio';
+import {
+  createStudio,
+  sessionCookieFor,
+  type Host,
+  type Person,
+  type Studio,
+} from '../../support/studio';
 import { createSurroundings } from '../../support/surroundings';
 
 export { expect };
@@ -22,26 +27,11 @@ export type Server = Host & {
   env: Record<string, string>;
   faults(): unknown[];
 };
-type Person = Studio['owner'] | Studio['client'];
 
 interface Fixtures {
   studio: Studio;
   /** Opens a path, such as /app/jobs/…, on a device of its own, already signed in as `person`. */
   open(person: Person | null, path: string, device?: BrowserContextOptions): Promise<Page>;
-}
-
-async function sessionCookieFor({ ctx }: Server, person: Person) {
-  const isMember = 'account' in person;
-  const realm = isMember ? 'team' : person.companyId;
-  const { refreshToken } = await startSession(ctx, realm, isMember ? person.account.id : person.id);
-  const path = isMember ? '/api/v1/auth' : '/api/v1/portal';
-  return {
-    name: `session_${realm}`,
-    value: refreshToken,
-    domain: '127.0.0.1',
-    path,
-    httpOnly: true,
-  };
 }
 
 /** Tests run against the production build. A crash in a page or a fault in the server fails them. */
