@@ -22,9 +22,8 @@ CREATE TABLE media_files (
   seconds integer,
   position integer NOT NULL,
   published boolean NOT NULL DEFAULT false CHECK (NOT published OR status = 'ready'),
-  -- Tries at sizing that began and never ended, and when the last one began.
+  -- Tries at sizing that began and never ended.
   open_tries integer NOT NULL DEFAULT 0,
-  tried_at timestamptz(3),
   UNIQUE (company_id, id),
   FOREIGN KEY (company_id, job_id) REFERENCES jobs (company_id, id),
   FOREIGN KEY (company_id, file_key) REFERENCES uploads (company_id, id),
@@ -34,7 +33,6 @@ CREATE TABLE media_files (
 COMMENT ON COLUMN media_files.sized_bytes IS '@type SizedBytes | null';
 CREATE INDEX ON media_files (company_id, job_id, position);
 CREATE INDEX ON media_files (company_id, edit_task_id);
-CREATE INDEX ON media_files (tried_at) WHERE status = 'processing';
 
 CREATE TABLE job_galleries (
   company_id uuid NOT NULL REFERENCES companies ON DELETE CASCADE,

@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { crc32 } from 'node:zlib';
-import { sql } from 'kysely';
 import sharp from 'sharp';
 import { addFinal, plainPhoto } from '../../../test/support/media';
 import type { Studio } from '../../../test/support/studio';
-import { requeueStalledPhotos, sizeFinal } from '../services/sizing.service';
+import { openTry } from '../models/final.model';
+import { sizeFinal } from '../services/sizing.service';
 import { signedLink } from '../utils/signing';
 import { download, objectsOf } from './support/files';
 import { testServer } from './support/server';
@@ -20,15 +20,15 @@ beforeAll(async () => void (studio = await server.studio()));
 beforeEach(async () => void (jobId = (await studio.book()).id));
 afterEach(() => jest.restoreAllMocks());
 
+const inCompany = () => ({ ...server.ctx, company: studio.company });
 const add = (content?: Buffer) => addFinal(studio.owner, jobId, 'photo.jpg', content);
-const finals = async () => (await studio.owner.call('getJobGallery', { id: jobId })).files;
+const finals = async () => (await studio.owner.call('getJob', { id: jobId })).files;
 
 /** Sizes a picture, and gives the function that downloads it at a size. */
 async function sized(content: Buffer) {
   const { id } = await add(content);
   await server.work();
-  const ctx = { ...server.ctx, company: studio.company };
-  return (size: string) => download(signedLink(ctx, 'getFinalContent', { id, size }));
+  return (size: string) => download(signedLink(inCompany(), 'getFinalContent', { id, size }));
 }
 
 async function colourAt(picture: Buffer, across: number, down = 0.5) {
@@ -218,31 +218,19 @@ test.each(['get', 'put'] as const)('a storage outage on %s is waited out', async
   expect(await finals()).toMatchObject([{ status: 'ready' }]);
 });
 
-/** Leaves a photo as a killed worker does: begun, and locked in the queue. */
-async function killWorkerOn(id: string) {
-  await sql`UPDATE graphile_worker._private_jobs SET locked_at = now(), locked_by = 'killed'
-    WHERE key = ${`final ${id}`}`.execute(server.ctx.db);
-  await sql`UPDATE media_files SET open_tries = open_tries + 1, tried_at = ${server.ctx.now()}
-    WHERE id = ${id}`.execute(server.ctx.db);
-  await server.work();
-  expect(await finals()).toMatchObject([{ status: 'processing' }]);
-  server.passMinutes(6);
-  await requeueStalledPhotos(server.ctx);
-}
-
 test.each([
   [1, 'ready'],
   [3, 'failed'],
 ])('a photo whose worker was killed %i times ends up %s', async (kills, status) => {
   const { id } = await add();
-  for (let kill = 0; kill < kills; kill++) await killWorkerOn(id);
+  for (let kill = 0; kill < kills; kill++) await openTry(inCompany(), id);
   await server.work();
   expect(await finals()).toMatchObject([{ status }]);
 });
 
 test('two workers on one photo leave one set of sizes', async () => {
   const { id, fileKey } = await add();
-  const work = () => sizeFinal(server.ctx, { id, companyId: studio.company.id });
+  const work = () => sizeFinal(inCompany(), id);
   await Promise.all([work(), work()]);
   await server.work();
   expect(await finals()).toMatchObject([{ status: 'ready' }]);
@@ -259,7 +247,7 @@ test('a photo deleted while it is being sized leaves nothing in storage', async 
       .then(server.work));
     await put(...args);
   });
-  await sizeFinal(server.ctx, { id, companyId: studio.company.id });
+  await sizeFinal(inCompany(), id);
   await server.work();
   expect(await objectsOf(server, studio.company.id, fileKey)).toEqual([]);
 });

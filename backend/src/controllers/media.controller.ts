@@ -39,10 +39,9 @@ export const mail: Controller<'mailGallery'> = (ctx, { id }) => mailGallery(ctx,
 
 export const gallery: Controller<'getJobGallery'> = async (ctx, { id }) => {
   await getJob(ctx, id);
-  const { files, cover, ...rest } = await getGallery(ctx, id, { publishedOnly: false });
+  const { cover, ...rest } = await getGallery(ctx, id, { publishedOnly: false });
   return {
     ...rest,
-    files: files.map((final) => showFinal(ctx, final)),
     coverId: cover?.id ?? null,
     archiveUrl: signedLink(ctx, 'getFinalsArchive', { id }),
   };

@@ -1,5 +1,5 @@
 import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
-import type { Connection, Tenant } from './query';
+import type { Tenant } from './query';
 import type { DB } from './tables';
 
 export type FinalRow = Selectable<DB['mediaFiles']>;
@@ -63,19 +63,9 @@ export const remove = ({ db, company }: Tenant, ids: string[]) =>
   db.deleteFrom('mediaFiles').where('companyId', '=', company.id).where('id', 'in', ids).execute();
 
 /** Gives nothing back once the photo is sized, has failed or is deleted. */
-export const openTry = (tenant: Tenant, id: string, now: string) =>
+export const openTry = (tenant: Tenant, id: string) =>
   changing(tenant, [id])
-    .set({ openTries: sql`open_tries + 1`, triedAt: now })
+    .set({ openTries: sql`open_tries + 1` })
     .where('status', '=', 'processing')
     .returningAll()
     .executeTakeFirst();
-
-/** Each is given once, until its next try begins. */
-export const takeStalled = ({ db }: Connection, triedBefore: string) =>
-  db
-    .updateTable('mediaFiles')
-    .set({ triedAt: null })
-    .where('status', '=', 'processing')
-    .where('triedAt', '<', triedBefore)
-    .returning(['id', 'companyId'])
-    .execute();

@@ -3,6 +3,7 @@ import {
   found,
   isOwner,
   MAX_FINALS,
+  mayRemoveFinal,
   plural,
   Refusal,
   worksTask,
@@ -89,9 +90,7 @@ export function removeFinals(ctx: MemberContext, { id: jobId, fileIds }: Parsed<
   return changeFiles(ctx, jobId, async (tx) => {
     const finals = await pickFinals(tx, jobId, fileIds);
     const tasks = await finalModel.listTasks(tx, jobId);
-    const isOwnDraft = ({ published, editTaskId }: FinalRow) =>
-      !published && tasks.some((task) => task.id === editTaskId && worksTask(tx.member, task));
-    if (!isOwner(tx.member) && !finals.every(isOwnDraft)) {
+    if (!finals.every((final) => mayRemoveFinal(tx.member, final, tasks))) {
       throw new Refusal(
         'NOT_ALLOWED',
         'You can delete only your own finals, until they are published.',

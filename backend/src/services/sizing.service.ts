@@ -1,9 +1,8 @@
 import { buffer } from 'node:stream/consumers';
-import { addMinutes, Refusal, type SizedBytes } from '@dormer/domain';
+import { Refusal, type SizedBytes } from '@dormer/domain';
 import type { CompanyContext, Context } from '../context';
 import { sizePhoto } from '../media/photoSizes';
 import { readVideoFacts } from '../media/videoFacts';
-import * as companyModel from '../models/company.model';
 import * as finalModel from '../models/final.model';
 import type { FinalChanges, FinalRow } from '../models/final.model';
 import { sizedObject } from './finalContent.service';
@@ -11,7 +10,6 @@ import { discardFile, getFile, readFile, withLocalCopy } from './storedFile.serv
 import { announce, enqueue, write, type Work } from './write';
 
 const AFTER_MAIL = 10;
-const STALLED_AFTER_MINUTES = 5;
 const MAX_OPEN_TRIES = 3;
 
 type FinalRef = Pick<FinalRow, 'id' | 'companyId'>;
@@ -22,18 +20,10 @@ export const measureVideoWork: Work<FinalRef> = { name: 'measure_video' };
 const queueing =
   (work: Work<FinalRef>) =>
   (tx: Context, { id, companyId }: FinalRef) =>
-    enqueue(tx, work, { id, companyId }, { key: `final ${id}`, priority: AFTER_MAIL });
+    enqueue(tx, work, { id, companyId }, { priority: AFTER_MAIL });
 
 export const queueSizing = queueing(sizePhotoWork);
 export const queueMeasuring = queueing(measureVideoWork);
-
-/** Work on a final, which lapses if its company has been deleted. */
-const onFinal =
-  (work: (ctx: CompanyContext, id: string) => Promise<void>) =>
-  async (ctx: Context, { id, companyId }: FinalRef) => {
-    const company = await companyModel.find(ctx, companyId);
-    if (company) await work({ ...ctx, company }, id);
-  };
 
 const record = (ctx: CompanyContext, final: FinalRow, changes: FinalChanges) =>
   write(ctx, async (tx) => {
@@ -59,7 +49,7 @@ async function storeSizes(ctx: CompanyContext, final: FinalRow): Promise<FinalCh
 }
 
 /** Only a refusal is the picture's fault. Anything else is thrown, for the queue to try again. */
-export const sizeFinal = onFinal(async (ctx, id) => {
+export async function sizeFinal(ctx: CompanyContext, id: string) {
   const final = await finalModel.openTry(ctx, id, ctx.now());
   if (!final) return;
   try {
@@ -71,19 +61,12 @@ export const sizeFinal = onFinal(async (ctx, id) => {
     await finalModel.update(ctx, [id], { openTries: 0 });
     throw error;
   }
-});
+}
 
-export const measureFinal = onFinal(async (ctx, id) => {
+export async function measureFinal(ctx: CompanyContext, id: string) {
   const final = await finalModel.find(ctx, id);
   if (!final) return;
   const file = await getFile(ctx, final.fileKey);
   const facts = await readVideoFacts(file.bytes, (range) => buffer(readFile(ctx, file, range)));
   if (facts) await record(ctx, final, facts);
-});
-
-/** The queue would leave a killed worker's photos locked for four hours. */
-export const requeueStalledPhotos = (ctx: Context) =>
-  write(ctx, async (tx) => {
-    const cutoff = addMinutes(tx.now(), -STALLED_AFTER_MINUTES);
-    for (const final of await finalModel.takeStalled(tx, cutoff)) await queueSizing(tx, final);
-  });
+}

@@ -1,14 +1,17 @@
+import { asCompany } from '../services/caller.service';
 import {
   measureFinal,
   measureVideoWork,
-  requeueStalledPhotos,
   sizeFinal,
   sizePhotoWork,
 } from '../services/sizing.service';
-import { onSchedule, onWork } from './worker';
+import { onWork } from './worker';
 
 export const mediaWorkers = [
-  onWork(sizePhotoWork, sizeFinal),
-  onWork(measureVideoWork, measureFinal),
-  onSchedule('requeue_stalled_photos', '* * * * *', requeueStalledPhotos),
+  onWork(sizePhotoWork, async (ctx, { id, companyId }) =>
+    sizeFinal(await asCompany(ctx, companyId), id),
+  ),
+  onWork(measureVideoWork, async (ctx, { id, companyId }) =>
+    measureFinal(await asCompany(ctx, companyId), id),
+  ),
 ];

@@ -53,11 +53,11 @@ export const mediaContracts = {
   getJobGallery: {
     method: 'GET',
     path: '/jobs/:id/gallery',
-    summary: 'A job’s finals in gallery order, with its cover and tour links',
+    summary: 'A gallery’s cover and tour links. The job’s `files` are in gallery order',
     access: TEAM,
     input: byId,
     output: jobGallery,
-    topics: ['file', 'task'],
+    topics: ['file'],
   },
   arrangeGallery: {
     method: 'PATCH',

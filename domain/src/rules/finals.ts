@@ -1,5 +1,7 @@
 import { Refusal } from '../api/refusal';
 import type { MediaFile, MediaKind } from '../schemas/media.schema';
+import type { Member } from '../schemas/member.schema';
+import { isOwner, worksTask } from './permissions';
 import { plural } from './words';
 
 const KIND_OF: Record<string, MediaKind> = {
@@ -44,6 +46,15 @@ export const canBeCover = ({ kind, status }: Final) => kind === 'photo' && statu
 /** The chosen cover if it is among these files, or else their first photo. */
 export const coverAmong = <F extends Final>(files: F[], chosenId?: string | null) =>
   files.find(({ id }) => id === chosenId) ?? files.find(canBeCover);
+
+/** An editor can take back a wrong upload, but not from the client. */
+export const mayRemoveFinal = (
+  actor: Pick<Member, 'id' | 'role'>,
+  { published, editTaskId }: Pick<MediaFile, 'published' | 'editTaskId'>,
+  tasks: { id: string; editorId: string | null }[],
+) =>
+  isOwner(actor) ||
+  (!published && tasks.some((task) => task.id === editTaskId && worksTask(actor, task)));
 
 /** The order after `moved` is put down on `target`: behind it going forward, ahead going back. */
 export function orderAfterMove(order: string[], moved: string[], target: string) {

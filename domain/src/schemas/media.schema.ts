@@ -48,8 +48,8 @@ export const tourLink = z.object({
 });
 export type TourLink = z.infer<typeof tourLink>;
 
+/** What a gallery has beside the job's `files`, which are in gallery order. */
 export const jobGallery = z.object({
-  files: z.array(mediaFile),
   coverId: id.nullable(),
   tourLinks: z.array(tourLink),
   /** When the client was last told of the gallery. */

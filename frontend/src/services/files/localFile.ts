@@ -3,6 +3,8 @@ export interface LocalFile {
   name: string;
   bytes: number;
   contentType: string;
+  /** With the name and size, it shows that a file chosen again is the same one. */
+  modifiedAt?: number;
   uri: string;
   blob?: Blob;
 }

@@ -4,8 +4,8 @@ import * as ImagePicker from 'expo-image-picker';
 import type { LocalFile } from './localFile';
 import { sizeOf } from './readFile';
 
-function describe(
-  asset: { uri: string; mimeType?: string; file?: Blob },
+export function describeFile(
+  asset: { uri: string; mimeType?: string; file?: Blob; lastModified?: number },
   name?: string | null,
 ): LocalFile {
   const source = { uri: asset.uri, blob: asset.file };
@@ -14,6 +14,7 @@ function describe(
     name: name ?? asset.uri.slice(asset.uri.lastIndexOf('/') + 1),
     bytes: sizeOf(source),
     contentType: asset.mimeType ?? '',
+    modifiedAt: asset.lastModified,
   };
 }
 
@@ -28,11 +29,11 @@ export async function pickFromLibrary(
     );
   }
   const { assets } = await ImagePicker.launchImageLibraryAsync({ ...options, quality: 1 });
-  return (assets ?? []).map((asset) => describe(asset, asset.fileName));
+  return (assets ?? []).map((asset) => describeFile(asset, asset.fileName));
 }
 
 /** Empty if the user backs out. Any type can be chosen, since phones misreport them. */
 export async function pickDocuments(options: { multiple: boolean }) {
   const { assets } = await getDocumentAsync({ ...options, base64: false });
-  return (assets ?? []).map((asset) => describe(asset, asset.name));
+  return (assets ?? []).map((asset) => describeFile(asset, asset.name));
 }

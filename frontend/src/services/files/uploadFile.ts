@@ -27,6 +27,12 @@ async function begin(api: ApiClient, { name, bytes, contentType }: LocalFile, up
   return api.call('startUpload', { name, bytes, contentType });
 }
 
+async function readExactly(file: LocalFile, offset: number, length: number) {
+  const chunk = await readChunk(file, offset, length).catch(() => undefined);
+  if (chunk && ('size' in chunk ? chunk.size : chunk.length) === length) return chunk;
+  throw new Refusal('FILE_UNREADABLE', `${file.name} can no longer be read. Choose it again.`);
+}
+
 async function sendInTime(
   api: ApiClient,
   uploadId: string,
@@ -55,9 +61,7 @@ export async function uploadFile(api: ApiClient, file: LocalFile, options: Uploa
 
   while (offset < file.bytes) {
     options.onProgress?.({ uploadId, offset });
-    const chunk = await readChunk(file, offset, Math.min(size, file.bytes - offset)).catch(() => {
-      throw new Refusal('FILE_UNREADABLE', `${file.name} can no longer be read. Choose it again.`);
-    });
+    const chunk = await readExactly(file, offset, Math.min(size, file.bytes - offset));
     if (options.signal?.aborted) throw new Refusal('CANCELLED', 'The upload was cancelled.');
 
     const began = Date.now();

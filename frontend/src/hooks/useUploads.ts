@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { unpauseUploads } from '../store/uploadQueue';
+import { hasFailed, isPaused } from '../store/uploads.slice';
+import { useCloseWarning } from './useLeaveWarning';
+
+const PAUSE_MS = 5000;
+
+export const useUploads = () => useAppSelector((state) => state.uploads);
+
+/** Whether a file chosen for the task has yet to arrive. One that failed counts until dismissed. */
+export const useIsUploading = (editTaskId: string) =>
+  useAppSelector((state) => state.uploads.some(({ target }) => target.editTaskId === editTaskId));
+
+/** Carries the queue on after a restart or a lost connection. */
+export function useUploadUpkeep() {
+  const dispatch = useAppDispatch();
+  const uploads = useUploads();
+  const paused = uploads.some(isPaused);
+  useCloseWarning(!uploads.every(hasFailed));
+
+  useEffect(() => dispatch(unpauseUploads()), [dispatch]);
+  useEffect(() => {
+    if (!paused) return;
+    const timer = setInterval(() => dispatch(unpauseUploads()), PAUSE_MS);
+    return () => clearInterval(timer);
+  }, [paused, dispatch]);
+}

@@ -1,0 +1,80 @@
+import { isOwner, type JobDetail, type JobGallery } from '@dormer/domain';
+import { StyleSheet, View } from 'react-native';
+import { Page } from '../../components/common/Page';
+import { Inline, Stack } from '../../components/common/Stack';
+import { EmptyState, Loaded } from '../../components/common/States';
+import { DeliveryCard } from '../../components/media/DeliveryCard';
+import { GalleryBar } from '../../components/media/GalleryBar';
+import { GalleryGrid } from '../../components/media/GalleryGrid';
+import { TourLinksCard } from '../../components/media/TourLinksCard';
+import { useArranging } from '../../components/media/useArranging';
+import { ShareLinkCard } from '../../components/share/ShareLinkCard';
+import { UploadFinals } from '../../components/uploads/UploadFinals';
+import { useMembership } from '../../hooks/useMembership';
+import { useRead } from '../../hooks/useRead';
+import { useWidth } from '../../hooks/useWidth';
+import type { ScreenProps } from '../../navigation/screen';
+
+export default function GalleryScreen({ route }: ScreenProps<'Gallery'>) {
+  const { id } = route.params;
+  const jobReading = useRead('getJob', { id });
+  const galleryReading = useRead('getJobGallery', { id });
+  return (
+    <Loaded from={jobReading}>
+      {(job) => (
+        <Loaded from={galleryReading}>
+          {(gallery) => <Gallery job={job} gallery={gallery} />}
+        </Loaded>
+      )}
+    </Loaded>
+  );
+}
+
+function Gallery({ job, gallery }: { job: JobDetail; gallery: JobGallery }) {
+  const { isDesk } = useWidth();
+  const owns = isOwner(useMembership().member);
+  const arranging = useArranging(job);
+
+  const above = (
+    <>
+      <DeliveryCard job={job} gallery={gallery} />
+      {owns && <UploadFinals jobId={job.id} />}
+    </>
+  );
+  const below = (
+    <>
+      <TourLinksCard jobId={job.id} links={gallery.tourLinks} />
+      <ShareLinkCard job={job} />
+    </>
+  );
+  return (
+    <Inline fill gap="none" style={styles.panes}>
+      <Stack fill gap="none">
+        {owns && job.files.length > 0 && <GalleryBar jobId={job.id} arranging={arranging} />}
+        <GalleryGrid
+          arranging={arranging}
+          coverId={gallery.coverId}
+          header={!isDesk && above}
+          footer={!isDesk && below}
+          empty={
+            <EmptyState
+              icon="image-multiple-outline"
+              title="No finals yet"
+              message={`They appear here as ${owns ? 'you or your editors' : 'editors'} upload them.`}
+            />
+          }
+        />
+      </Stack>
+      {isDesk && (
+        <View style={styles.side}>
+          <Page>
+            {above}
+            {below}
+          </Page>
+        </View>
+      )}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ panes: { alignItems: 'stretch' }, side: { width: 400 } });

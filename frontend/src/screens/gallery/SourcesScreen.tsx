@@ -1,0 +1,75 @@
+import { runsShoot, showBytes, showWhen, type SourceFile } from '@dormer/domain';
+import { IconButton } from '../../components/common/Button';
+import { useConfirm } from '../../components/common/Confirm';
+import { PagedList } from '../../components/common/PagedList';
+import { Row } from '../../components/common/Row';
+import { EmptyState } from '../../components/common/States';
+import { Txt } from '../../components/common/Txt';
+import { useMembership, usePermissions } from '../../hooks/useMembership';
+import { usePerform } from '../../hooks/usePerform';
+import { usePages, useRead } from '../../hooks/useRead';
+import type { ScreenProps } from '../../navigation/screen';
+import { saveFile } from '../../services/files/saveFile';
+
+export default function SourcesScreen({ route, navigation }: ScreenProps<'Sources'>) {
+  const { id } = route.params;
+  const { member, company } = useMembership();
+  const { can } = usePermissions();
+  const perform = usePerform();
+  const confirm = useConfirm();
+  const job = useRead('getJob', { id }).data;
+
+  async function remove({ id, name }: SourceFile) {
+    const question = {
+      title: `Delete ${name}?`,
+      message: 'This cannot be undone.',
+      action: 'Delete',
+    };
+    if (await confirm(question)) await perform('removeSource', { id });
+  }
+
+  return (
+    <PagedList
+      from={usePages('listSources', { id })}
+      header={
+        job && (
+          <Txt kind="cardTitle" role="heading" aria-level={2}>
+            {job.address}
+          </Txt>
+        )
+      }
+      empty={
+        <EmptyState
+          icon="camera-burst"
+          title="No source files"
+          message="The photographer uploads them on the job."
+          action={{ label: 'Open the job', onPress: () => navigation.popTo('Job', { id }) }}
+        />
+      }
+      renderItem={(source) => (
+        <Row
+          icon="file-outline"
+          title={source.name}
+          subtitle={`${showBytes(source.bytes)} · ${showWhen(source.createdAt, company.timeZone)}`}
+          control={
+            <>
+              <IconButton
+                icon="download"
+                label={`Download ${source.name}`}
+                onPress={() => saveFile(source.downloadUrl)}
+              />
+              {job && runsShoot(member, job) && (
+                <IconButton
+                  icon="delete-outline"
+                  label={`Delete ${source.name}`}
+                  disabled={!can('removeSource')}
+                  onPress={() => remove(source)}
+                />
+              )}
+            </>
+          }
+        />
+      )}
+    />
+  );
+}
