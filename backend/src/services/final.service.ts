@@ -9,7 +9,7 @@ import {
   worksTask,
   type Parsed,
 } from '@dormer/domain';
-import { fileTypeFromStream } from 'file-type';
+import { fileTypeFromStream } from 'file-type/node';
 import type { CompanyContext, MemberContext } from '../context';
 import * as finalModel from '../models/final.model';
 import type { FinalRow } from '../models/final.model';

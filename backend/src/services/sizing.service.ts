@@ -50,7 +50,7 @@ async function storeSizes(ctx: CompanyContext, final: FinalRow): Promise<FinalCh
 
 /** Only a refusal is the picture's fault. Anything else is thrown, for the queue to try again. */
 export async function sizeFinal(ctx: CompanyContext, id: string) {
-  const final = await finalModel.openTry(ctx, id, ctx.now());
+  const final = await finalModel.openTry(ctx, id);
   if (!final) return;
   try {
     await record(ctx, final, await storeSizes(ctx, final));
