@@ -2,8 +2,14 @@ import { sql } from 'kysely';
 import { ofCompany } from './job.model';
 import type { Tenant } from './query';
 
-/** The live shoots that start in a span of instants. `to` is the first that is left out. */
-function starting(tenant: Tenant, from: string, to: string, photographerId?: string) {
+/** `from` and `to` are instants, and `to` is the first that is left out. */
+interface Span {
+  from: string;
+  to: string;
+  photographerId?: string;
+}
+
+function startingIn(tenant: Tenant, { from, to, photographerId }: Span) {
   const query = ofCompany(tenant)
     .where('jobs.startAt', '>=', from)
     .where('jobs.startAt', '<', to)
@@ -12,15 +18,12 @@ function starting(tenant: Tenant, from: string, to: string, photographerId?: str
   return photographerId ? query.where('jobs.photographerId', '=', photographerId) : query;
 }
 
-export const listShoots = (...span: Parameters<typeof starting>) =>
-  starting(...span)
-    .orderBy('jobs.startAt')
-    .orderBy('jobs.id')
-    .execute();
+export const listShoots = (tenant: Tenant, span: Span) =>
+  startingIn(tenant, span).orderBy('jobs.startAt').orderBy('jobs.id').execute();
 
 /** Counts shoots by day, given the instant at which each day starts. The first day is 1. */
-export const countByDay = (dayStarts: string[], ...span: Parameters<typeof starting>) =>
-  starting(...span)
+export const countByDay = (tenant: Tenant, span: Span, dayStarts: string[]) =>
+  startingIn(tenant, span)
     .clearSelect()
     .select(({ fn }) => [
       sql<number>`width_bucket(start_at, ${dayStarts}::timestamptz[])`.as('dayNumber'),

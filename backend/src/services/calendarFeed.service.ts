@@ -60,11 +60,10 @@ async function asSubscriber(ctx: Context, id: string, key: string) {
 /** An owner's feed has the whole company's shoots, and a photographer's their own. */
 export async function readFeed(base: Context, id: string, key: string) {
   const ctx = found(await asSubscriber(base, id, key), 'calendar');
-  const shoots = await scheduleModel.listShoots(
-    ctx,
-    addMinutes(ctx.now(), -DAYS_BACK * DAY_MINUTES),
-    addMinutes(ctx.now(), DAYS_AHEAD * DAY_MINUTES),
-    isOwner(ctx.member) ? undefined : ctx.member.id,
-  );
+  const shoots = await scheduleModel.listShoots(ctx, {
+    from: addMinutes(ctx.now(), -DAYS_BACK * DAY_MINUTES),
+    to: addMinutes(ctx.now(), DAYS_AHEAD * DAY_MINUTES),
+    photographerId: isOwner(ctx.member) ? undefined : ctx.member.id,
+  });
   return shootCalendar(ctx, shoots);
 }

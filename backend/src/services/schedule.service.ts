@@ -22,20 +22,19 @@ import { availabilityOf } from './availability.service';
 import { driveTimes } from './drive.service';
 import { getMember, listMembers } from './member.service';
 
-const firstOfMonth = (day: string) => `${day.slice(0, 7)}-01`;
+const WEEK_DAYS = 7;
+const DAYS_COUNTED = WEEK_DAYS + 31 + WEEK_DAYS;
 
 export async function countShootsInMonth(
   ctx: CompanyContext,
   { day, photographerId }: Parsed<'getScheduleMonth'>,
 ) {
-  const startOf = (each: string) => startOfDay(each, ctx.company.timeZone);
-  const first = firstOfMonth(day);
+  const first = addDays(`${day.slice(0, 7)}-01`, -WEEK_DAYS);
+  const startOf = (index: number) => startOfDay(addDays(first, index), ctx.company.timeZone);
   const counts = await scheduleModel.countByDay(
-    Array.from({ length: 31 }, (_, index) => startOf(addDays(first, index))),
     ctx,
-    startOf(first),
-    startOf(firstOfMonth(addDays(first, 31))),
-    photographerId,
+    { from: startOf(0), to: startOf(DAYS_COUNTED), photographerId },
+    Array.from({ length: DAYS_COUNTED }, (_, index) => startOf(index)),
   );
   return counts.map(({ dayNumber, shoots }) => ({ day: addDays(first, dayNumber - 1), shoots }));
 }
@@ -43,7 +42,10 @@ export async function countShootsInMonth(
 /** The company's shoots on a day, and the route through their own for any of `members`. */
 export async function routesOn(ctx: CompanyContext, day: string, members: MemberRow[]) {
   const zone = ctx.company.timeZone;
-  const shoots = await scheduleModel.listShoots(ctx, startOfDay(day, zone), endOfDay(day, zone));
+  const shoots = await scheduleModel.listShoots(ctx, {
+    from: startOfDay(day, zone),
+    to: endOfDay(day, zone),
+  });
   const shootsOf = ({ id }: MemberRow) => shoots.filter((job) => job.photographerId === id);
   const drive = await driveTimes(
     ctx,

@@ -35,8 +35,11 @@ export function addTimeOff(ctx: MemberContext, draft: Parsed<'addTimeOff'>) {
     await checkRoom(tx, memberId);
     const added = await availabilityModel.insertTimeOff(tx, draft);
 
-    const span = [startOfDay(firstDay, zone), endOfDay(lastDay, zone)] as const;
-    const shoots = await scheduleModel.listShoots(tx, ...span, memberId);
+    const shoots = await scheduleModel.listShoots(tx, {
+      from: startOfDay(firstDay, zone),
+      to: endOfDay(lastDay, zone),
+      photographerId: memberId,
+    });
     const bookedShoots = shoots.filter(({ stage }) => stage === 'pending').length;
     const clash = bookedShoots > 0 ? `, with ${plural(bookedShoots, 'shoot')} still booked` : '';
     await notify(tx, 'owners', {

@@ -20,7 +20,7 @@ export const scheduleContracts = {
   getScheduleMonth: {
     method: 'GET',
     path: '/schedule/month',
-    summary: 'The number of shoots on each day of the month that `day` is in',
+    summary: 'The number of shoots on each day in the month of `day`, and a week either side',
     access: ['owner', 'photographer'],
     input: z.object({ day, photographerId: id.optional() }),
     output: z.object({ days: z.array(z.object({ day, shoots: z.int() })) }),

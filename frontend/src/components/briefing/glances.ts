@@ -45,7 +45,7 @@ function atEdits(edits: Briefing['edits'], now: string): Glance {
 
 function atNumbers(numbers: OwnerNumbers, currency: string): Glance[] {
   const percent = goalPercent(numbers);
-  const progress = percent === null ? 'this year' : `is ${percent}% of the goal`;
+  const progress = percent === null ? '' : `, ${percent}% of the goal`;
   return [
     {
       icon: 'weather-sunset-up',
@@ -54,7 +54,7 @@ function atNumbers(numbers: OwnerNumbers, currency: string): Glance[] {
     },
     {
       icon: 'chart-line',
-      title: `${showMoney(numbers.paidThisYear, currency)} ${progress}`,
+      title: `${showMoney(numbers.paidThisYear, currency)} this year${progress}`,
       detail: showMoneyNews(numbers, currency),
     },
   ];

@@ -1,5 +1,6 @@
 import { managesHoursOf, plural, showSpan, type CrewDay } from '@dormer/domain';
 import { useMembership } from '../../hooks/useMembership';
+import { useWidth } from '../../hooks/useWidth';
 import { useGo } from '../../navigation/screen';
 import { Avatar } from '../common/Avatar';
 import { Row } from '../common/Row';
@@ -8,12 +9,12 @@ import { Row } from '../common/Row';
 export function CrewHeading({ crewDay }: { crewDay: CrewDay }) {
   const go = useGo();
   const { member, company } = useMembership();
+  const { isDesk } = useWidth();
   const { memberId, name, hours, hasTimeOff, stops } = crewDay;
 
   if (!memberId || !name) {
     return (
       <Row
-        icon="account-question-outline"
         tone={name ? undefined : 'warning'}
         title={name ?? 'No photographer'}
         subtitle={name ? 'No longer shoots' : `${plural(stops.length, 'shoot')} to assign`}
@@ -25,7 +26,7 @@ export function CrewHeading({ crewDay }: { crewDay: CrewDay }) {
   const off = `${hasTimeOff ? 'Time off' : 'Day off'}${isBookedWhileOff ? ', but booked' : ''}`;
   return (
     <Row
-      leading={<Avatar name={name} />}
+      leading={!isDesk && <Avatar name={name} />}
       title={name}
       tone={isBookedWhileOff ? 'warning' : undefined}
       subtitle={hours ? showSpan(hours, company.timeZone) : off}

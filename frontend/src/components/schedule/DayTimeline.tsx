@@ -10,7 +10,7 @@ import { CrewHeading } from './CrewHeading';
 import { HOUR_HEIGHT, sideBySide, timeAxis, type TimeAxis } from './timeline';
 import { TimelineStop } from './TimelineStop';
 
-const LANE_WIDTH = 250;
+const LANE_WIDTH = 188;
 const TRACK_WIDTH = 150;
 
 /** The day at a desk: a lane for each photographer, against the hours. */

@@ -1,8 +1,8 @@
 import { plural } from '@dormer/domain';
 import { useState } from 'react';
-import { useRead } from '../../hooks/useRead';
 import { MonthGrid } from '../calendar/MonthGrid';
 import { Section } from '../common/Section';
+import { useShootCounts } from './useShootCounts';
 
 interface Props {
   day: string;
@@ -12,17 +12,12 @@ interface Props {
 
 /** A month with a dot on each day that has shoots. */
 export function MonthCard({ day, photographerId, onPick }: Props) {
-  const [month, setMonth] = useState<string>();
-  const { data } = useRead('getScheduleMonth', month ? { day: month, photographerId } : null);
-  const marks = data?.days.map((each) => [each.day, plural(each.shoots, 'shoot')]) ?? [];
+  const [month, setMonth] = useState(day);
+  const counts = useShootCounts(month, photographerId);
+  const marks = Object.fromEntries(counts.map((each) => [each.day, plural(each.shoots, 'shoot')]));
   return (
     <Section>
-      <MonthGrid
-        selected={day}
-        marks={Object.fromEntries(marks)}
-        onPick={onPick}
-        onMonth={setMonth}
-      />
+      <MonthGrid selected={day} marks={marks} onPick={onPick} onMonth={setMonth} />
     </Section>
   );
 }

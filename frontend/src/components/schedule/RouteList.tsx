@@ -1,6 +1,7 @@
 import { showLeg, showShortfall, showSpan, type DriveLeg, type RouteStop } from '@dormer/domain';
 import { Fragment } from 'react';
 import { useMembership } from '../../hooks/useMembership';
+import { useWaitingMoves } from '../../hooks/useMoves';
 import { useGo } from '../../navigation/screen';
 import { radius, space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
@@ -43,6 +44,7 @@ function StopCard({ stop }: { stop: RouteStop }) {
   const go = useGo();
   const styles = useStyles();
   const { timeZone } = useMembership().company;
+  const withMoves = useWaitingMoves();
   const services = stop.lines.map(({ name }) => name).join(', ');
   return (
     <Touchable onPress={() => go.navigate('Job', { id: stop.id })} style={styles.stop}>
@@ -50,7 +52,7 @@ function StopCard({ stop }: { stop: RouteStop }) {
         <Txt kind="small" bold tone="info">
           {showSpan(stop, timeZone)}
         </Txt>
-        <StagePill job={stop} />
+        <StagePill job={withMoves(stop)} />
       </Inline>
       <Txt kind="label">{stop.address}</Txt>
       <Fact icon="account-tie-outline">{stop.clientName}</Fact>

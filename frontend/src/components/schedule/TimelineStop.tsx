@@ -26,10 +26,10 @@ export function TimelineStop({ stop, axis }: { stop: RouteStop; axis: TimeAxis }
   const { text, tint } = usePalette().tones[tone];
 
   const place = axis.place(stop);
-  const when = `${showSpan(stop, timeZone)} · ${STAGE_LABELS[stage]}`;
+  const when = showSpan(stop, timeZone) + (stage === 'pending' ? '' : `, ${STAGE_LABELS[stage]}`);
   const drive = leg && showLeg(leg, timeZone);
   const late = isTight && `${showDuration(leg.shortByMin)} short for the drive`;
-  const lines = [stop.address, when, late, drive, stop.clientName].filter(Boolean);
+  const details = [when, late, drive, stop.clientName].filter(Boolean);
   const name = [stop.address, when, drive, isTight && showShortfall(leg)].filter(Boolean);
   return (
     <>
@@ -47,11 +47,16 @@ export function TimelineStop({ stop, axis }: { stop: RouteStop; axis: TimeAxis }
         onPress={() => go.navigate('Job', { id: stop.id })}
         style={[styles.block, place, { backgroundColor: tint, borderColor: text }]}
       >
-        {lines.slice(0, Math.max(Math.floor(place.height / LINE_HEIGHT), 1)).map((line, index) => (
-          <Txt key={index} kind="caption" bold={index === 0} tone={tone} numberOfLines={1}>
-            {line}
+        <Txt
+          kind="caption"
+          tone={tone}
+          numberOfLines={Math.max(Math.floor(place.height / LINE_HEIGHT), 1)}
+        >
+          <Txt kind="caption" tone={tone} bold>
+            {stop.address}
           </Txt>
-        ))}
+          {details.map((line) => `\n${line}`)}
+        </Txt>
       </Touchable>
     </>
   );

@@ -6,20 +6,24 @@ import { useTodaysBriefing } from '../../components/briefing/useTodaysBriefing';
 import { Page } from '../../components/common/Page';
 import { EmptyState, Loaded } from '../../components/common/States';
 import { Txt } from '../../components/common/Txt';
+import { DayByCrew } from '../../components/schedule/DayByCrew';
 import { useMembership } from '../../hooks/useMembership';
+import { useWidth } from '../../hooks/useWidth';
 import type { ScreenProps } from '../../navigation/screen';
 
 export function BriefingScreen({ navigation }: ScreenProps<'Briefing'>) {
   const { member } = useMembership();
+  const { isDesk } = useWidth();
   const ahead = canShoot(member) ? 'Schedule' : 'EditorDay';
   return (
     <Loaded from={useTodaysBriefing()}>
       {({ day, route, edits, numbers }) => (
-        <Page>
+        <Page width={numbers ? 'wide' : 'medium'}>
           <Txt kind="title">Today, {showWeekday(day)}</Txt>
           {route.length > 0 && <RouteCard route={route} />}
           {edits.length > 0 && <EditsDueCard edits={edits} />}
           {numbers && <OwnerFigures numbers={numbers} />}
+          {isDesk && !!numbers?.shoots && <DayByCrew day={day} />}
           {!numbers && route.length + edits.length === 0 && (
             <EmptyState
               icon="weather-sunny"

@@ -1,6 +1,6 @@
+import { lazy } from 'react';
 import type { Screens } from '../../navigation/screen';
 import { BriefingScreen } from './BriefingScreen';
-import { InboxScreen } from './InboxScreen';
 
 declare module '../../navigation/screen' {
   interface ScreenParams {
@@ -11,5 +11,5 @@ declare module '../../navigation/screen' {
 
 export const briefingScreens: Screens = {
   Briefing: { component: BriefingScreen, title: 'Briefing', path: 'briefing' },
-  Inbox: { component: InboxScreen, title: 'Inbox', path: 'inbox' },
+  Inbox: { component: lazy(() => import('./InboxScreen')), title: 'Inbox', path: 'inbox' },
 };

@@ -53,7 +53,7 @@ function HoursForm({ memberId, timeOff, ...saved }: Availability) {
         {person && <Row leading={<Avatar name={person.name} />} title={person.name} />}
         <SwitchField
           label="Takes online bookings"
-          hint="When this is off, only an owner can give them a shoot."
+          hint="When this is off, shoots come only from an owner."
           {...draft.field('takesBookings')}
         />
       </Section>

@@ -1,67 +1,68 @@
 import { day as plainDay, isOwner } from '@dormer/domain';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { DayPager } from '../../components/calendar/DayPager';
 import { CreateButton } from '../../components/common/Button';
 import { Chip, ChipBar } from '../../components/common/Chips';
-import { FOOT_ROOM } from '../../components/common/Page';
+import { Page } from '../../components/common/Page';
 import { Stack } from '../../components/common/Stack';
-import { Loaded } from '../../components/common/States';
 import { CrewChips } from '../../components/schedule/CrewChips';
-import { DayAgenda } from '../../components/schedule/DayAgenda';
-import { DayBar } from '../../components/schedule/DayBar';
-import { DayTimeline } from '../../components/schedule/DayTimeline';
+import { DayByCrew } from '../../components/schedule/DayByCrew';
 import { MonthCard } from '../../components/schedule/MonthCard';
 import { ScheduleLinks } from '../../components/schedule/ScheduleLinks';
+import { useShootCounts } from '../../components/schedule/useShootCounts';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
-import { useRead } from '../../hooks/useRead';
 import { useToday } from '../../hooks/useToday';
 import { useWidth } from '../../hooks/useWidth';
 import type { ScreenProps } from '../../navigation/screen';
 import { space } from '../../styles/theme';
+import { themedStyles } from '../../styles/themedStyles';
 
 export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
+  const styles = useStyles();
   const { member } = useMembership();
   const { may, can } = usePermissions();
   const { isDesk } = useWidth();
   const day = plainDay.catch(useToday()).parse(route.params?.day);
   const pick = (picked: string) => navigation.setParams({ day: picked });
   const [photographerId, setPhotographerId] = useState(isOwner(member) ? undefined : member.id);
-  const [wantsMonth, setWantsMonth] = useState(true);
-  const schedule = useRead('getScheduleDay', { day });
+  const [wantsMonth, setWantsMonth] = useState(false);
+  const counts = useShootCounts(day, photographerId);
+  const countOn = (asked: string) => counts.find((each) => each.day === asked)?.shoots ?? 0;
 
+  const month = <MonthCard day={day} photographerId={photographerId} onPick={pick} />;
   return (
-    <Stack fill gap="none" style={styles.screen}>
-      <ChipBar>
-        {!isDesk && (
-          <Chip
-            icon="calendar-month-outline"
-            label="Month"
-            selected={wantsMonth}
-            onPress={() => setWantsMonth(!wantsMonth)}
-          />
-        )}
-        <CrewChips value={photographerId} onChange={setPhotographerId} />
-      </ChipBar>
-      <ScrollView contentContainerStyle={[styles.page, isDesk && styles.columns]}>
-        {(isDesk || wantsMonth) && (
-          <Stack style={isDesk && styles.side}>
-            <MonthCard day={day} photographerId={photographerId} onPick={pick} />
-            {isDesk && <ScheduleLinks />}
-          </Stack>
-        )}
-        <Stack fill={isDesk} gap="sm">
-          <DayBar day={day} onPick={pick} />
-          <Loaded from={schedule}>
-            {({ crew }) => {
-              const chosen = crew.filter(
-                ({ memberId }) => !photographerId || memberId === photographerId,
-              );
-              return isDesk ? <DayTimeline day={day} crew={chosen} /> : <DayAgenda crew={chosen} />;
-            }}
-          </Loaded>
-        </Stack>
-        {!isDesk && <ScheduleLinks />}
-      </ScrollView>
+    <View style={styles.screen}>
+      {isDesk && (
+        <View style={styles.side}>
+          <Page>
+            {month}
+            <ScheduleLinks />
+          </Page>
+        </View>
+      )}
+      <Stack fill gap="none">
+        <View style={styles.filters}>
+          <ChipBar>
+            {!isDesk && (
+              <Chip
+                icon="calendar-month-outline"
+                label="Month"
+                selected={wantsMonth}
+                onPress={() => setWantsMonth(!wantsMonth)}
+              />
+            )}
+            <CrewChips value={photographerId} onChange={setPhotographerId} />
+          </ChipBar>
+        </View>
+        <DayPager day={day} onChange={pick} countOn={countOn}>
+          <Page width="wide">
+            {!isDesk && wantsMonth && month}
+            <DayByCrew day={day} photographerId={photographerId} />
+            {!isDesk && <ScheduleLinks />}
+          </Page>
+        </DayPager>
+      </Stack>
       {may('createJob') && (
         <CreateButton
           label="New job"
@@ -71,13 +72,12 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
           }
         />
       )}
-    </Stack>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { paddingTop: space.sm },
-  page: { padding: space.md, paddingTop: space.sm, paddingBottom: FOOT_ROOM, gap: space.md },
-  columns: { flexDirection: 'row', alignItems: 'flex-start' },
-  side: { width: 340 },
-});
+const useStyles = themedStyles((palette) => ({
+  screen: { flex: 1, flexDirection: 'row' },
+  side: { width: 372, borderRightWidth: StyleSheet.hairlineWidth, borderColor: palette.divider },
+  filters: { paddingTop: space.xs, backgroundColor: palette.card },
+}));
