@@ -32,6 +32,7 @@ CREATE TABLE companies (
   booking_notice_hours integer NOT NULL DEFAULT 0,
   change_cutoff_hours integer NOT NULL DEFAULT 24,
   default_drive_min integer NOT NULL DEFAULT 20,
+  setup_done text[] NOT NULL DEFAULT '{}',
   created_at timestamptz(3) NOT NULL
 );
 

@@ -1,4 +1,5 @@
 // The demo company, in Austin. Its people and street numbers are invented.
+import { SETUP_STEPS } from '@dormer/domain';
 
 export const DEMO_SLUG = 'live-oak-media';
 
@@ -18,6 +19,7 @@ export const SETTINGS = {
   paymentUrl: 'https://pay.liveoak.example',
   paymentInstructions: 'Pay by card with the link, or send a check to PO Box 41, Austin, TX 78701.',
   bookingNoticeHours: 12,
+  setupDone: [...SETUP_STEPS],
 };
 
 export const CREW = [

@@ -25,6 +25,11 @@ test('creating a company makes its owner, a 14-day trial and an empty pipeline w
 
   await expect(shown(page, 'Create your first job or import')).toBeVisible();
   await inspect(page, 'pipeline-empty');
+
+  await press(page, /^Copy your portal’s link/);
+  await expect(button(page, 'Copy your portal’s link Done')).toBeVisible();
+  await press(page, 'Hide');
+  await expect(shown(page, 'Get set up')).toHaveCount(0);
 });
 
 test('a wrong code shows the reason, a link survives signing in, and signing out sticks', async ({

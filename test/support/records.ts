@@ -1,4 +1,10 @@
-import { PIPELINE_STAGES, type JobDetail, type Output, type Role } from '@dormer/domain';
+import {
+  PIPELINE_STAGES,
+  SETUP_STEPS,
+  type JobDetail,
+  type Output,
+  type Role,
+} from '@dormer/domain';
 
 const newId = () => crypto.randomUUID();
 const companyId = newId();
@@ -39,6 +45,7 @@ export function meAs(role: Role, company = {}): Output<'getMe'> {
       bookingNoticeHours: 0,
       changeCutoffHours: 24,
       defaultDriveMin: 20,
+      setupDone: [...SETUP_STEPS],
       ...company,
     },
   };

@@ -24,6 +24,9 @@ export const portalSlug = text(60)
 /** The input of every portal call starts from this. */
 export const onPortal = z.object({ slug: text(100).toLowerCase() });
 
+export const SETUP_STEPS = ['services', 'crew', 'import', 'portal'] as const;
+export type SetupStep = (typeof SETUP_STEPS)[number];
+
 export const companySettings = z.object({
   name: requiredText(120, 'Enter the company’s name'),
   timeZone: requiredText(64, 'Choose a time zone'),
@@ -52,6 +55,8 @@ export const companySettings = z.object({
   bookingNoticeHours: wholeNumber(0, 720),
   changeCutoffHours: wholeNumber(0, 720),
   defaultDriveMin: wholeNumber(0, 240),
+  /** The steps of a new owner's checklist that were done or waved away. */
+  setupDone: z.array(z.enum(SETUP_STEPS)).max(SETUP_STEPS.length),
 });
 
 export const companyDraft = companySettings
@@ -83,5 +88,6 @@ export const company = z.object({
   bookingNoticeHours: z.int(),
   changeCutoffHours: z.int(),
   defaultDriveMin: z.int(),
+  setupDone: z.array(z.string()),
 });
 export type Company = z.infer<typeof company>;

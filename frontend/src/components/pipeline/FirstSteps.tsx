@@ -4,6 +4,7 @@ import { Button } from '../common/Button';
 import { Page } from '../common/Page';
 import { Section } from '../common/Section';
 import { EmptyState } from '../common/States';
+import { SetupChecklist } from './SetupChecklist';
 
 /** The pipeline before there is any job. */
 export function FirstSteps() {
@@ -40,6 +41,7 @@ export function FirstSteps() {
           />
         </EmptyState>
       </Section>
+      <SetupChecklist />
     </Page>
   );
 }

@@ -11,6 +11,7 @@ import {
   PipelineFilters,
   useJobFilter,
 } from '../../components/pipeline/PipelineFilters';
+import { SetupChecklist } from '../../components/pipeline/SetupChecklist';
 import { usePermissions } from '../../hooks/useMembership';
 import { useRead } from '../../hooks/useRead';
 import type { ScreenProps } from '../../navigation/screen';
@@ -20,10 +21,12 @@ export function PipelineScreen({ navigation }: ScreenProps<'Pipeline'>) {
   const [filters, setFilters] = useState(NO_FILTERS);
   const filter = useJobFilter(filters);
   const pipeline = useRead('getPipeline', filter, { keepPrevious: true });
+  const hasJobs = pipeline.data?.columns.some(({ count }) => count > 0);
   const isNarrowed = !!(filter.q || filter.from || filter.memberId);
 
   return (
     <Stack fill gap="none">
+      {(hasJobs || isNarrowed) && <SetupChecklist folded />}
       <BriefingStrip />
       <PipelineFilters filters={filters} onChange={setFilters} />
       {filters.cancelled ? (
@@ -31,8 +34,7 @@ export function PipelineScreen({ navigation }: ScreenProps<'Pipeline'>) {
       ) : (
         <Loaded from={pipeline}>
           {({ columns }) => {
-            if (columns.some(({ count }) => count > 0))
-              return <Board columns={columns} filter={filter} />;
+            if (hasJobs) return <Board columns={columns} filter={filter} />;
             if (!isNarrowed) return <FirstSteps />;
             return (
               <EmptyState
