@@ -85,7 +85,7 @@ test('through crashes and outages, every acknowledged write is there once and al
 
   for (const id of acknowledged.jobs) {
     await owner.call('publishFiles', { id });
-    const [{ downloads }] = (await studio.client.call('getOwnJob', { id })).files;
+    const [{ downloads }] = (await studio.client.call('getPortalJob', { id })).files;
     const fetched = async (size: string) =>
       Buffer.from(await (await fetch(downloads[size])).arrayBuffer());
     expect(photo.equals(await fetched('original'))).toBe(true);

@@ -55,9 +55,10 @@ test('an upload begun on one process goes on through nginx, in full chunks, and 
     studio,
     (await onSecond.call('completeUpload', { id: uploadId })).fileKey,
   );
-  const job = await client.call('getOwnJob', { id });
+  const job = await client.call('getPortalJob', { id });
   expect(content.equals(await download(job.files[0].downloads.original))).toBe(true);
-  expect((await download(job.archives.original)).includes(content)).toBe(true);
+  const archive = await owner.call('getJobGallery', { id });
+  expect((await download(archive.archiveUrl)).includes(content)).toBe(true);
 });
 
 test('a stop signal lets a request in hand finish', async ({
@@ -175,7 +176,7 @@ test('a backup restores into a server that has the same jobs and files', async (
       await studio.owner.call('listJobs'),
     );
     const { files } = await actor(origin, studio.client.token, studio.company.portalSlug).call(
-      'getOwnJob',
+      'getPortalJob',
       { id },
     );
     expect(content.equals(await download(files[0].downloads.original))).toBe(true);
