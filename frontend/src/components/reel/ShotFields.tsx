@@ -1,5 +1,6 @@
 import { fairHousingFlags, MIN_SHOTS, SHOT_TYPES, type ShotDraft } from '@dormer/domain';
 import { StyleSheet } from 'react-native';
+import { useWidth } from '../../hooks/useWidth';
 import { IconButton } from '../common/Button';
 import { Inline, Stack } from '../common/Stack';
 import { Txt } from '../common/Txt';
@@ -15,6 +16,7 @@ interface Props extends Pick<ReelWriter, 'script'> {
 }
 
 export function ShotFields({ script: { field, set, values }, shot, index }: Props) {
+  const { isPhone } = useWidth();
   const n = index + 1;
   const others = values.shots.filter((_, at) => at !== index);
   const moveTo = (at: number) => set('shots', [...others.slice(0, at), shot, ...others.slice(at)]);
@@ -47,18 +49,26 @@ export function ShotFields({ script: { field, set, values }, shot, index }: Prop
           onPress={() => set('shots', others)}
         />
       </Inline>
-      <TextField label="Subject" kind="long" {...field(`shots.${index}.subject`)} />
+      <Stack gap="sm" style={!isPhone && styles.sideBySide}>
+        <Stack fill={!isPhone}>
+          <TextField label="Subject" kind="long" {...field(`shots.${index}.subject`)} />
+        </Stack>
+        <Inline top style={!isPhone && styles.framing}>
+          <Stack fill>
+            <ChoiceField label="Shot type" options={types} {...field(`shots.${index}.shotType`)} />
+          </Stack>
+          <Stack style={styles.seconds}>
+            <NumberField label="Seconds" {...field(`shots.${index}.seconds`)} />
+          </Stack>
+        </Inline>
+      </Stack>
       <FlagNotice flags={fairHousingFlags(shot.subject)} />
-      <Inline top>
-        <Stack fill>
-          <ChoiceField label="Shot type" options={types} {...field(`shots.${index}.shotType`)} />
-        </Stack>
-        <Stack style={styles.seconds}>
-          <NumberField label="Seconds" {...field(`shots.${index}.seconds`)} />
-        </Stack>
-      </Inline>
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ seconds: { width: 104 } });
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  framing: { width: 300 },
+  seconds: { width: 104 },
+});

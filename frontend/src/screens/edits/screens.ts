@@ -1,3 +1,4 @@
+import { lazy } from 'react';
 import type { Screens } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -9,13 +10,23 @@ declare module '../../navigation/screen' {
 }
 
 export const editsScreens: Screens = {
-  EditQueue: { component: () => null, title: 'Edit Queue', path: 'edits', roles: ['owner'] },
+  EditQueue: {
+    component: lazy(() => import('./EditQueueScreen')),
+    title: 'Edit Queue',
+    path: 'edits',
+    roles: ['owner'],
+  },
   EditorDay: {
-    component: () => null,
+    component: lazy(() => import('./EditorDayScreen')),
     title: 'My edits',
     path: 'my-edits',
     under: 'EditQueue',
     roles: ['owner', 'editor'],
   },
-  Edit: { component: () => null, title: 'Edit', path: 'edits/:id', under: 'EditQueue' },
+  Edit: {
+    component: lazy(() => import('./EditScreen')),
+    title: 'Edit task',
+    path: 'edits/:id',
+    under: 'EditQueue',
+  },
 };

@@ -1,0 +1,82 @@
+import {
+  OPEN_TASK_GROUPS,
+  TASK_STATE_LABELS,
+  taskGroupOf,
+  type EditorLoad,
+  type EditTask,
+  type TaskGroup,
+} from '@dormer/domain';
+import { useState } from 'react';
+import { Chip, ChipBar } from '../../components/common/Chips';
+import { ListBeside } from '../../components/common/Page';
+import { PagedList } from '../../components/common/PagedList';
+import { Stack } from '../../components/common/Stack';
+import { EmptyState } from '../../components/common/States';
+import { Txt } from '../../components/common/Txt';
+import { EditorLoads } from '../../components/edits/EditorLoads';
+import { useOpenTask } from '../../components/edits/useOpenTask';
+import { usePages, useRead } from '../../hooks/useRead';
+
+const groupOf = (task?: EditTask) => task && taskGroupOf(task.state);
+
+export default function EditQueueScreen() {
+  const [group, setGroup] = useState<TaskGroup>();
+  const [editor, setEditor] = useState<EditorLoad>();
+  const queue = useRead('getEditQueue', {}).data;
+  const tasks = usePages('listTasks', { group, editorId: editor?.id });
+  const { cardFor, detail } = useOpenTask(tasks, `${group} ${editor?.id}`);
+
+  const isFiltered = !!(group ?? editor);
+  const loads = isFiltered ? [] : (queue?.editors ?? []);
+  const counts = editor ? undefined : queue?.counts;
+  const groupStarts = tasks.data?.filter((task, at, all) => groupOf(task) !== groupOf(all[at - 1]));
+
+  const list = (
+    <PagedList
+      from={tasks}
+      header={loads.length > 0 ? <EditorLoads editors={loads} onPick={setEditor} /> : undefined}
+      renderItem={(task) => (
+        <Stack gap="sm">
+          {groupStarts?.includes(task) && (
+            <Txt kind="label" muted role="heading" aria-level={2}>
+              {TASK_STATE_LABELS[taskGroupOf(task.state)]}
+            </Txt>
+          )}
+          {cardFor(task)}
+        </Stack>
+      )}
+      empty={
+        isFiltered ? (
+          <EmptyState icon="filter-outline" title="No edits here" message="Try another filter." />
+        ) : (
+          <EmptyState
+            icon="image-check-outline"
+            title="The queue is clear"
+            message="To give an editor work, open a job and add an edit task."
+          />
+        )
+      }
+    />
+  );
+
+  return (
+    <Stack fill gap="none">
+      <ChipBar>
+        {editor && (
+          <Chip selected icon="close" label={editor.name} onPress={() => setEditor(undefined)} />
+        )}
+        <Chip label="All open" selected={!group} onPress={() => setGroup(undefined)} />
+        {OPEN_TASK_GROUPS.map((each) => (
+          <Chip
+            key={each}
+            label={`${TASK_STATE_LABELS[each]}${counts ? ` (${counts[each]})` : ''}`}
+            selected={each === group}
+            onPress={() => setGroup(each)}
+          />
+        ))}
+        <Chip label="Done" selected={group === 'done'} onPress={() => setGroup('done')} />
+      </ChipBar>
+      <ListBeside list={list} detail={detail} />
+    </Stack>
+  );
+}
