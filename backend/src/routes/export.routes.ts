@@ -1,3 +1,7 @@
-import type { Route } from './route';
+import * as exporting from '../controllers/export.controller';
+import { route } from './route';
 
-export const exportRoutes: Route[] = [];
+export const exportRoutes = [
+  route('listExports', exporting.list),
+  route('downloadExport', exporting.download),
+];

@@ -1,3 +1,9 @@
-import type { Route } from './route';
+import * as imports from '../controllers/import.controller';
+import { route } from './route';
 
-export const importRoutes: Route[] = [];
+export const importRoutes = [
+  route('startImport', imports.start),
+  route('previewImport', imports.preview),
+  route('commitImport', imports.commit),
+  route('downloadRejectedRows', imports.downloadRejected),
+];

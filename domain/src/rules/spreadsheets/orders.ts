@@ -1,0 +1,81 @@
+import moment from 'moment-timezone';
+import {
+  IMPORT_ORDER_FIELDS,
+  type DateOrder,
+  type DecimalMark,
+  type ImportedOrder,
+} from '../../schemas/import.schema';
+import { jobDraft } from '../../schemas/job.schema';
+import { text } from '../../schemas/common.schema';
+import { dayOf } from '../calendar';
+import { amountReader } from './amounts';
+import { readSheetDate } from './dates';
+import { fieldText, invalidField, type RowFault, type RowFields } from './fields';
+import { splitOffTime } from './times';
+
+export const IMPORTED_ORDER_MINUTES = 60;
+
+const NOON = 12 * 60;
+const MINUTE_MS = 60_000;
+const CANCELLED = /(?<!not )\b(cancel(l?ed|ad[oa])?|void(ed)?|storniert|annul[eé]e?)(?!\p{L})/iu;
+const serviceName = text(2000);
+
+export interface ImportSetting {
+  currency: string;
+  timeZone: string;
+  now: string;
+}
+
+/** "12 Oak St, Salem, OR 97301" */
+const addressOf = ({ address = [], addressPart = [] }: RowFields) =>
+  [address.join(', '), ...addressPart.map((part) => (/^\d{5}(-\d{4})?$/.test(`${part}`) ? ` ${part}` : `, ${part}`))]
+    .join('')
+    .replace(/\r\n?/g, '\n')
+    .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ');
+
+/** Gives the function that reads a row's order. A row with no order field filled has none. */
+export function orderReader(
+  { currency, timeZone, now }: ImportSetting,
+  dateOrder: DateOrder,
+  decimalMark: DecimalMark,
+) {
+  const readAmount = amountReader(currency, decimalMark);
+  const today = Date.parse(dayOf(now, timeZone));
+  // Asking the zone for its offset is many times quicker than `instantAt`, which parses text.
+  const zone = moment.tz.zone(timeZone);
+
+  function readStart(dateCell: string, timeCell: string) {
+    const date = readSheetDate(dateCell, dateOrder);
+    if (!date) return invalidField('date', dateCell, 'is not a day in the calendar');
+    const time = timeCell ? splitOffTime(timeCell).time : date.time;
+    if (timeCell && !time) return invalidField('time', timeCell, 'is not a time of day');
+
+    // Spreadsheets write midnight for a date that has no time.
+    const isTimed = time && (time.minutes > 0 || time.offset !== undefined);
+    const wallClock = date.midnight + (isTimed ? time.minutes : NOON) * MINUTE_MS;
+    const offset = time?.offset ?? -(zone?.parse(wallClock) ?? 0);
+    const startAt = new Date(wallClock - offset * MINUTE_MS).toISOString();
+    return { startAt, historical: isTimed ? startAt < now : date.midnight < today };
+  }
+
+  return (fields: RowFields): ImportedOrder | RowFault | undefined => {
+    if (!IMPORT_ORDER_FIELDS.some((field) => fields[field])) return undefined;
+    if (!fields.address) return { reason: 'Missing address' };
+    if (!fields.date) return { reason: 'Missing date' };
+
+    const address = addressOf(fields);
+    if (!jobDraft.shape.address.safeParse(address).success) return invalidField('address', address, 'is too long');
+    const service = fields.service?.join(', ') ?? 'Imported order';
+    if (!serviceName.safeParse(service).success) return invalidField('service', service, 'is too long');
+
+    const start = readStart(fieldText(fields.date), fieldText(fields.time));
+    if ('reason' in start) return start;
+    const [amountCell = ''] = fields.amount ?? [];
+    const amount = readAmount(amountCell);
+    if (typeof amount !== 'number') return invalidField('amount', amountCell, amount.fault);
+
+    const isCancelled = fields.cancelled ?? fields.status?.some((cell) => CANCELLED.test(`${cell}`));
+    const liveStage = start.historical ? 'delivered' : 'pending';
+    return { address, service, amount, stage: isCancelled ? 'cancelled' : liveStage, ...start };
+  };
+}
