@@ -5,4 +5,5 @@ export const clientRoutes = [
   route('listClients', client.list),
   route('getClient', client.get),
   route('createClient', client.create),
+  route('updateClient', client.update),
 ];

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { OWNERS, TEAM, type ContractTable } from '../api/contract';
-import { client, clientDraft } from '../schemas/client.schema';
-import { byId, pageOf, paging, text } from '../schemas/common.schema';
+import { client, clientDetail, clientDraft } from '../schemas/client.schema';
+import { byId, id, pageOf, paging, text } from '../schemas/common.schema';
 
 export const clientContracts = {
   listClients: {
@@ -16,11 +16,11 @@ export const clientContracts = {
   getClient: {
     method: 'GET',
     path: '/clients/:id',
-    summary: 'One client',
+    summary: 'A client, with what they have brought in and what they owe',
     access: OWNERS,
     input: byId,
-    output: client,
-    topics: ['client'],
+    output: clientDetail,
+    topics: ['client', 'job', 'invoice'],
   },
   createClient: {
     method: 'POST',
@@ -28,6 +28,15 @@ export const clientContracts = {
     summary: 'Add a client',
     access: OWNERS,
     input: clientDraft,
+    output: client,
+    topics: ['client'],
+  },
+  updateClient: {
+    method: 'PATCH',
+    path: '/clients/:id',
+    summary: 'Change a client. A new e-mail address signs them out of the portal',
+    access: OWNERS,
+    input: clientDraft.partial().extend({ id }),
     output: client,
     topics: ['client'],
   },

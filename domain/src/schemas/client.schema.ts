@@ -19,3 +19,15 @@ export const client = z.object({
   importedFrom: z.string().nullable(),
 });
 export type Client = z.infer<typeof client>;
+
+export const clientDetail = client.extend({
+  /** Without the cancelled ones. */
+  jobCount: z.int(),
+  /** Paid invoices, with their tax, plus `importedRevenue`. */
+  lifetimeRevenue: z.int(),
+  /** The amounts of imported past orders that are neither cancelled nor invoiced here. */
+  importedRevenue: z.int(),
+  /** Invoices that are sent and not yet paid. */
+  unpaid: z.int(),
+});
+export type ClientDetail = z.infer<typeof clientDetail>;

@@ -1,4 +1,5 @@
 import type { Screens } from '../../navigation/screen';
+import { ClientScreen, ClientsScreen } from './ClientsScreen';
 
 declare module '../../navigation/screen' {
   interface ScreenParams {
@@ -8,9 +9,9 @@ declare module '../../navigation/screen' {
 }
 
 export const clientsScreens: Screens = {
-  Clients: { component: () => null, title: 'Clients', path: 'clients', roles: ['owner'] },
+  Clients: { component: ClientsScreen, title: 'Clients', path: 'clients', roles: ['owner'] },
   Client: {
-    component: () => null,
+    component: ClientScreen,
     title: 'Client',
     path: 'clients/:id',
     under: 'Clients',

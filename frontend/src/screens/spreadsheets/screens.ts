@@ -1,3 +1,4 @@
+import { lazy } from 'react';
 import type { Screens } from '../../navigation/screen';
 
 declare module '../../navigation/screen' {
@@ -9,14 +10,14 @@ declare module '../../navigation/screen' {
 
 export const spreadsheetsScreens: Screens = {
   Import: {
-    component: () => null,
+    component: lazy(() => import('./ImportScreen')),
     title: 'Import',
     path: 'import',
     under: 'Settings',
     roles: ['owner'],
   },
   Export: {
-    component: () => null,
+    component: lazy(() => import('./ExportScreen')),
     title: 'Export',
     path: 'export',
     under: 'Settings',

@@ -1,0 +1,60 @@
+import { plural, type ImportResult } from '@dormer/domain';
+import { Linking } from 'react-native';
+import { usePermissions } from '../../hooks/useMembership';
+import { useGo } from '../../navigation/screen';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { Page } from '../common/Page';
+import { Inline } from '../common/Stack';
+import { FigureTile, Tiles } from '../common/Tiles';
+import { Txt } from '../common/Txt';
+import { RejectedRows } from './RejectedRows';
+
+const figure = (count: number) => count.toLocaleString('en-US');
+
+export function ImportOutcome({ result, onRestart }: { result: ImportResult; onRestart(): void }) {
+  const go = useGo();
+  const { can } = usePermissions();
+  const { clientsCreated, clientsMerged, ordersCreated, ordersSkipped, rejected, rejectedUrl } = result;
+  return (
+    <Page>
+      <Txt kind="headline" role="heading" aria-level={2}>
+        {clientsCreated + ordersCreated > 0 ? 'Import finished' : 'Nothing new to add'}
+      </Txt>
+      <Tiles>
+        <FigureTile label="Clients created" value={figure(clientsCreated)} tone="success" />
+        <FigureTile label="Merged" value={figure(clientsMerged)} tone="info" note="Rows with a known e-mail" />
+        <FigureTile
+          label="Orders created"
+          value={figure(ordersCreated)}
+          tone="success"
+          note={ordersSkipped > 0 ? `${plural(ordersSkipped, 'was', 'were')} already here` : undefined}
+        />
+        <FigureTile label="Rejected" value={figure(rejected.length)} tone={rejectedUrl ? 'danger' : undefined} />
+      </Tiles>
+      {ordersCreated > 0 && (
+        <Notice tone="info">
+          Coming shoots are on the pipeline, waiting for a photographer. Past orders are on each client’s page.
+        </Notice>
+      )}
+      <Inline wrap>
+        <Button label="See clients" onPress={() => go.navigate('Clients', undefined, { pop: true })} />
+        <Button kind="text" label="Import another file" onPress={onRestart} />
+      </Inline>
+      {rejectedUrl && (
+        <RejectedRows title="Rejected rows" rows={rejected}>
+          <Inline spread wrap>
+            <Txt muted>Download them, fix them, and import that file.</Txt>
+            <Button
+              kind="outlined"
+              icon="download"
+              label="Download rejected rows"
+              disabled={!can('downloadRejectedRows')}
+              onPress={() => Linking.openURL(rejectedUrl)}
+            />
+          </Inline>
+        </RejectedRows>
+      )}
+    </Page>
+  );
+}
