@@ -83,7 +83,6 @@ export async function addOrders(
       SELECT key, count(DISTINCT id) AS copies
       FROM jobs, LATERAL (VALUES (import_key), (${orderKey})) AS keys (key)
       WHERE company_id = ${company.id}
-        AND start_at BETWEEN (SELECT min(start_at) FROM given) AND (SELECT max(start_at) FROM given)
       GROUP BY key
     )
     INSERT INTO jobs (company_id, client_id, address, lines, quote_total, start_at, end_at, stage,

@@ -3,9 +3,12 @@ import type { AcceptedRow, ImportedClient } from '../../schemas/import.schema';
 import { holdsEmail } from './cells';
 import { fieldText, invalidField, type RowFault, type RowFields } from './fields';
 
+// The comma in "example.co,uk" is a mistyped dot, and stays in the address to be refused.
+const BETWEEN_WORDS = /[\s<>()[\];:|/"]|,(?!\w+$)/;
+
 /** Parts "Zoë Vale <zoe@example.com>" at its first address. */
 function splitContact(text: string) {
-  const word = holdsEmail(text) && text.split(/[\s<>()[\],;:|/"]/).find(holdsEmail);
+  const word = holdsEmail(text) && text.split(BETWEEN_WORDS).find(holdsEmail);
   if (!word) return { name: text, email: '', isSetOff: false };
   const before = text.slice(0, text.indexOf(word)).replace(/mailto:$/i, '');
   return {

@@ -83,6 +83,12 @@ export function findTable(records: SheetCell[][]): SheetTable {
   if (rows.length === 0) throw noRows();
 
   const length = header.length || Math.max(...rows.map(({ cells }) => cells.length));
+  if (length === 1 && !rows.some(({ cells }) => cells.some(holdsEmail))) {
+    throw new Refusal(
+      'UNREADABLE_SPREADSHEET',
+      'This file is not a spreadsheet of clients: it has one column, and no e-mail addresses.',
+    );
+  }
   return { headings: Array.from({ length }, (_, at) => String(header[at] ?? '')), rows };
 }
 
