@@ -21,26 +21,37 @@ async function download(page: Page, name: string) {
   return readFile(await file.path(), 'utf8');
 }
 
-test('of ten rows, two without e-mail, eight become clients and two are rejected', async ({ open, studio }) => {
+test('of ten rows, two without e-mail, eight become clients and two are rejected', async ({
+  open,
+  studio,
+}) => {
   const page = await open(studio.owner, '/app/import', PHONE);
   await pick(page, 'flyer.pdf', ['%PDF-1.7']);
   await expect(shown(page, 'This file is not a spreadsheet')).toBeVisible();
   await inspect(page, 'import-pick');
 
-  const rows = Array.from({ length: 10 }, (_, n) => `Agent ${n},${n < 8 ? `agent${n}@example.com` : ''}`);
+  const rows = Array.from(
+    { length: 10 },
+    (_, n) => `Agent ${n},${n < 8 ? `agent${n}@example.com` : ''}`,
+  );
   await pick(page, 'agents.csv', ['Name,Email', ...rows]);
   await expect(shown(page, '8 rows ready, 2 to be rejected')).toBeVisible();
   await confirmImport(page);
 
   await expect(card(page, 'Clients created')).toContainText('8');
   await expect(card(page, 'Rejected')).toContainText('2');
-  await expect(card(page, 'Rejected rows')).toContainText('Row 10Missing e-mailRow 11Missing e-mail');
+  await expect(card(page, 'Rejected rows')).toContainText(
+    'Row 10Missing e-mailRow 11Missing e-mail',
+  );
   await inspect(page, 'import-result');
   expect(await download(page, 'Download rejected rows')).toContain('11,Missing e-mail,Agent 9');
   expect((await studio.owner.call('listClients', { q: 'Agent' })).items).toHaveLength(8);
 });
 
-test('an owner brings in order history, looks up the client, and takes it all out again', async ({ open, studio }) => {
+test('an owner brings in order history, looks up the client, and takes it all out again', async ({
+  open,
+  studio,
+}) => {
   const page = await open(studio.owner, '/app/import');
   await pick(page, 'orders.csv', [
     'Agent;Email;Property;Date;Charged',

@@ -3,10 +3,17 @@ import escapeXml from 'escape-html';
 import { zipSync } from 'fflate';
 import type { Actor } from './actor';
 
-export const openSpreadsheet = async (owner: Actor, content: string | Buffer, name = 'orders.csv') =>
-  owner.call('startImport', { fileKey: await owner.upload(name, Buffer.from(content)) });
+export const openSpreadsheet = async (
+  owner: Actor,
+  content: string | Buffer,
+  name = 'orders.csv',
+) => owner.call('startImport', { fileKey: await owner.upload(name, Buffer.from(content)) });
 
-export const importFile = async (owner: Actor, content: string | Buffer, choices: ImportChoices = {}) =>
+export const importFile = async (
+  owner: Actor,
+  content: string | Buffer,
+  choices: ImportChoices = {},
+) =>
   owner.call('commitImport', { id: (await openSpreadsheet(owner, content)).importId, ...choices });
 
 /** A header and `count` past orders, five to a client. */
@@ -29,7 +36,8 @@ export const orderHistory = (count: number) => [
 type Cell = string | number | Date | null;
 
 const columnName = (index: number): string =>
-  (index >= 26 ? columnName(Math.floor(index / 26) - 1) : '') + String.fromCharCode(65 + (index % 26));
+  (index >= 26 ? columnName(Math.floor(index / 26) - 1) : '') +
+  String.fromCharCode(65 + (index % 26));
 
 function cellXml(cell: Cell, at: string) {
   if (cell === null) return '';
@@ -47,10 +55,24 @@ export function workbookOf(sheets: Record<string, Cell[][]>) {
   const each = (xml: (name: string, index: number) => string) => names.map(xml).join('');
   const relation = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
   const parts = [
-    ['xl/workbook.xml', `<workbook xmlns:r="${relation}"><sheets>${each((name, n) => `<sheet name="${name}" sheetId="${n + 1}" r:id="s${n}"/>`)}</sheets></workbook>`],
-    ['xl/_rels/workbook.xml.rels', `<Relationships>${each((_, n) => `<Relationship Id="s${n}" Type="${relation}/worksheet" Target="sheet${n}.xml"/>`)}</Relationships>`],
-    ['xl/styles.xml', '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>'],
-    ...names.map((name, n) => [`xl/sheet${n}.xml`, `<worksheet><sheetData>${sheets[name].map(rowXml).join('')}</sheetData></worksheet>`]),
+    [
+      'xl/workbook.xml',
+      `<workbook xmlns:r="${relation}"><sheets>${each((name, n) => `<sheet name="${name}" sheetId="${n + 1}" r:id="s${n}"/>`)}</sheets></workbook>`,
+    ],
+    [
+      'xl/_rels/workbook.xml.rels',
+      `<Relationships>${each((_, n) => `<Relationship Id="s${n}" Type="${relation}/worksheet" Target="sheet${n}.xml"/>`)}</Relationships>`,
+    ],
+    [
+      'xl/styles.xml',
+      '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>',
+    ],
+    ...names.map((name, n) => [
+      `xl/sheet${n}.xml`,
+      `<worksheet><sheetData>${sheets[name].map(rowXml).join('')}</sheetData></worksheet>`,
+    ]),
   ];
-  return Buffer.from(zipSync(Object.fromEntries(parts.map(([path, xml]) => [path, Buffer.from(xml)])), { level: 1 }));
+  return Buffer.from(
+    zipSync(Object.fromEntries(parts.map(([path, xml]) => [path, Buffer.from(xml)])), { level: 1 }),
+  );
 }

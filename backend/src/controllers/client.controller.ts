@@ -1,4 +1,9 @@
-import { createClient, getClientDetail, listClients, updateClient } from '../services/client.service';
+import {
+  createClient,
+  getClientDetail,
+  listClients,
+  updateClient,
+} from '../services/client.service';
 import type { Controller } from './controller';
 
 export const list: Controller<'listClients'> = listClients;

@@ -16,7 +16,10 @@ export const preview: Controller<'previewImport'> = (ctx, { id, ...choices }) =>
 export const commit: Controller<'commitImport'> = async (ctx, { id, ...choices }) => {
   const result = await commitImport(ctx, id, choices);
   const hasRejected = result.rejected.length > 0;
-  return { ...result, rejectedUrl: hasRejected ? signedLink(ctx, 'downloadRejectedRows', { id }) : null };
+  return {
+    ...result,
+    rejectedUrl: hasRejected ? signedLink(ctx, 'downloadRejectedRows', { id }) : null,
+  };
 };
 
 export const downloadRejected: Controller<'downloadRejectedRows'> = async (ctx, { id }) =>

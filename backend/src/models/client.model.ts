@@ -33,7 +33,9 @@ export function figuresOf({ db, company }: Tenant, id: string) {
       sql<number>`(SELECT count(*) FROM ${liveJobs})`.as('jobCount'),
       sql<number>`(SELECT coalesce(sum(quote_total), 0) FROM ${liveJobs} AND historical AND NOT EXISTS (
         SELECT FROM invoices
-        WHERE company_id = jobs.company_id AND job_id = jobs.id AND state IN ('sent', 'paid')))`.as('importedRevenue'),
+        WHERE company_id = jobs.company_id AND job_id = jobs.id AND state IN ('sent', 'paid')))`.as(
+        'importedRevenue',
+      ),
       invoiced('paid').as('paid'),
       invoiced('sent').as('unpaid'),
     ])

@@ -7,7 +7,9 @@ export const countRows = ({ db, company }: Tenant) =>
   db
     .selectNoFrom(
       EXPORT_KINDS.map((table) =>
-        sql<number>`(SELECT count(*) FROM ${sql.table(table)} WHERE company_id = ${company.id})`.as(table),
+        sql<number>`(SELECT count(*) FROM ${sql.table(table)} WHERE company_id = ${company.id})`.as(
+          table,
+        ),
       ),
     )
     .executeTakeFirstOrThrow();

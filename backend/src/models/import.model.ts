@@ -93,6 +93,8 @@ export async function addOrders(
       quote_total, start_at, start_at + make_interval(mins => ${minutes}), stage,
       'import', historical, key, ${now}, ${now}
     FROM keyed
-    WHERE nth > coalesce(((SELECT jsonb_object_agg(key, copies) FROM held WHERE key IS NOT NULL) -> key::text)::int, 0)`.execute(db);
+    WHERE nth > coalesce(((SELECT jsonb_object_agg(key, copies) FROM held WHERE key IS NOT NULL) -> key::text)::int, 0)`.execute(
+    db,
+  );
   return Number(numAffectedRows);
 }

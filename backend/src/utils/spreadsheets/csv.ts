@@ -19,8 +19,11 @@ export const decodeText = (bytes: Buffer) =>
   decodeBuffer(bytes, { userEncoding: isUtf8(bytes) ? 'utf-8' : 'windows-1252' });
 
 function parse(text: string, delimiter: string, preview: number) {
-  // papaparse takes one kind of line end to a file, and no padding before an opening quote.
-  const quotedOrLineEnd = new RegExp(`(?<=^|[${delimiter}\r\n]) *("[^"]*(?:""[^"]*)*")|\r\r?\n|\r`, 'g');
+  // papaparse takes one kind of line end to a file, and no padding around a quoted cell.
+  const quotedOrLineEnd = new RegExp(
+    `(?<=^|[${delimiter}\r\n]) *("[^"]*(?:""[^"]*)*") *|\r\r?\n|\r`,
+    'g',
+  );
   const even = text.replace(quotedOrLineEnd, (_, quoted?: string) => quoted ?? '\n');
   return Papa.parse<string[]>(even, { delimiter, newline: '\n', preview, fastMode: false });
 }
@@ -51,7 +54,8 @@ export type CsvRow = (string | number | null | undefined)[];
 
 /** A CSV file, a batch of rows at a time. Excel needs the byte order mark to read it as UTF-8. */
 export async function* writeCsv(headings: string[], batches: AsyncIterable<CsvRow[]> | CsvRow[][]) {
-  const lines = (rows: CsvRow[]) => `${Papa.unparse(rows, { escapeFormulae: NEEDS_TEXT_MARK, quotes: (cell) => /[;\t]/.test(String(cell)) })}\r\n`;
+  const lines = (rows: CsvRow[]) =>
+    `${Papa.unparse(rows, { escapeFormulae: NEEDS_TEXT_MARK, quotes: (cell) => /[;\t]/.test(String(cell)) })}\r\n`;
   yield Papa.BYTE_ORDER_MARK + lines([headings]);
   for await (const rows of batches) if (rows.length > 0) yield lines(rows);
 }

@@ -33,7 +33,9 @@ async function fromWorkbook(bytes: Buffer) {
 }
 
 /** A file's table. Its kind is told from its bytes, since names and reported types mislead. */
-export async function readSpreadsheet(bytes: Buffer): Promise<{ sheet: SheetTable; sheetName?: string }> {
+export async function readSpreadsheet(
+  bytes: Buffer,
+): Promise<{ sheet: SheetTable; sheetName?: string }> {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === ZIP) return fromWorkbook(bytes);
   if (signature === OLD_OFFICE) {

@@ -60,6 +60,9 @@ let lastInLine: Promise<unknown> = Promise.resolve();
 export async function readWorkbook(bytes: Buffer) {
   if (unpackedSize(bytes) > MAX_UNPACKED_BYTES) throw unpacksTooLarge();
   const sheets = lastInLine.then(() => runReader(bytes));
-  lastInLine = sheets.then(() => undefined, () => undefined);
+  lastInLine = sheets.then(
+    () => undefined,
+    () => undefined,
+  );
   return (await sheets).filter(({ records }) => records.length > 0);
 }

@@ -10,10 +10,12 @@ const FORMS: Record<DecimalMark, RegExp> = {
   ',': /^(\d*|[1-9]\d{0,2}(?:[.'’\s]\d{3})+)(?:,(\d+))?$/,
 };
 
-const numeralIn = (text: string) => (text.length > MAX_LENGTH ? undefined : NUMERAL.exec(text)?.[0]);
+const numeralIn = (text: string) =>
+  text.length > MAX_LENGTH ? undefined : NUMERAL.exec(text)?.[0];
 
 /** The decimal marks with which a numeral makes sense. */
-const marksFor = (numeral = '-') => (['.', ','] as const).filter((mark) => FORMS[mark].test(numeral));
+const marksFor = (numeral = '-') =>
+  (['.', ','] as const).filter((mark) => FORMS[mark].test(numeral));
 
 /** A column's decimal mark. If nothing settles it, `doubt` is an amount to ask about. */
 export function decimalMarkOf(
@@ -23,7 +25,9 @@ export function decimalMarkOf(
   const numerals = [...new Set(cells)].flatMap((cell) =>
     typeof cell === 'string' ? (numeralIn(cell) ?? []) : [],
   );
-  const proven = new Set(numerals.map(marksFor).flatMap((marks) => (marks.length === 1 ? marks : [])));
+  const proven = new Set(
+    numerals.map(marksFor).flatMap((marks) => (marks.length === 1 ? marks : [])),
+  );
   if (proven.size === 1) return { mark: [...proven][0] };
 
   // "1,250" is the usual way to write dollars, and "1.250" to write dinars.
@@ -54,10 +58,14 @@ export function amountReader(currency: string, columnMark: DecimalMark) {
       FORMS[marks.find((mark) => mark === columnMark) ?? marks[0] ?? '.'].exec(numeral) ?? [];
     // "250,-" is a round amount, not a negative one.
     const around = text.replace(numeral, '').replace(/[.,][-–]+/, '');
-    const unit = around.toUpperCase().replace(currency, '').replace(/[\s.()+\-−–]/g, '');
+    const unit = around
+      .toUpperCase()
+      .replace(currency, '')
+      .replace(/[\s.()+\-−–]/g, '');
 
     if (whole === undefined || !ownUnits.includes(unit)) {
-      const isForeign = whole !== undefined && (unit in CURRENCIES || /^\w*\p{Sc}(\w{3})?$/u.test(unit));
+      const isForeign =
+        whole !== undefined && (unit in CURRENCIES || /^\w*\p{Sc}(\w{3})?$/u.test(unit));
       return { fault: isForeign ? `is not in ${currency}` : 'is not a number' };
     }
     const decimals = decimalsOf(currency);

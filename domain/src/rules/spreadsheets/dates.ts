@@ -6,9 +6,10 @@ import { splitOffTime, type SheetTime } from './times';
 const MAX_LENGTH = 80;
 
 // How each month's name starts in English, French, German and Spanish.
-const MONTHS = 'jan|ene feb|fev mar|mrz apr|avr|abr ma[yi] jun|juin jul|juil aug|aou|ago sep o[ck]t nov de[cz]|dic'
-  .split(' ')
-  .map((start) => new RegExp(`^(${start})`));
+const MONTHS =
+  'jan|ene feb|fev mar|mrz apr|avr|abr ma[yi] jun|juin jul|juil aug|aou|ago sep o[ck]t nov de[cz]|dic'
+    .split(' ')
+    .map((start) => new RegExp(`^(${start})`));
 const FILLER = /^((mon|tue|wed|thu|fri|sat|sun).*|st|nd|rd|th|er|of|at|de)$/;
 
 /** Digits that could be a day and a month either way round. */
@@ -49,7 +50,9 @@ export function readSheetDate(cell: string, order: DateOrder): SheetDate | undef
   if (/^[345]\d{4}([.,]\d+)?$/.test(cell)) return fromSerial(Number(cell.replace(',', '.')));
 
   const { rest, time } = splitOffTime(cell);
-  const words = (plainLetters(rest).match(/\d+|[a-z]+/g) ?? []).filter((word) => !FILLER.test(word));
+  const words = (plainLetters(rest).match(/\d+|[a-z]+/g) ?? []).filter(
+    (word) => !FILLER.test(word),
+  );
   const midnight = midnightOf(yearMonthDay(words, order) ?? []);
   return midnight === undefined ? undefined : { midnight, time };
 }
@@ -64,5 +67,7 @@ export function dateOrderOf(cells: string[]): { order?: DateOrder; doubt?: strin
     if (dmy && mdy) doubt ??= cell;
     else proofs.set(dmy ? 'dmy' : 'mdy', cell);
   }
-  return proofs.size === 1 ? { order: [...proofs.keys()][0] } : { doubt: doubt ?? proofs.get('dmy') };
+  return proofs.size === 1
+    ? { order: [...proofs.keys()][0] }
+    : { doubt: doubt ?? proofs.get('dmy') };
 }

@@ -24,7 +24,8 @@ export function rowFields(cells: SheetCell[], mapping: ImportMapping) {
 }
 
 /** A field's first value, on one line. */
-export const fieldText = ([cell = '']: SheetCell[] = []) => String(cell).replace(/\s{2,}|[^\S ]/g, ' ');
+export const fieldText = ([cell = '']: SheetCell[] = []) =>
+  String(cell).replace(/\s{2,}|[^\S ]/g, ' ');
 
 export const invalidField = (what: string, cell: SheetCell, fault: string): RowFault => ({
   reason: `Invalid ${what}: “${shortCell(cell)}” ${fault}`,

@@ -22,7 +22,9 @@ const SPELLINGS: Record<ImportField, string[]> = {
   ],
   firstName: [`${WHO}?(first|given|fore)name|first|vorname|prenom`],
   lastName: [`${WHO}?(last|family|sur)name|last|nachname|apellidos?`],
-  email: [`${WHO}?${WHICH}?e?mails?\\d?(address(es)?|adresse|value)?|courriel|correo(electronico)?`],
+  email: [
+    `${WHO}?${WHICH}?e?mails?\\d?(address(es)?|adresse|value)?|courriel|correo(electronico)?`,
+  ],
   phone: [
     `${WHO}?${WHICH}?(tele)?phone\\d?(numbers?|no|value)?|(mobile|cell)(number)?|tel(efono?)?`,
   ],

@@ -28,7 +28,10 @@ export interface ImportSetting {
 
 /** "12 Oak St, Salem, OR 97301" */
 const addressOf = ({ address = [], addressPart = [] }: RowFields) =>
-  [address.join(', '), ...addressPart.map((part) => (/^\d{5}(-\d{4})?$/.test(`${part}`) ? ` ${part}` : `, ${part}`))]
+  [
+    address.join(', '),
+    ...addressPart.map((part) => (/^\d{5}(-\d{4})?$/.test(`${part}`) ? ` ${part}` : `, ${part}`)),
+  ]
     .join('')
     .replace(/\r\n?/g, '\n')
     .replace(/[^\S\n]{2,}|[^\S\n ]/g, ' ');
@@ -64,9 +67,11 @@ export function orderReader(
     if (!fields.date) return { reason: 'Missing date' };
 
     const address = addressOf(fields);
-    if (!jobDraft.shape.address.safeParse(address).success) return invalidField('address', address, 'is too long');
+    if (!jobDraft.shape.address.safeParse(address).success)
+      return invalidField('address', address, 'is too long');
     const service = fields.service?.join(', ') ?? 'Imported order';
-    if (!serviceName.safeParse(service).success) return invalidField('service', service, 'is too long');
+    if (!serviceName.safeParse(service).success)
+      return invalidField('service', service, 'is too long');
 
     const start = readStart(fieldText(fields.date), fieldText(fields.time));
     if ('reason' in start) return start;
@@ -74,7 +79,8 @@ export function orderReader(
     const amount = readAmount(amountCell);
     if (typeof amount !== 'number') return invalidField('amount', amountCell, amount.fault);
 
-    const isCancelled = fields.cancelled ?? fields.status?.some((cell) => CANCELLED.test(`${cell}`));
+    const isCancelled =
+      fields.cancelled ?? fields.status?.some((cell) => CANCELLED.test(`${cell}`));
     const liveStage = start.historical ? 'delivered' : 'pending';
     return { address, service, amount, stage: isCancelled ? 'cancelled' : liveStage, ...start };
   };

@@ -14,7 +14,13 @@ import { EmptyState } from '../common/States';
 import { ClientContact } from './ClientContact';
 import { ClientSheet } from './ClientSheet';
 
-export function ClientList({ selectedId, onOpen }: { selectedId?: string; onOpen(id: string): void }) {
+export function ClientList({
+  selectedId,
+  onOpen,
+}: {
+  selectedId?: string;
+  onOpen(id: string): void;
+}) {
   const go = useGo();
   const [search, setSearch] = useState('');
   const [isAdding, setAdding] = useState(false);
@@ -59,7 +65,9 @@ export function ClientList({ selectedId, onOpen }: { selectedId?: string; onOpen
         )}
       />
       <CreateButton {...add} label="New client" />
-      {isAdding && <ClientSheet onSaved={({ id }) => onOpen(id)} onClose={() => setAdding(false)} />}
+      {isAdding && (
+        <ClientSheet onSaved={({ id }) => onOpen(id)} onClose={() => setAdding(false)} />
+      )}
     </>
   );
 }

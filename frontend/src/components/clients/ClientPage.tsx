@@ -79,7 +79,8 @@ function Actions({ client }: { client: ClientDetail }) {
 function Figures({ client }: { client: ClientDetail }) {
   const { currency } = useMembership().company;
   const { lifetimeRevenue, importedRevenue, unpaid, jobCount } = client;
-  const imported = importedRevenue > 0 ? `, and ${showMoney(importedRevenue, currency)} of imported history` : '';
+  const imported =
+    importedRevenue > 0 ? `, and ${showMoney(importedRevenue, currency)} of imported history` : '';
   return (
     <Tiles>
       <FigureTile

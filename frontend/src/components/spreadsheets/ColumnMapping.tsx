@@ -46,7 +46,9 @@ export function ColumnMapping({ file, mapping, onChange }: Props) {
               options={OPTIONS}
               value={mapping[column]}
               disabled={disabled}
-              onChange={(field) => onChange(mapping.map((was, at) => (at === column ? field : was)))}
+              onChange={(field) =>
+                onChange(mapping.map((was, at) => (at === column ? field : was)))
+              }
             />
           ),
       )}

@@ -15,7 +15,8 @@ const figure = (count: number) => count.toLocaleString('en-US');
 export function ImportOutcome({ result, onRestart }: { result: ImportResult; onRestart(): void }) {
   const go = useGo();
   const { can } = usePermissions();
-  const { clientsCreated, clientsMerged, ordersCreated, ordersSkipped, rejected, rejectedUrl } = result;
+  const { clientsCreated, clientsMerged, ordersCreated, ordersSkipped, rejected, rejectedUrl } =
+    result;
   return (
     <Page>
       <Txt kind="headline" role="heading" aria-level={2}>
@@ -23,22 +24,37 @@ export function ImportOutcome({ result, onRestart }: { result: ImportResult; onR
       </Txt>
       <Tiles>
         <FigureTile label="Clients created" value={figure(clientsCreated)} tone="success" />
-        <FigureTile label="Merged" value={figure(clientsMerged)} tone="info" note="Rows with a known e-mail" />
+        <FigureTile
+          label="Merged"
+          value={figure(clientsMerged)}
+          tone="info"
+          note="Rows with a known e-mail"
+        />
         <FigureTile
           label="Orders created"
           value={figure(ordersCreated)}
           tone="success"
-          note={ordersSkipped > 0 ? `${plural(ordersSkipped, 'was', 'were')} already here` : undefined}
+          note={
+            ordersSkipped > 0 ? `${plural(ordersSkipped, 'was', 'were')} already here` : undefined
+          }
         />
-        <FigureTile label="Rejected" value={figure(rejected.length)} tone={rejectedUrl ? 'danger' : undefined} />
+        <FigureTile
+          label="Rejected"
+          value={figure(rejected.length)}
+          tone={rejectedUrl ? 'danger' : undefined}
+        />
       </Tiles>
       {ordersCreated > 0 && (
         <Notice tone="info">
-          Coming shoots are on the pipeline, waiting for a photographer. Past orders are on each client’s page.
+          Coming shoots are on the pipeline, waiting for a photographer. Past orders are on each
+          client’s page.
         </Notice>
       )}
       <Inline wrap>
-        <Button label="See clients" onPress={() => go.navigate('Clients', undefined, { pop: true })} />
+        <Button
+          label="See clients"
+          onPress={() => go.navigate('Clients', undefined, { pop: true })}
+        />
         <Button kind="text" label="Import another file" onPress={onRestart} />
       </Inline>
       {rejectedUrl && (

@@ -42,7 +42,12 @@ export function ImportReview({ file, onImported, onRestart }: Props) {
           <Section key={name} title={text} icon="help-circle-outline">
             <Inline wrap>
               {options.map(({ value, label }) => (
-                <Chip key={value} label={label} selected={choices[name] === value} onPress={() => choose({ [name]: value })} />
+                <Chip
+                  key={value}
+                  label={label}
+                  selected={choices[name] === value}
+                  onPress={() => choose({ [name]: value })}
+                />
               ))}
             </Inline>
           </Section>
@@ -54,7 +59,13 @@ export function ImportReview({ file, onImported, onRestart }: Props) {
               <RejectedRows title="Will be rejected" rows={rejected} />
             </>
           }
-          side={<ColumnMapping file={file} mapping={choices.mapping} onChange={(mapping) => choose({ mapping })} />}
+          side={
+            <ColumnMapping
+              file={file}
+              mapping={choices.mapping}
+              onChange={(mapping) => choose({ mapping })}
+            />
+          }
         />
       </Page>
       <FootBar width="wide">

@@ -28,10 +28,14 @@ export function PreviewRows({ preview, acceptedCount, orderCount }: ImportPrevie
   return (
     <Section title="Preview" icon="eye-outline">
       {acceptedCount === 0 && (
-        <Notice tone="warning">No row can be imported. Check the reasons, and what each column is read as.</Notice>
+        <Notice tone="warning">
+          No row can be imported. Check the reasons, and what each column is read as.
+        </Notice>
       )}
       {acceptedCount > 0 && orderCount === 0 && (
-        <Notice tone="info">Only clients will be imported. An order needs a property address and a shoot date.</Notice>
+        <Notice tone="info">
+          Only clients will be imported. An order needs a property address and a shoot date.
+        </Notice>
       )}
       <Stack gap="sm">
         {rows.map((row) => (
@@ -62,7 +66,9 @@ function PreviewRow({ row, client, order }: AcceptedRow) {
           Row {row}
         </Txt>
       </Inline>
-      <Fact icon="email-outline">{[client.email, client.phone, client.brokerage].filter(Boolean).join(' · ')}</Fact>
+      <Fact icon="email-outline">
+        {[client.email, client.phone, client.brokerage].filter(Boolean).join(' · ')}
+      </Fact>
       {order && (
         <>
           <Fact icon="map-marker-outline">{order.address}</Fact>
@@ -76,5 +82,10 @@ function PreviewRow({ row, client, order }: AcceptedRow) {
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { padding: space.sm, borderWidth: 1, borderRadius: radius.field, borderColor: palette.divider },
+  row: {
+    padding: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.field,
+    borderColor: palette.divider,
+  },
 }));

@@ -34,7 +34,9 @@ export function RejectedRows({ title, rows, children }: Props) {
           </Inline>
         ))}
       </Stack>
-      {rows.length > shown && <Button kind="text" label="Show more" onPress={() => setShown(shown + SHOWN_PER_PRESS)} />}
+      {rows.length > shown && (
+        <Button kind="text" label="Show more" onPress={() => setShown(shown + SHOWN_PER_PRESS)} />
+      )}
     </Section>
   );
 }

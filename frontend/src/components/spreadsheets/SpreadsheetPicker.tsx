@@ -39,7 +39,11 @@ export function SpreadsheetPicker({ onRead }: { onRead(file: Output<'startImport
   return (
     <Page>
       <Section title="Bring in your clients and orders" icon="file-table-outline">
-        <Touchable disabled={!!reading || !can('startImport')} onPress={() => void choose()} style={styles.picker}>
+        <Touchable
+          disabled={!!reading || !can('startImport')}
+          onPress={() => void choose()}
+          style={styles.picker}
+        >
           {reading ? (
             <ActivityIndicator size={48} aria-label="Working" />
           ) : (

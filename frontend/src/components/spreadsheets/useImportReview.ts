@@ -1,4 +1,10 @@
-import { plural, type ImportChoices, type ImportPreview, type ImportResult, type Output } from '@dormer/domain';
+import {
+  plural,
+  type ImportChoices,
+  type ImportPreview,
+  type ImportResult,
+  type Output,
+} from '@dormer/domain';
 import { useState } from 'react';
 import { useLeaveWarning } from '../../hooks/useLeaveWarning';
 import { usePermissions } from '../../hooks/useMembership';
@@ -8,7 +14,10 @@ import type { Action } from '../common/Button';
 import { useConfirm } from '../common/Confirm';
 
 /** The owner's choices for a file, the preview that follows from them, and the button that imports. */
-export function useImportReview(file: Output<'startImport'>, onImported: (result: ImportResult) => void) {
+export function useImportReview(
+  file: Output<'startImport'>,
+  onImported: (result: ImportResult) => void,
+) {
   const perform = usePerform();
   const confirm = useConfirm();
   const { can } = usePermissions();
@@ -24,11 +33,16 @@ export function useImportReview(file: Output<'startImport'>, onImported: (result
   const commit: Action = {
     label: 'Import',
     disabled:
-      !can('commitImport') || isAsking || reading.isFetching || !!reading.error || preview.acceptedCount === 0,
+      !can('commitImport') ||
+      isAsking ||
+      reading.isFetching ||
+      !!reading.error ||
+      preview.acceptedCount === 0,
     async onPress() {
       const question = {
         title: `Import ${contents}?`,
-        message: 'What you already have is kept, and nobody is e-mailed. An import cannot be undone.',
+        message:
+          'What you already have is kept, and nobody is e-mailed. An import cannot be undone.',
         action: 'Import',
         harmless: true,
       };

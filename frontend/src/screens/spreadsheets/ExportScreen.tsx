@@ -21,7 +21,8 @@ const FILES: Record<ExportKind, { title: string; one: string; icon: IconName; ho
     title: 'Jobs',
     one: 'job',
     icon: 'camera-outline',
-    holds: 'Each job’s client, address, date, services, amount and stage. Cancelled jobs and imported history are included.',
+    holds:
+      'Each job’s client, address, date, services, amount and stage. Cancelled jobs and imported history are included.',
   },
   invoices: {
     title: 'Invoices',

@@ -13,9 +13,30 @@ async function read(content: string | Uint8Array) {
 }
 
 const ORDERS = [
-  ['Renée', 'Möwenfeld', 'renee@example.com', '4, rue Haute; "Les Pins"', '2026-04-03T14:15:00.000Z', 125_000],
-  ['Nell', "O'Varra", "nell.o'varra@example.com", '9 Elm St | Unit 2', '2026-06-25T09:00:00.000Z', 28_990],
-  ['Iñigo', 'de la Peña', 'inigo+mls@example.com', '12 Oak St\nSalem', '2027-12-01T12:30:00.000Z', 7500],
+  [
+    'Renée',
+    'Möwenfeld',
+    'renee@example.com',
+    '4, rue Haute; "Les Pins"',
+    '2026-04-03T14:15:00.000Z',
+    125_000,
+  ],
+  [
+    'Nell',
+    "O'Varra",
+    "nell.o'varra@example.com",
+    '9 Elm St | Unit 2',
+    '2026-06-25T09:00:00.000Z',
+    28_990,
+  ],
+  [
+    'Iñigo',
+    'de la Peña',
+    'inigo+mls@example.com',
+    '12 Oak St\nSalem',
+    '2027-12-01T12:30:00.000Z',
+    7500,
+  ],
 ] as const;
 
 const STORED = ORDERS.map(([first, last, email, address, startAt, amount]) => ({
@@ -39,7 +60,14 @@ const forms = fc.record({
     (first, last, email) => ({ first_name: first, last_name: last, 'Email Address': email }),
     (first, last, email) => ({ Client: `${first} ${last} <${email}>` }),
   ),
-  date: anyOf('YYYY-MM-DD HH:mm', 'M/D/YY h:mm A', 'DD.MM.YYYY HH:mm:ss', 'dddd, MMMM Do, YYYY [at] h:mma', 'D-MMM-YY H:mm', undefined),
+  date: anyOf(
+    'YYYY-MM-DD HH:mm',
+    'M/D/YY h:mm A',
+    'DD.MM.YYYY HH:mm:ss',
+    'dddd, MMMM Do, YYYY [at] h:mma',
+    'D-MMM-YY H:mm',
+    undefined,
+  ),
   locale: anyOf('en-US', 'de-DE', 'fr-FR'),
   money: anyOf('#', '$#', '# USD'),
   title: anyOf([], [['Orders, by client; 2026']], [['Gable Media'], [], ['Date', 'June 2027']]),
@@ -58,20 +86,24 @@ function writeAs(form) {
     ...form.person(first, last, cased(email)),
     'Property Address': address,
     Date: moment.utc(startAt).format(form.date),
-    Amount: form.money.replace('#', (amount / 100).toLocaleString(form.locale).replace(/\s/, '\xa0')),
+    Amount: form.money.replace(
+      '#',
+      (amount / 100).toLocaleString(form.locale).replace(/\s/, '\xa0'),
+    ),
   }));
-  const [header, ...rows] = [Object.keys(records[0]).map(cased), ...records.map(Object.values)].map((cells) => [
-    ...form.margin,
-    ...(form.reversed ? cells.reverse() : cells),
-    ...form.margin,
-  ]);
+  const [header, ...rows] = [Object.keys(records[0]).map(cased), ...records.map(Object.values)].map(
+    (cells) => [...form.margin, ...(form.reversed ? cells.reverse() : cells), ...form.margin],
+  );
   const cellText = (cell) => {
     const isQuoted = form.quoteAll || /["\n]/.test(cell) || cell.includes(form.separator);
     return form.padding + (isQuoted ? `"${cell.replaceAll('"', '""')}"` : cell) + form.padding;
   };
   return form.encode(
     [...form.title, header, ...rows.flatMap((row) => [...form.gap, row]), ...form.foot]
-      .map((cells, index) => cells.map(cellText).join(form.separator) + form.lineEnds[index % form.lineEnds.length])
+      .map(
+        (cells, index) =>
+          cells.map(cellText).join(form.separator) + form.lineEnds[index % form.lineEnds.length],
+      )
       .join(''),
   );
 }
@@ -98,13 +130,19 @@ test('a workbook’s table is found on any sheet, with its own dates, times and 
     ...[new Date(`1899-12-30${startAt.slice(10)}`), amount / 100, null, 'a note'],
   ]);
   const header = [null, 'Client', 'Email', 'Address', 'Date', 'Time', 'Total'];
-  const workbook = workbookOf({ Cover: [['Gable Media']], Orders: [['Orders'], [], header, ...rows] });
-  expect(await read(workbook)).toMatchObject(STORED.map((stored, index) => ({ ...stored, row: index + 4 })));
+  const workbook = workbookOf({
+    Cover: [['Gable Media']],
+    Orders: [['Orders'], [], header, ...rows],
+  });
+  expect(await read(workbook)).toMatchObject(
+    STORED.map((stored, index) => ({ ...stored, row: index + 4 })),
+  );
   expect((await readSpreadsheet(workbook)).sheetName).toBe('Orders');
 });
 
 test('the limit counts data rows alone', async () => {
-  const file = (count) => `Orders\n\n${orderHistory(count).join('\n\n')}\nTotal,,1\n${',,,\n'.repeat(100_000)}`;
+  const file = (count) =>
+    `Orders\n\n${orderHistory(count).join('\n\n')}\nTotal,,1\n${',,,\n'.repeat(100_000)}`;
   expect(await read(file(MAX_IMPORT_ROWS))).toHaveLength(MAX_IMPORT_ROWS);
   for (const count of [MAX_IMPORT_ROWS + 1, MAX_IMPORT_ROWS * 10]) {
     await expect(read(file(count))).rejects.toThrow('at most 5,000 rows');
@@ -112,8 +150,12 @@ test('the limit counts data rows alone', async () => {
 });
 
 const withSheet = (xml: string) =>
-  zipSync({ ...unzipSync(workbookOf({ Orders: [] })), 'xl/sheet0.xml': Buffer.from(xml) }, { level: 1 });
-const FAR_CORNER = '<worksheet><sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData></worksheet>';
+  zipSync(
+    { ...unzipSync(workbookOf({ Orders: [] })), 'xl/sheet0.xml': Buffer.from(xml) },
+    { level: 1 },
+  );
+const FAR_CORNER =
+  '<worksheet><sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData></worksheet>';
 
 test.each([
   ['a picture', () => Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'), 'not a spreadsheet'],
@@ -121,13 +163,31 @@ test.each([
   ['a web page', () => '<!doctype html>\n<p>Name,Email</p>', 'not a spreadsheet'],
   ['a letter', () => 'Dear Olive\nThe photos are lovely.\nMara', 'not a spreadsheet'],
   ['an old workbook', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'Save it as .xlsx'],
-  ['another kind of archive', () => zipSync({ 'a.txt': Buffer.from('a') }), 'not an Excel workbook'],
+  [
+    'another kind of archive',
+    () => zipSync({ 'a.txt': Buffer.from('a') }),
+    'not an Excel workbook',
+  ],
   ['half a workbook', () => workbookOf({ Orders: [['a']] }).subarray(0, 300), 'damaged'],
-  ['a workbook that unpacks to 51 MB', () => withSheet(' '.repeat(51 * 2 ** 20)), 'too large once unpacked'],
-  ['a workbook with a cell in its far corner', () => withSheet(FAR_CORNER), 'too large once unpacked'],
+  [
+    'a workbook that unpacks to 51 MB',
+    () => withSheet(' '.repeat(51 * 2 ** 20)),
+    'too large once unpacked',
+  ],
+  [
+    'a workbook with a cell in its far corner',
+    () => withSheet(FAR_CORNER),
+    'too large once unpacked',
+  ],
   ['an empty workbook', () => workbookOf({ Orders: [] }), 'no rows'],
   ['a header alone', () => 'Name,Email\n', 'no rows'],
   ['blank lines', () => '\n \n', 'no rows'],
-  ['an unclosed quote', () => 'Name,Email\nA,a@example.com\n"B,b@example.com\nC,c@example.com', 'Row 3 has a quotation mark'],
+  [
+    'an unclosed quote',
+    () => 'Name,Email\nA,a@example.com\n"B,b@example.com\nC,c@example.com',
+    'Row 3 has a quotation mark',
+  ],
   ['301 columns', () => `Name,Email\n${'a,'.repeat(301)}`, 'at most 300 columns'],
-])('%s is refused with its cause', (_, content, cause) => expect(read(content())).rejects.toThrow(cause));
+])('%s is refused with its cause', (_, content, cause) =>
+  expect(read(content())).rejects.toThrow(cause),
+);

@@ -10,10 +10,19 @@ function read(...lines: string[]) {
   return table.rows.map(tableReader(table, {}, setting).readRow);
 }
 
-const mara = { name: 'Mara Quinn', email: 'mara@example.com', phone: '555-0100', brokerage: 'Oxmere' };
+const mara = {
+  name: 'Mara Quinn',
+  email: 'mara@example.com',
+  phone: '555-0100',
+  brokerage: 'Oxmere',
+};
 
 test.each([
-  ['Aryeo', 'First Name|Last Name|Email Address|Phone Number|Customer Team Name', 'Mara|Quinn|mara@example.com|555-0100|Oxmere'],
+  [
+    'Aryeo',
+    'First Name|Last Name|Email Address|Phone Number|Customer Team Name',
+    'Mara|Quinn|mara@example.com|555-0100|Oxmere',
+  ],
   [
     'QuickBooks',
     'Customer full name|Company name|Phone numbers|Email|Billing address|Shipping address|Open balance',
@@ -97,29 +106,37 @@ test('a file with no header keeps its first row', () => {
 });
 
 test('a row that has slipped past the headings is rejected', () => {
-  expect(read('Name|Email|Address|Date|Amount', 'Mara|mara@example.com|1 Oak St|2026-01-05|$1|250.00')).toEqual([
-    { row: 2, reason: 'More cells than there are headings' },
-  ]);
+  expect(
+    read('Name|Email|Address|Date|Amount', 'Mara|mara@example.com|1 Oak St|2026-01-05|$1|250.00'),
+  ).toEqual([{ row: 2, reason: 'More cells than there are headings' }]);
 });
 
 test('a row is an order if any order field is filled', () => {
-  const rows = ['||', 'N/A|-|', '||200', '1 Oak St||'].map((order) => `Mara|mara@example.com|${order}`);
-  expect(read('Name|Email|Address|Date|Amount', ...rows).map(({ reason, order }) => reason ?? order)).toEqual([
-    undefined,
-    undefined,
-    'Missing address',
-    'Missing date',
-  ]);
+  const rows = ['||', 'N/A|-|', '||200', '1 Oak St||'].map(
+    (order) => `Mara|mara@example.com|${order}`,
+  );
+  expect(
+    read('Name|Email|Address|Date|Amount', ...rows).map(({ reason, order }) => reason ?? order),
+  ).toEqual([undefined, undefined, 'Missing address', 'Missing date']);
 });
 
 test('whatever a cell holds, its row is accepted with a whole amount or rejected with a reason', () => {
   const cell = fc.oneof(fc.string(), fc.double(), fc.stringMatching(/^[\d ,.:/$apm-]{1,14}$/));
-  const sound = { name: 'Mara', email: 'mara@example.com', address: '1 Oak St', date: '2026-01-05' };
+  const sound = {
+    name: 'Mara',
+    email: 'mara@example.com',
+    address: '1 Oak St',
+    date: '2026-01-05',
+  };
   fc.assert(
     fc.property(fc.constantFrom(...importField.options), cell, (field, value) => {
       const fields = { ...sound, [field]: value };
       const [mapping, row] = [Object.keys(fields), { row: 2, cells: Object.values(fields) }];
-      const { reason, order } = tableReader({ headings: mapping, rows: [row] }, { mapping }, setting).readRow(row);
+      const { reason, order } = tableReader(
+        { headings: mapping, rows: [row] },
+        { mapping },
+        setting,
+      ).readRow(row);
       expect(reason ?? String(order.amount)).toMatch(/^(Missing|Invalid|\d+$)/);
     }),
     { numRuns: 500 },

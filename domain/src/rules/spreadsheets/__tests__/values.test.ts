@@ -13,7 +13,13 @@ const orderWith = (fields) =>
 describe('dates', () => {
   test.each([
     ...['2026-07-15', '2026/7/15', '20260715', '7/15/26', '07-15-2026', '7.15.2026', '46218'],
-    ...['15-Jul-26', '15JUL2026', 'Wed, July 15th, 2026', '15th of July 2026', '2026-07-15 00:00:00'],
+    ...[
+      '15-Jul-26',
+      '15JUL2026',
+      'Wed, July 15th, 2026',
+      '15th of July 2026',
+      '2026-07-15 00:00:00',
+    ],
     ...['15. Juli 2026', '15 juillet 2026', '15 de julio de 2026', '2026年7月15日'],
   ])('%s is noon on 15 July', (date) => {
     expect(orderWith({ date: [date] }).startAt).toBe('2026-07-15T16:00:00.000Z');
@@ -37,12 +43,22 @@ describe('dates', () => {
     ['11:00-1:00 PM', '11:00'],
     ['10:00-11:00', '10:00'],
   ])('%s in a column of its own is %s', (time, clock) => {
-    expect(orderWith({ time: [time] }).startAt).toBe(instantAt('2026-07-15', clock, setting.timeZone));
+    expect(orderWith({ time: [time] }).startAt).toBe(
+      instantAt('2026-07-15', clock, setting.timeZone),
+    );
   });
 
-  test.each(['2/30/2026', '7/15', 'July 2026', 'TBD', '7/15/202', '7/15/2026 25:00', '1001', '7/15/2026 2pm XYZ'])(
-    '%s is rejected',
-    (date) => expect(orderWith({ date: [date] }).reason).toMatch(/^Invalid date/),
+  test.each([
+    '2/30/2026',
+    '7/15',
+    'July 2026',
+    'TBD',
+    '7/15/202',
+    '7/15/2026 25:00',
+    '1001',
+    '7/15/2026 2pm XYZ',
+  ])('%s is rejected', (date) =>
+    expect(orderWith({ date: [date] }).reason).toMatch(/^Invalid date/),
   );
 
   test('a wall clock becomes the instant that the calendar gives, also as the clocks change', () => {
@@ -50,7 +66,9 @@ describe('dates', () => {
     fc.assert(
       fc.property(days, fc.integer({ min: 0, max: 23 }), (day, hour) => {
         const time = `${hour}:30`.padStart(5, '0');
-        expect(orderWith({ date: [`${day} ${time}`] }).startAt).toBe(instantAt(day, time, setting.timeZone));
+        expect(orderWith({ date: [`${day} ${time}`] }).startAt).toBe(
+          instantAt(day, time, setting.timeZone),
+        );
       }),
     );
   });
@@ -76,7 +94,11 @@ describe('amounts', () => {
     fc.assert(
       fc.property(fc.nat(1e9), locales, currencies, (minor, locale, currency) => {
         const currencyDisplay = locale === 'en-US' ? 'symbol' : 'code';
-        const cell = (minor / 10 ** decimalsOf(currency)).toLocaleString(locale, { style: 'currency', currency, currencyDisplay });
+        const cell = (minor / 10 ** decimalsOf(currency)).toLocaleString(locale, {
+          style: 'currency',
+          currency,
+          currencyDisplay,
+        });
         const mark = (1.5).toLocaleString(locale)[1];
         expect(amountReader(currency, mark)(cell)).toBe(minor);
       }),
@@ -126,9 +148,13 @@ describe('people', () => {
     expect(readRowClient(fields)).toMatchObject({ name: 'Mara Quinn', email: 'mara@example.com' });
   });
 
-  test.each(['mara quinn@example.com', 'mara,quinn@example.com', 'mara@example', 'mara@example.co,uk'])(
-    '%s is rejected, not cut down to someone else’s address',
-    (email) => expect(readRowClient({ name: ['Mara'], email: [email] }).reason).toMatch(/^Invalid e-mail/),
+  test.each([
+    'mara quinn@example.com',
+    'mara,quinn@example.com',
+    'mara@example',
+    'mara@example.co,uk',
+  ])('%s is rejected, not cut down to someone else’s address', (email) =>
+    expect(readRowClient({ name: ['Mara'], email: [email] }).reason).toMatch(/^Invalid e-mail/),
   );
 });
 
