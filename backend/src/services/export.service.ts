@@ -16,7 +16,7 @@ import { writeCsv, type CsvRow } from '../utils/spreadsheets/csv';
 import { listClients } from './client.service';
 import { listInvoices } from './invoice.service';
 
-const BATCH_ROWS = 500;
+const BATCH_ROWS = 200;
 
 /** A whole list as CSV, a page at a time. `columns` gives each heading's cell. */
 function csvOf<Item>(

@@ -7,9 +7,10 @@ import type { SheetCell } from '../../schemas/import.schema';
 export const NEEDS_TEXT_MARK = /^'*([=+\-@\t\r]|0\d+$|\d{12,}$)/;
 
 const INVISIBLE = /[^\P{Cc}\t\n\r]|[\u200b\u200e\u200f\u202a-\u202e\ufeff]/gu;
+const MAY_BE_UNTIDY = /^[ '=]|[^ -~]| $/;
 
 export function tidyCell(cell: SheetCell) {
-  if (typeof cell === 'number' || cell === '') return cell;
+  if (typeof cell === 'number' || !MAY_BE_UNTIDY.test(cell)) return cell;
   const text = cell.replace(INVISIBLE, '').trim().normalize();
   if (text.startsWith("'") && NEEDS_TEXT_MARK.test(text)) return text.slice(1);
   return /^="(.*)"$/.exec(text)?.[1] ?? text;

@@ -13,7 +13,7 @@ function splitContact(text: string) {
   const before = text.slice(0, text.indexOf(word)).replace(/mailto:$/i, '');
   return {
     name: before.replace(/[\s<([,;:|/–-]{1,4}$/, '').replace(/^"(.*)"$/, '$1'),
-    email: word.replace(/^'|['.]$/g, ''),
+    email: word.replaceAll('’', "'").replace(/^'|['.]$/g, ''),
     isSetOff: /(^|[<([:"]| [-–]) ?$/.test(before),
   };
 }

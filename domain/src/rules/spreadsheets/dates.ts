@@ -13,7 +13,7 @@ const MONTHS =
 const FILLER = /^((mon|tue|wed|thu|fri|sat|sun).*|st|nd|rd|th|er|of|at|de)$/;
 
 /** Digits that could be a day and a month either way round. */
-const NEEDS_ORDER = /^([a-z]+\W+)?\d\d?\W+\d\d?\W+\d/i;
+const NEEDS_ORDER = /^\D*\d\d?\D+\d\d?\D+\d+/;
 
 export interface SheetDate {
   /** The day's midnight in UTC, in milliseconds. */
@@ -61,7 +61,7 @@ export function readSheetDate(cell: string, order: DateOrder): SheetDate | undef
 export function dateOrderOf(cells: string[]): { order?: DateOrder; doubt?: string } {
   const proofs = new Map<DateOrder, string>();
   let doubt: string | undefined;
-  for (const cell of new Set(cells.filter((each) => NEEDS_ORDER.test(each)))) {
+  for (const cell of new Set(cells.flatMap((each) => NEEDS_ORDER.exec(each)?.[0] ?? []))) {
     const [dmy, mdy] = [readSheetDate(cell, 'dmy'), readSheetDate(cell, 'mdy')];
     if (dmy?.midnight === mdy?.midnight) continue;
     if (dmy && mdy) doubt ??= cell;

@@ -10,15 +10,21 @@ export interface RowFault {
 }
 
 // Null is also a surname, so only a database's spellings of it count.
-const NOTHING = /^([-–—]*|#?[nN]\/[aA]|null|NULL)$/;
+const NOTHING = /^([-–—]*|[nN]\/[aA]|null|NULL)$/;
 const NO = /^(no?|false|0)$/i;
+const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
+
+function isBlank(text: string, field: ImportField) {
+  // An amount that failed to add up is refused, where a blank one would be zero.
+  if (FORMULA_ERROR.test(text)) return field !== 'amount';
+  return NOTHING.test(text) || (field === 'cancelled' && NO.test(text));
+}
 
 export function rowFields(cells: SheetCell[], mapping: ImportMapping) {
   const fields: RowFields = {};
   mapping.forEach((field, column) => {
     const cell = cells[column] ?? '';
-    if (!field || NOTHING.test(String(cell))) return;
-    if (field !== 'cancelled' || !NO.test(String(cell))) (fields[field] ??= []).push(cell);
+    if (field && !isBlank(String(cell), field)) (fields[field] ??= []).push(cell);
   });
   return fields;
 }

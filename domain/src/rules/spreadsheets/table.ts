@@ -17,7 +17,8 @@ const SAMPLES = 3;
 const TOTAL =
   /^((grand|sub)[ -]?)?(totals?|sum|summe|gesamt|average|count)( for .*| (amount|sales|revenue|orders|clients|rows|records)\b.*|\P{L}*|\s*[:(].*)$/iu;
 const NOTE =
-  /^(#|\P{L}+$|\d+ (rows|records)\b|(generated|exported|printed|(accrual|cash) basis|end of|page \d+)\b|(notes?|source):)/iu;
+  /^(#|\d+ (rows|records)\b|(generated|exported|printed|(accrual|cash) basis|end of|page \d+)\b|(notes?|source):)/iu;
+const FIGURE = /^[\p{Sc}\d.,\s]*$/u;
 
 const tooLarge = (most: string, advice = 'Split this one, and import each part.') =>
   new Refusal('TOO_LARGE', `A spreadsheet can have at most ${most}. ${advice}`);
@@ -31,7 +32,6 @@ export function checkImportSize(bytes: number) {
 }
 
 const filled = (cells: SheetCell[]) => cells.filter((cell) => cell !== '');
-const widthOf = (cells: SheetCell[]) => cells.findLastIndex((cell) => cell !== '') + 1;
 
 /** The row with the most known headings, or else the fullest. */
 function likeliestHeader(records: SheetCell[][]) {
@@ -51,17 +51,21 @@ export function likeliestSheet<Sheet extends { records: SheetCell[][] }>(sheets:
   return sheet;
 }
 
-/** Whether a row is a total, a footnote, a group's title or the header over again. */
+/** Whether a row is empty, a ruled line, a total, a footnote, a group's title or the header over again. */
 function isFurniture(cells: SheetCell[], header: SheetCell[]) {
   if (cells.some(holdsEmail)) return false;
   const values = filled(cells).map(String);
   return (
+    !values.some((value) => /[\p{L}\d]/u.test(value)) ||
     TOTAL.test(values[0] ?? '') ||
     (values.length === 1 && NOTE.test(values[0] ?? '')) ||
     (header.length > 0 &&
       cells.every((cell, index) => cell === '' || !header[index] || cell === header[index]))
   );
 }
+
+const isBareTotal = ({ cells }: SheetRow) =>
+  cells[0] === '' && cells.every((cell) => FIGURE.test(String(cell)));
 
 /** Finds the table in everything that a sheet holds. */
 export function findTable(records: SheetCell[][]): SheetTable {
@@ -72,14 +76,16 @@ export function findTable(records: SheetCell[][]): SheetTable {
   const rows: SheetRow[] = [];
   for (const [at, record] of records.entries()) {
     if (header.length > 0 && at <= index) continue;
-    const width = widthOf(record);
+    const width = record.findLastIndex((cell) => cell !== '') + 1;
     if (width > MAX_IMPORT_COLUMNS) {
       throw tooLarge(plural(MAX_IMPORT_COLUMNS, 'column'), 'Delete those that you do not need.');
     }
     const cells = record.slice(0, width).map(tidyCell);
-    if (widthOf(cells) > 0 && !isFurniture(cells, header)) rows.push({ row: at + 1, cells });
-    if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
+    if (!isFurniture(cells, header)) rows.push({ row: at + 1, cells });
+    if (rows.length > MAX_IMPORT_ROWS + 1) break;
   }
+  if (rows.slice(-1).some(isBareTotal)) rows.pop();
+  if (rows.length > MAX_IMPORT_ROWS) throw tooManyRows();
   if (rows.length === 0) throw noRows();
 
   const length = header.length || Math.max(...rows.map(({ cells }) => cells.length));

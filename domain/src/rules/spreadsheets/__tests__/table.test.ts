@@ -88,6 +88,7 @@ test('totals, notes and repeated headers are skipped, and people who look like t
     'Total for January|||20',
     '|Name|Email|Amount',
     '|Fern Hollowick',
+    '|----|-----|====',
     '|||$20.00',
     '|Generated on 1 June 2027',
   );
@@ -118,6 +119,16 @@ test('a row is an order if any order field is filled', () => {
   expect(
     read('Name|Email|Address|Date|Amount', ...rows).map(({ reason, order }) => reason ?? order),
   ).toEqual([undefined, undefined, 'Missing address', 'Missing date']);
+});
+
+test('a formula’s error is never stored, nor taken for an amount of nothing', () => {
+  const rows = ['#REF!|200', 'Oxmere|#N/A'].map(
+    (end) => `Mara|mara@example.com|1 Oak St|2026-01-05|${end}`,
+  );
+  expect(read('Name|Email|Address|Date|Company|Amount', ...rows)).toMatchObject([
+    { client: { brokerage: null } },
+    { reason: 'Invalid amount: “#N/A” is not a number' },
+  ]);
 });
 
 test('whatever a cell holds, its row is accepted with a whole amount or rejected with a reason', () => {

@@ -136,6 +136,13 @@ describe('amounts', () => {
 });
 
 describe('people', () => {
+  test('a curled apostrophe is straightened in an address, and kept in a name', () => {
+    expect(readRowClient({ name: ['Nell O’Varra <o’varra@example.com>'] })).toMatchObject({
+      name: 'Nell O’Varra',
+      email: "o'varra@example.com",
+    });
+  });
+
   test.each([
     { name: ['Mara Quinn <Mara@example.com>'] },
     { name: ['Mara  Quinn - mara@example.com'] },
