@@ -1,3 +1,4 @@
+// @ts-check
 // A program of its own: an .xlsx file on standard input, its sheets as JSON on standard output.
 // It is JavaScript so that Node can run it from the source as well as from the build.
 import process from 'node:process';
@@ -6,9 +7,12 @@ import readWorkbook from 'read-excel-file/universal';
 
 const MINUTE_MS = 60_000;
 
-/** A workbook's times have no zone, and as fractions of a day they fall just off the minute. */
+/**
+ * A workbook's times have no zone, and as fractions of a day they fall just off the minute.
+ * @param {Date} date
+ */
 function wallClock(date) {
-  const stamp = new Date(Math.round(date / MINUTE_MS) * MINUTE_MS).toISOString();
+  const stamp = new Date(Math.round(date.getTime() / MINUTE_MS) * MINUTE_MS).toISOString();
   const isTimeAlone = stamp < '1905';
   return stamp
     .slice(isTimeAlone ? 11 : 0, 16)
@@ -16,6 +20,7 @@ function wallClock(date) {
     .replace('T', ' ');
 }
 
+/** @param {unknown} value */
 function cellOf(value) {
   if (value instanceof Date) return wallClock(value);
   return typeof value === 'number' ? Number(value.toPrecision(15)) : String(value ?? '');

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/common/States';
 import { useWidth } from '../../hooks/useWidth';
 import type { ScreenProps } from '../../navigation/screen';
 
-export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
+export default function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
   const { isDesk } = useWidth();
   const [selectedId, select] = useState<string>();
   return (
@@ -31,8 +31,4 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
       }
     />
   );
-}
-
-export function ClientScreen({ route }: ScreenProps<'Client'>) {
-  return <ClientPage id={route.params.id} />;
 }

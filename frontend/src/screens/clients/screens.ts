@@ -1,5 +1,5 @@
+import { lazy } from 'react';
 import type { Screens } from '../../navigation/screen';
-import { ClientScreen, ClientsScreen } from './ClientsScreen';
 
 declare module '../../navigation/screen' {
   interface ScreenParams {
@@ -9,9 +9,14 @@ declare module '../../navigation/screen' {
 }
 
 export const clientsScreens: Screens = {
-  Clients: { component: ClientsScreen, title: 'Clients', path: 'clients', roles: ['owner'] },
+  Clients: {
+    component: lazy(() => import('./ClientsScreen')),
+    title: 'Clients',
+    path: 'clients',
+    roles: ['owner'],
+  },
   Client: {
-    component: ClientScreen,
+    component: lazy(() => import('./ClientScreen')),
     title: 'Client',
     path: 'clients/:id',
     under: 'Clients',
