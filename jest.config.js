@@ -5,7 +5,7 @@ const node = {
   transform: { '\\.m?[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   // Only the dependencies that ship nothing but ES modules need transforming.
   transformIgnorePatterns: [
-    'node_modules/(?!(file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit|node-pg-migrate|encoding-sniffer|@exodus)/)',
+    'node_modules/(?!(file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit|node-pg-migrate|encoding-sniffer|@exodus|fontkit|brotli|dfa|unicode-properties|unicode-trie|linebreak|@noble|pdfkit/node_modules)/)',
   ],
 };
 

@@ -68,7 +68,7 @@ const withBreaks = (text: string) => escape(text).replaceAll('\n', '<br>');
 
 function rowHtml({ label, value, strong }: NonNullable<Letter['rows']>[number]) {
   const cell = `padding:8px 0;border-top:1px solid #eeeeee;vertical-align:top;font-weight:${strong ? 700 : 400}`;
-  return `<tr><td style="${cell}">${withBreaks(label)}</td><td align="right" style="${cell};padding-left:16px">${withBreaks(value)}</td></tr>`;
+  return `<tr><td style="${cell};word-break:break-word">${withBreaks(label)}</td><td align="right" style="${cell};padding-left:16px">${withBreaks(value)}</td></tr>`;
 }
 
 function asHtml(head: Letterhead, letter: Letter) {

@@ -1,6 +1,7 @@
 import { bookingWorkers } from './booking.worker';
 import { briefingWorkers } from './briefing.worker';
 import { housekeepingWorkers } from './housekeeping.worker';
+import { importWorkers } from './import.worker';
 import { invoiceWorkers } from './invoice.worker';
 import { mailWorkers } from './mail.worker';
 import { mediaWorkers } from './media.worker';
@@ -14,4 +15,5 @@ export const workers = [
   ...taskWorkers,
   ...invoiceWorkers,
   ...bookingWorkers,
+  ...importWorkers,
 ];

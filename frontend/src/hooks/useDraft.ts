@@ -42,7 +42,8 @@ export function useDraft<Values extends FieldValues, Valid>(
 
   function set<Name extends Path<Values>>(name: Name, value: PathValue<Values, Name>) {
     setProblem(undefined);
-    form.setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted });
+    form.setValue(name, value, { shouldDirty: true });
+    if (isSubmitted) void form.trigger();
   }
 
   const field = <Name extends Path<Values>>(name: Name) => ({
