@@ -18,13 +18,14 @@ export const objectsOf = ({ ctx }: TestServer, companyId: string, fileKey: strin
 export const entriesOf = (zip) =>
   new Promise<{ fileName: string }[]>((resolve, reject) => {
     const entries = [];
-    zip.on('entry', (entry) => entries.push(entry));
+    zip.on('entry', (entry) => entries.push(entry) && zip.readEntry());
     zip.on('end', () => resolve(entries)).on('error', reject);
+    zip.readEntry();
   });
 
 /** An archive's names and contents, in its own order. */
 export async function unzip(archive: Buffer) {
-  const zip = await promisify(yauzl.fromBuffer)(archive);
+  const zip = await promisify(yauzl.fromBuffer)(archive, { lazyEntries: true });
   const open = promisify(zip.openReadStream.bind(zip));
   return Promise.all(
     (await entriesOf(zip)).map(async (entry) => ({
