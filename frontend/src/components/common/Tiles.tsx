@@ -37,6 +37,9 @@ export function ActionTile({ label, icon, onPress, disabled }: Action & { icon: 
   );
 }
 
+// A figure must not break across lines.
+const roomFor = (figure: string) => Math.max(150, 2 * space.md + 13 * figure.length);
+
 export function FigureTile({
   label,
   value,
@@ -50,7 +53,12 @@ export function FigureTile({
 }) {
   const styles = useStyles();
   return (
-    <Stack gap="xs" role="group" aria-label={label} style={[styles.tile, styles.figure]}>
+    <Stack
+      gap="xs"
+      role="group"
+      aria-label={label}
+      style={[styles.tile, styles.figure, { flexBasis: roomFor(value) }]}
+    >
       <Txt kind="small" muted>
         {label}
       </Txt>
@@ -82,6 +90,6 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: 12,
     paddingHorizontal: space.xs,
   },
-  figure: { flexBasis: 150, padding: space.md },
+  figure: { padding: space.md },
   label: { textAlign: 'center' },
 }));
