@@ -18,7 +18,7 @@ export function Txt({ kind = 'body', muted, bold, tone, style, ...props }: Props
 }
 
 const useStyles = themedStyles((palette) => ({
-  plain: { color: palette.text, flexShrink: 1 },
+  plain: { color: palette.text, flexShrink: 1, minWidth: 0 },
   muted: { color: palette.muted },
   bold: { fontWeight: '600' },
   display: { fontSize: 28, lineHeight: 36, fontWeight: '700' },
