@@ -2,7 +2,7 @@ import type { EditTask } from '@dormer/domain';
 import { useRead } from '../../hooks/useRead';
 import { Page } from '../common/Page';
 import { Section } from '../common/Section';
-import { Loaded } from '../common/States';
+import { EmptyState, Loaded } from '../common/States';
 import { FinalsGrid } from '../media/FinalsGrid';
 import { SourcesCard } from '../media/SourcesCard';
 import { VoiceNoteList } from '../voice/VoiceNoteList';
@@ -11,8 +11,18 @@ import { TaskSummary, TaskTiles } from './TaskSummary';
 
 /** A task with all that its editor needs: on a screen of its own, or beside a list. */
 export function TaskDetail({ id, onRemoved }: { id: string; onRemoved(): void }) {
+  const reading = useRead('getTask', { id });
+  if (reading.error?.code === 'NOT_FOUND') {
+    return (
+      <EmptyState
+        icon="image-remove-outline"
+        title="Edit removed"
+        message="There is nothing left to do here."
+      />
+    );
+  }
   return (
-    <Loaded from={useRead('getTask', { id })}>
+    <Loaded from={reading}>
       {(task) => <TaskCards key={id} task={task} onRemoved={onRemoved} />}
     </Loaded>
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { Reading } from '../../hooks/useRead';
 import { useWidth } from '../../hooks/useWidth';
 import { useGo } from '../../navigation/screen';
+import { EmptyState } from '../common/States';
 import { TaskCard } from './TaskCard';
 import { TaskDetail } from './TaskDetail';
 
@@ -15,11 +16,20 @@ export function useOpenTask({ data: tasks = [] }: Reading<EditTask[]>, view: str
   const { isDesk } = useWidth();
   const [chosen, choose] = useState<{ view: string; id?: string }>();
   const id = chosen?.view === view ? chosen.id : undefined;
-  if (!id && tasks[0]) choose({ view, id: tasks[0].id });
+  if (chosen?.view !== view && tasks[0]) choose({ view, id: tasks[0].id });
 
   const openNext = () => choose({ view, id: tasks.find((task) => task.id !== id)?.id });
   return {
-    detail: id && <TaskDetail id={id} onRemoved={openNext} />,
+    detail: id ? (
+      <TaskDetail id={id} onRemoved={openNext} />
+    ) : (
+      <EmptyState
+        icon="image-edit-outline"
+        tone="neutral"
+        title="No edit is open"
+        message="An edit’s notes, source files and finals show here."
+      />
+    ),
     cardFor: (task: EditTask) => (
       <TaskCard
         key={task.id}
