@@ -1,4 +1,6 @@
+import fc from 'fast-check';
 import type { Studio } from '../../../test/support/studio';
+import { shootCalendar } from '../utils/shootCalendar';
 import { testServer } from './support/server';
 
 const server = testServer();
@@ -41,6 +43,21 @@ test('what people typed stays text in a feed', async () => {
   const { values } = await read(await feedOf(studio.photographer));
   expect(values('BEGIN')).toEqual(['VCALENDAR', 'VEVENT']);
   expect(values('LOCATION')).toEqual([String.raw`1 Oak St\; rear\, left\nBEGIN:VEVENT`]);
+});
+
+test('long lines are folded to 75 bytes without breaking a character', async () => {
+  const ctx = { ...server.ctx, company: studio.company, member: studio.owner };
+  const job = await studio.book();
+  const pieces = fc.constantFrom('a', 'é', '家', '🏠', 'Old Oak Street ');
+  fc.assert(
+    fc.property(fc.string({ unit: pieces, minLength: 1, size: 'large' }), (address) => {
+      const text = Buffer.from(
+        shootCalendar(ctx, [{ ...job, address, endAt: job.startAt }]),
+      ).toString();
+      expect(text.split('\r\n').filter((line) => Buffer.byteLength(line) > 75)).toEqual([]);
+      expect(text.replaceAll('\r\n ', '')).toContain(`\r\nLOCATION:${address}\r\n`);
+    }),
+  );
 });
 
 test('a feed keeps its address until it is revoked, and that address never works again', async () => {

@@ -21,13 +21,14 @@ export const listWaiting = ({ db }: Connection, timeZone: string, day: string) =
     .where('briefings.memberId', 'is', null)
     .execute();
 
-/** True for only one caller, however many ask for the same member and day. */
-export async function claim({ db, company }: Tenant, memberId: string, day: string) {
+/** Gives each member's day to only one caller, and resolves to the members that this one got. */
+export async function claim({ db, company }: Tenant, memberIds: string[], day: string) {
   const claimed = await db
     .insertInto('briefings')
-    .values({ companyId: company.id, memberId, day })
+    // In one order, so that racing callers cannot deadlock.
+    .values(memberIds.toSorted().map((memberId) => ({ companyId: company.id, memberId, day })))
     .onConflict((conflict) => conflict.doNothing())
-    .returning('day')
-    .executeTakeFirst();
-  return claimed !== undefined;
+    .returning('memberId')
+    .execute();
+  return new Set(claimed.map(({ memberId }) => memberId));
 }

@@ -26,23 +26,25 @@ export async function briefCompany(base: Context, companyId: string) {
 
   const members = await listMembers(ctx);
   const briefingOf = await prepareBriefings(ctx, day, members);
-  let sent = 0;
+  const bodies = new Map<string, string>();
   for (const member of members) {
-    const body = briefingLines(await briefingOf(member), ctx.company, ctx.now()).join('\n');
-    await write(ctx, async (tx) => {
-      if (!(await briefingModel.claim(tx, member.id, day)) || !body) return;
-      const title = `Your briefing for ${showWeekday(day)}`;
-      await notifyMember(tx, member, {
-        kind: 'briefing',
-        title,
-        body,
-        path: '/briefing',
-        urgent: true,
-      });
-      sent += 1;
-    });
+    const lines = briefingLines(await briefingOf(member), ctx.company, ctx.now());
+    bodies.set(member.id, lines.join('\n'));
   }
-  return sent;
+
+  const title = `Your briefing for ${showWeekday(day)}`;
+  const notice = { kind: 'briefing', title, path: '/briefing', urgent: true } as const;
+  return write(ctx, async (tx) => {
+    const claimed = await briefingModel.claim(tx, [...bodies.keys()], day);
+    let sent = 0;
+    for (const member of members) {
+      const body = claimed.has(member.id) && bodies.get(member.id);
+      if (!body) continue;
+      await notifyMember(tx, member, { ...notice, body });
+      sent += 1;
+    }
+    return sent;
+  });
 }
 
 /** Each company is work of its own, so that all workers share the run and a failure stops nobody else. */

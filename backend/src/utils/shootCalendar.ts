@@ -1,9 +1,15 @@
-import { ICalCalendar } from 'ical-generator';
+import { escape, ICalCalendar } from 'ical-generator';
 import type { MemberContext } from '../context';
 import type { JobRow } from '../models/job.model';
 import { teamAppUrl } from './addresses';
 
-const REFRESH_SECONDS = 60 * 60;
+const MAX_LINE_BYTES = 75;
+/** At most 74 bytes, since a character takes up to four. */
+const LINE_PART = /[ -~]{19,74}|.{1,18}/gsu;
+
+// The library's own folding makes a TextEncoder for each character, and takes a second a megabyte.
+const fold = (line: string) =>
+  Buffer.byteLength(line) > MAX_LINE_BYTES ? line.match(LINE_PART)?.join('\r\n ') : line;
 
 function eventOf(ctx: MemberContext, job: JobRow) {
   const crew = job.photographerName ?? 'No photographer';
@@ -22,11 +28,17 @@ function eventOf(ctx: MemberContext, job: JobRow) {
 }
 
 /** Shoots as iCalendar. Another company's servers keep a copy, so it has no access notes or prices. */
-export const shootCalendar = (ctx: MemberContext, shoots: JobRow[]) =>
-  new ICalCalendar({
-    // The library does not escape the name, so a line break would start a property of its own.
-    name: `${ctx.company.name.replace(/\s+/g, ' ')} shoots`,
-    prodId: { company: 'Dormer', product: 'Schedule' },
-    ttl: REFRESH_SECONDS,
-    events: shoots.map((job) => eventOf(ctx, job)),
-  }).toString();
+export function shootCalendar(ctx: MemberContext, shoots: JobRow[]) {
+  const events = new ICalCalendar({ events: shoots.map((job) => eventOf(ctx, job)) }).events();
+  const lines = [
+    'BEGIN:VCALENDAR',
+    'VERSION:2.0',
+    'PRODID:-//Dormer//Schedule//EN',
+    `X-WR-CALNAME:${escape(ctx.company.name, false)} shoots`,
+    'REFRESH-INTERVAL;VALUE=DURATION:PT1H',
+    'X-PUBLISHED-TTL:PT1H',
+    ...events.flatMap((event) => event.toString().trimEnd().split('\r\n')),
+    'END:VCALENDAR',
+  ];
+  return lines.map((line) => `${fold(line)}\r\n`).join('');
+}
