@@ -18,6 +18,6 @@ module.exports = {
   ],
   setupFilesAfterEnv: ['<rootDir>/jest/afterEnv.ts'],
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@sentry|@shopify|@reduxjs|react-redux|immer|standard-navigation))',
+    'node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@sentry|@notifee|@shopify|@reduxjs|react-redux|immer|standard-navigation))',
   ],
 };
