@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ConfirmProvider } from './components/common/Confirm';
 import { paperIcons } from './components/common/Icon';
+import { OfflineKeeper } from './components/offline/OfflineKeeper';
 import { Toasts } from './components/shell/Toasts';
 import { Gate } from './navigation/Gate';
 import { ServicesContext, type Services } from './services/services';
@@ -25,6 +26,7 @@ export function buildApp(services: Services) {
             <SafeAreaProvider>
               <PaperProvider theme={theme} settings={paperIcons}>
                 <StatusBar style="light" />
+                <OfflineKeeper />
                 <ConfirmProvider>
                   <Gate />
                 </ConfirmProvider>

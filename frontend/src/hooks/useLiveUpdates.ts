@@ -12,7 +12,7 @@ export function useLiveUpdates() {
   useEffect(() => {
     const leave = realtime.join({
       onEvent: (event) => dispatch(receiveEvent(event)),
-      onJoined: () => dispatch(catchUp()),
+      onJoined: () => void dispatch(catchUp()),
     });
     const foreground = AppState.addEventListener('change', (state) => {
       if (state === 'active') realtime.wake();

@@ -1,52 +1,42 @@
-import { moveProblem, problemOf, type Job, type Stage } from '@dormer/domain';
-import { randomUUID } from 'expo-crypto';
+import { moveProblem, type Job, type Stage } from '@dormer/domain';
 import { useCallback } from 'react';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { queued, settled } from '../store/outbox.slice';
-import { patchStage } from '../store/patchStage';
-import { perform } from '../store/perform';
+import { queueMove } from '../store/outbox';
+import { waitingMovesOf } from '../store/outbox.slice';
+import type { State } from '../store/store';
 import { toast } from '../store/toast.slice';
 import { useMembership } from './useMembership';
 
 /** Moves a job at once on screen. If the server refuses, it springs back and says why. */
 export function useMoveJob() {
   const dispatch = useAppDispatch();
-  const { role } = useMembership().member;
+  const { role, authSubject } = useMembership().member;
   return useCallback(
     async (job: Job, to: Stage) => {
       const problem = moveProblem(role, job.stage, to);
-      if (problem) return void dispatch(toast(problem.message));
-
-      const key = randomUUID();
-      dispatch(queued({ key, jobId: job.id, to }));
-      try {
-        const { updatedAt } = await dispatch(
-          perform('moveJob', { id: job.id, to, updatedAt: job.updatedAt }),
-        );
-        dispatch(patchStage({ jobId: job.id, stage: to, updatedAt }));
-      } catch (error) {
-        dispatch(toast(problemOf(error).message));
-      }
-      dispatch(settled(key));
+      if (problem) dispatch(toast(problem.message));
+      else await dispatch(queueMove(authSubject, job, to));
     },
-    [dispatch, role],
+    [dispatch, role, authSubject],
   );
 }
 
 /** Gives a function that shows a job in the stage that its waiting moves lead to. */
 export function useWaitingMoves() {
-  const moves = useAppSelector((state) => state.outbox);
+  const changes = useAppSelector((state) => state.outbox.changes);
   return useCallback(
     <J extends Job>(job: J): J => {
-      const move = moves.findLast(({ jobId }) => jobId === job.id);
+      const move = waitingMovesOf(changes, job.id).at(-1);
       return move ? { ...job, stage: move.to } : job;
     },
-    [moves],
+    [changes],
   );
 }
 
+/** A change that goes straight through is not shown as waiting. */
+export const isHeldUp = ({ connection, outbox }: State) =>
+  !connection.online || outbox.failures > 0;
+
 /** Whether a move of this job is waiting for the network. */
 export const useIsWaiting = (id: string) =>
-  useAppSelector(
-    ({ connection, outbox }) => !connection.online && outbox.some(({ jobId }) => jobId === id),
-  );
+  useAppSelector((state) => isHeldUp(state) && waitingMovesOf(state.outbox.changes, id).length > 0);

@@ -1,1 +1,3 @@
-export const useUnreadMessages = (): number => 0;
+import { useRead } from './useRead';
+
+export const useUnreadMessages = () => useRead('countUnreadMessages', {}).data?.count ?? 0;

@@ -1,6 +1,8 @@
 import { topicOf, type CompanyEvent } from '@dormer/domain';
 import { outdate, outdateAll } from './cache';
-import { patchStage } from './patchStage';
+import { caughtUp, fellBehind } from './connection.slice';
+import { resumeOutbox } from './outbox';
+import { patchStage } from './patches';
 import { identify } from './session';
 import type { Thunk } from './store';
 
@@ -19,8 +21,20 @@ export const receiveEvent =
     dispatch(refresh({ topics: [topicOf(type)], jobId: 'jobId' in data ? data.jobId : undefined }));
   };
 
-/** After a gap in which events may have been missed. */
-export const catchUp = (): Thunk => (dispatch) => {
-  void dispatch(identify());
+/** After a gap in which events may have been missed. It says whether the server answered. */
+export const catchUp = (): Thunk<Promise<boolean>> => async (dispatch) => {
+  dispatch(fellBehind());
+  if (!(await dispatch(identify()))) return false;
+  dispatch(caughtUp());
   dispatch(outdateAll());
+  await dispatch(resumeOutbox());
+  return true;
 };
+
+/** Tries the server now, without waiting out any back-off. */
+export const reconnect =
+  (): Thunk<Promise<boolean>> =>
+  (dispatch, _, { realtime }) => {
+    realtime.wake();
+    return dispatch(catchUp());
+  };

@@ -1,9 +1,12 @@
 import type { Output } from '@dormer/domain';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Change } from './outbox.slice';
+
+type Me = Output<'getMe'>;
 
 interface SessionState {
   /** Undefined until it is known, and null when nobody is signed in. */
-  me?: Output<'getMe'> | null;
+  me?: Me | null;
 }
 
 const initialState: SessionState = {};
@@ -12,10 +15,14 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    identified: (_, { payload }: PayloadAction<Output<'getMe'>>) => ({ me: payload }),
+    /** An account comes in, with what it had left on this device. */
+    restored: (_, { payload }: PayloadAction<{ me: Me; changes: Change[]; slices?: object }>) => ({
+      me: payload.me,
+    }),
+    identified: (_, { payload }: PayloadAction<Me>) => ({ me: payload }),
     signedIn: () => initialState,
     signedOut: () => ({ me: null }),
   },
 });
 
-export const { identified, signedIn, signedOut } = sessionSlice.actions;
+export const { restored, identified, signedIn, signedOut } = sessionSlice.actions;

@@ -1,8 +1,28 @@
-import { useAppDispatch } from '../../store/hooks';
+import { plural } from '@dormer/domain';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { isSendable } from '../../store/outbox.slice';
 import { signOut } from '../../store/session';
+import type { State } from '../../store/store';
+import { useConfirm } from '../common/Confirm';
 import { Row } from '../common/Row';
+
+const countUnsent = ({ outbox, unsentMessages }: State) =>
+  outbox.changes.filter((change) => change.kind === 'note' || isSendable(change)).length +
+  unsentMessages.length;
 
 export function SignOutRow() {
   const dispatch = useAppDispatch();
-  return <Row icon="logout" title="Sign out" onPress={() => dispatch(signOut())} />;
+  const confirm = useConfirm();
+  const unsent = useAppSelector(countUnsent);
+
+  async function leave() {
+    const question = {
+      title: `${plural(unsent, 'change is', 'changes are')} still waiting`,
+      message: 'Signing out deletes from this device whatever has not reached the server.',
+      action: 'Sign out anyway',
+      dismiss: 'Stay',
+    };
+    if (unsent === 0 || (await confirm(question))) await dispatch(signOut());
+  }
+  return <Row icon="logout" title="Sign out" onPress={leave} />;
 }

@@ -1,4 +1,6 @@
 import type { Screens } from '../../navigation/screen';
+import { ThreadScreen } from './ThreadScreen';
+import { ThreadsScreen } from './ThreadsScreen';
 
 declare module '../../navigation/screen' {
   interface ScreenParams {
@@ -8,9 +10,9 @@ declare module '../../navigation/screen' {
 }
 
 export const messagesScreens: Screens = {
-  Threads: { component: () => null, title: 'Messages', path: 'messages' },
+  Threads: { component: ThreadsScreen, title: 'Messages', path: 'messages' },
   Thread: {
-    component: () => null,
+    component: ThreadScreen,
     title: 'Messages',
     path: 'messages/:threadId',
     under: 'Threads',

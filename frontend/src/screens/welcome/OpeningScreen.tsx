@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { Notice } from '../../components/common/Notice';
 import { useAppDispatch } from '../../store/hooks';
-import { identify } from '../../store/session';
+import { identify, openSession } from '../../store/session';
 import { WelcomeFrame } from './WelcomeFrame';
 
 /** Shown until it is known whether anyone is signed in. */
@@ -11,7 +11,7 @@ export function OpeningScreen() {
   const dispatch = useAppDispatch();
   const [hasFailed, setFailed] = useState(false);
   useEffect(() => {
-    void dispatch(identify()).then((answered) => setFailed(!answered));
+    void dispatch(openSession()).then((isOpen) => setFailed(!isOpen));
   }, [dispatch]);
 
   return (

@@ -1,0 +1,47 @@
+import type { EventData, Job, Output, TeamCall, TeamMessage, VoiceNote } from '@dormer/domain';
+import { withMoves } from '../utils/board';
+import { cache } from './cache';
+import type { State, Thunk } from './store';
+
+// These show a change wherever it is cached, without waiting for the refetch that follows.
+
+/** Every read that has an answer in the cache. */
+export const cachedReads = (state: State) =>
+  cache.util
+    .selectCachedArgsForQuery(state, 'read')
+    .map((arg) => ({ arg, value: cache.endpoints.read.select(arg)(state).data }))
+    .filter(({ value }) => value !== undefined);
+
+const patchEvery =
+  <N extends TeamCall>(name: N, patch: (data: Output<N>, input: object) => Output<N>): Thunk =>
+  (dispatch, getState) => {
+    for (const { arg, value } of cachedReads(getState())) {
+      if (arg.name === name)
+        dispatch(
+          cache.util.updateQueryData('read', arg, () => patch(value as Output<N>, arg.input)),
+        );
+    }
+  };
+
+export const patchStage =
+  ({ jobId, stage, updatedAt }: EventData['job.stage_changed']): Thunk =>
+  (dispatch) => {
+    const moved = <J extends Job>(job: J) =>
+      job.id === jobId && job.updatedAt < updatedAt ? { ...job, stage, updatedAt } : job;
+    dispatch(patchEvery('getJob', moved));
+    dispatch(patchEvery('getPipeline', ({ columns }) => ({ columns: withMoves(columns, moved) })));
+  };
+
+export const patchVoiceNote = (note: VoiceNote) =>
+  patchEvery('getJob', (job) =>
+    job.id === note.jobId && job.voiceNotes.every(({ id }) => id !== note.id)
+      ? { ...job, voiceNotes: [...job.voiceNotes, note] }
+      : job,
+  );
+
+export const patchMessage = (message: TeamMessage) =>
+  patchEvery('listMessages', (page, input) => {
+    const isItsThread = 'threadId' in input && input.threadId === message.threadId;
+    const isNext = (page.items[0]?.number ?? 0) + 1 === message.number;
+    return isItsThread && isNext ? { ...page, items: [message, ...page.items] } : page;
+  });

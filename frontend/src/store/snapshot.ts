@@ -1,0 +1,48 @@
+import type { Job, TeamCall } from '@dormer/domain';
+import type { Call } from './cache';
+import { deviceStorage, type Snapshot } from './deviceStorage';
+import { cachedReads } from './patches';
+import type { State, Thunk } from './store';
+
+// Android cannot read back a row of more than 2 MB, and a character can take three bytes.
+const MAX_READ_CHARACTERS = 600_000;
+
+/** Read with no input, and kept for offline whichever screen is open. */
+export const ALWAYS_KEPT: TeamCall[] = [
+  'getBriefing',
+  'getPipeline',
+  'listMembers',
+  'countUnreadMessages',
+];
+
+const isAlwaysKept = ({ name, input }: Call) =>
+  ALWAYS_KEPT.includes(name) && Object.values(input).every((value) => value === undefined);
+
+/** What is always kept and then, for as long as they fit, the jobs nearest to now. */
+function readsWorthKeeping(state: State): Snapshot['reads'] {
+  const reads = cachedReads(state);
+  const now = Date.now();
+  const distance = (job: unknown) => Math.abs(Date.parse((job as Job).startAt) - now);
+  const jobs = reads
+    .filter(({ arg }) => arg.name === 'getJob')
+    .sort((a, b) => distance(a.value) - distance(b.value));
+
+  let room = MAX_READ_CHARACTERS;
+  return [...reads.filter(({ arg }) => isAlwaysKept(arg)), ...jobs].filter((read) => {
+    const { length } = JSON.stringify(read);
+    if (length > room) return false;
+    room -= length;
+    return true;
+  });
+}
+
+export const saveSnapshot = (): Thunk<Promise<void>> => async (_, getState) => {
+  const state = getState();
+  const { session, uploads, unsentMessages } = state;
+  if (!session.me) return;
+  const slices = { uploads, unsentMessages };
+  // With no room, the last snapshot stands.
+  await deviceStorage
+    .writeSnapshot({ me: session.me, reads: readsWorthKeeping(state), slices })
+    .catch(() => undefined);
+};
