@@ -17,6 +17,7 @@ import {
   type QueuedNote,
 } from './outbox.slice';
 import { patchStage, patchVoiceNote } from './patches';
+import { saveSnapshot } from './snapshot';
 import type { Thunk } from './store';
 import { toast } from './toast.slice';
 
@@ -37,6 +38,7 @@ const sendMove =
     const moved = { jobId, stage: to, updatedAt };
     dispatch(patchStage(moved));
     dispatch(moveConfirmed(moved));
+    await dispatch(saveSnapshot());
     const keep = movesAfter(move, getState().outbox.changes).map((next) => ({
       ...next,
       updatedAt,
@@ -70,6 +72,7 @@ const sendNote =
     const { jobId: id, seconds, madeAt, key } = note;
     const draft = { id, fileKey, seconds, recordedAt: new Date(madeAt).toISOString() };
     dispatch(patchVoiceNote(await call('addVoiceNote', draft, { idempotencyKey: key })));
+    await dispatch(saveSnapshot());
     await dispatch(amendOutbox({ drop: [note] }));
   };
 

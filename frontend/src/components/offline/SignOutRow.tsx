@@ -8,7 +8,7 @@ import { Row } from '../common/Row';
 
 const countUnsent = ({ outbox, unsentMessages }: State) =>
   outbox.changes.filter((change) => change.kind === 'note' || isSendable(change)).length +
-  unsentMessages.length;
+  unsentMessages.written.length;
 
 export function SignOutRow() {
   const dispatch = useAppDispatch();
