@@ -5,7 +5,8 @@ CREATE TABLE voice_notes (
   job_id uuid NOT NULL,
   member_id uuid NOT NULL,
   file_key uuid NOT NULL UNIQUE,
-  -- Read from the file's bytes.
+  bytes integer NOT NULL,
+  -- Read from the file itself.
   content_type text NOT NULL,
   seconds integer NOT NULL CHECK (seconds > 0),
   created_at timestamptz(3) NOT NULL,

@@ -12,7 +12,11 @@ type Speaker = 'owner' | 'photographer' | 'editor';
 const GENERAL: [hoursAgo: number, Speaker, string][] = [
   [50, 'owner', 'Twilight shoots are picking up. Tell me which evenings you cannot do.'],
   [49, 'photographer', 'Any evening but Thursday works for me.'],
-  [27, 'editor', 'The new window-pull preset is ready. Five brackets give it the most to work with.'],
+  [
+    27,
+    'editor',
+    'The new window-pull preset is ready. Five brackets give it the most to work with.',
+  ],
   [26, 'owner', 'The last two galleries looked great. Both agents have already booked again.'],
   [3, 'photographer', 'The spare drone battery is charged and back on the office shelf.'],
   [1, 'editor', 'I have room for one more rush edit today.'],
@@ -28,7 +32,12 @@ const ON_JOBS: [Speaker, string][][] = [
     ['photographer', 'Got it from three angles. The one from the pantry door is the best.'],
     ['editor', 'I will put that one first.'],
   ],
-  [['photographer', 'The back bedroom was still being painted, so I left it out. See my voice note.']],
+  [
+    [
+      'photographer',
+      'The back bedroom was still being painted, so I left it out. See my voice note.',
+    ],
+  ],
 ];
 
 async function recordNote(ctx: MemberContext, jobId: string, seconds: number) {

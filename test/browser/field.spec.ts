@@ -1,7 +1,17 @@
 import { instantAt } from '@dormer/domain';
 import type { Page } from '@playwright/test';
 import { expect, inspect, PHONE, test } from './support/fixtures';
-import { button, card, column, goToTab, inDays, press, sheet, shown, textbox } from './support/steps';
+import {
+  button,
+  card,
+  column,
+  goToTab,
+  inDays,
+  press,
+  sheet,
+  shown,
+  textbox,
+} from './support/steps';
 
 const saved = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 

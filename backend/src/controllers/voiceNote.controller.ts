@@ -1,7 +1,7 @@
 import type { VoiceNote } from '@dormer/domain';
 import type { MemberContext } from '../context';
 import type { VoiceNoteRow } from '../models/voiceNote.model';
-import { getFile, readFile } from '../services/storedFile.service';
+import { storedContent } from '../services/storedFile.service';
 import { addVoiceNote, getVoiceNote, listVoiceNotes } from '../services/voiceNote.service';
 import { signedLink } from '../utils/signing';
 import type { Controller } from './controller';
@@ -18,13 +18,6 @@ export const add: Controller<'addVoiceNote'> = async (ctx, draft) =>
   showVoiceNote(ctx, await addVoiceNote(ctx, draft));
 
 export const play: Controller<'playVoiceNote'> = async (ctx, { id }) => {
-  const { fileKey, contentType } = await getVoiceNote(ctx, id);
-  const file = await getFile(ctx, fileKey);
-  return {
-    contentType,
-    bytes: file.bytes,
-    ranges: true,
-    version: fileKey,
-    open: (range) => readFile(ctx, file, range),
-  };
+  const { fileKey, contentType, bytes } = await getVoiceNote(ctx, id);
+  return { contentType, ...storedContent(ctx, fileKey, bytes) };
 };

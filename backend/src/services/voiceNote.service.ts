@@ -43,6 +43,7 @@ export function addVoiceNote(
       jobId: id,
       memberId: tx.member.id,
       fileKey,
+      bytes: upload.bytes,
       seconds,
       contentType: await soundTypeOf(tx, upload),
       createdAt: recordedAt && recordedAt < tx.now() ? recordedAt : tx.now(),

@@ -15,12 +15,13 @@ export const cachedReads = (state: State) =>
 const patchEvery =
   <N extends TeamCall>(name: N, patch: (data: Output<N>, input: object) => Output<N>): Thunk =>
   (dispatch, getState) => {
-    for (const { arg, value } of cachedReads(getState())) {
-      if (arg.name === name)
-        dispatch(
-          cache.util.updateQueryData('read', arg, () => patch(value as Output<N>, arg.input)),
-        );
-    }
+    const entries = cachedReads(getState()).flatMap(({ arg, value: before }) => {
+      const value = arg.name === name ? patch(before as Output<N>, arg.input) : before;
+      return value === before ? [] : { endpointName: 'read' as const, arg, value };
+    });
+    // A read that set out before the change would otherwise undo it on arrival.
+    const options = { ignoreEarlierFetches: true, keepRequestState: true };
+    dispatch(cache.util.upsertQueryEntries(entries, options));
   };
 
 export const patchStage =

@@ -53,13 +53,15 @@ export async function aPhone(jobs: JobDetail[]) {
         api: { ...api, call: mortal(api.call), sendChunk: mortal(api.sendChunk) },
       });
       await phone.store.dispatch(openSession());
-      for (const { id } of jobs) await phone.store.dispatch(cache.endpoints.read.initiate(jobRead(id)));
+      for (const { id } of jobs)
+        await phone.store.dispatch(cache.endpoints.read.initiate(jobRead(id)));
       await phone.store.dispatch(saveSnapshot());
     },
 
     /** The job as the screen shows it. */
     shows({ id }: JobDetail) {
-      const job = cache.endpoints.read.select(jobRead(id))(phone.store.getState()).data as JobDetail;
+      const job = cache.endpoints.read.select(jobRead(id))(phone.store.getState())
+        .data as JobDetail;
       return { ...job, stage: waitingMovesOf(phone.queue(), id).at(-1)?.to ?? job.stage };
     },
     async move(job: JobDetail, to: Stage) {
