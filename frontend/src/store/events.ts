@@ -4,6 +4,7 @@ import { caughtUp, fellBehind } from './connection.slice';
 import { resumeOutbox } from './outbox';
 import { patchStage } from './patches';
 import { identify } from './session';
+import { showOnDevice } from './showOnDevice';
 import type { Thunk } from './store';
 
 export const refresh =
@@ -18,6 +19,7 @@ export const receiveEvent =
   ({ type, data }: CompanyEvent): Thunk =>
   (dispatch) => {
     if (type === 'job.stage_changed') dispatch(patchStage(data));
+    if (type === 'notification.created' && data.pushed) dispatch(showOnDevice(data.notificationId));
     dispatch(refresh({ topics: [topicOf(type)], jobId: 'jobId' in data ? data.jobId : undefined }));
   };
 

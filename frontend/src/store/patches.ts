@@ -1,4 +1,5 @@
 import type { EventData, Job, Output, TeamCall, TeamMessage, VoiceNote } from '@dormer/domain';
+import { shallowEqual } from 'react-redux';
 import { withMoves } from '../utils/board';
 import { cache } from './cache';
 import type { State, Thunk } from './store';
@@ -30,7 +31,12 @@ export const patchStage =
     const moved = <J extends Job>(job: J) =>
       job.id === jobId && job.updatedAt < updatedAt ? { ...job, stage, updatedAt } : job;
     dispatch(patchEvery('getJob', moved));
-    dispatch(patchEvery('getPipeline', ({ columns }) => ({ columns: withMoves(columns, moved) })));
+    dispatch(
+      patchEvery('getPipeline', (pipeline) => {
+        const columns = withMoves(pipeline.columns, moved);
+        return shallowEqual(columns, pipeline.columns) ? pipeline : { columns };
+      }),
+    );
   };
 
 export const patchVoiceNote = (note: VoiceNote) =>

@@ -18,17 +18,22 @@ export const ALWAYS_KEPT: TeamCall[] = [
 const isAlwaysKept = ({ name, input }: Call) =>
   ALWAYS_KEPT.includes(name) && Object.values(input).every((value) => value === undefined);
 
-/** What is always kept and then, for as long as they fit, the jobs nearest to now. */
+/** A read about one job or one day. */
+export const isDated = ({ name }: Call) => name === 'getJob' || name === 'getScheduleDay';
+
+const dateOf = ({ arg, value }: Snapshot['reads'][number]) =>
+  Date.parse('day' in arg.input ? String(arg.input.day) : (value as Job).startAt);
+
+/** What is always kept and then, for as long as they fit, the jobs and days nearest to now. */
 function readsWorthKeeping(state: State): Snapshot['reads'] {
   const reads = cachedReads(state);
   const now = Date.now();
-  const distance = (job: unknown) => Math.abs(Date.parse((job as Job).startAt) - now);
-  const jobs = reads
-    .filter(({ arg }) => arg.name === 'getJob')
-    .sort((a, b) => distance(a.value) - distance(b.value));
+  const dated = reads
+    .filter(({ arg }) => isDated(arg))
+    .sort((a, b) => Math.abs(dateOf(a) - now) - Math.abs(dateOf(b) - now));
 
   let room = MAX_READ_CHARACTERS;
-  return [...reads.filter(({ arg }) => isAlwaysKept(arg)), ...jobs].filter((read) => {
+  return [...reads.filter(({ arg }) => isAlwaysKept(arg)), ...dated].filter((read) => {
     const { length } = JSON.stringify(read);
     if (length > room) return false;
     room -= length;

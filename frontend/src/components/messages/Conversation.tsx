@@ -1,8 +1,8 @@
-import { dayOf, type TeamMessage } from '@dormer/domain';
+import type { TeamMessage } from '@dormer/domain';
 import { useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useMembership, usePermissions } from '../../hooks/useMembership';
-import { useNow } from '../../hooks/useNow';
+import { usePermissions } from '../../hooks/useMembership';
+import { useToday } from '../../hooks/useToday';
 import { space } from '../../styles/theme';
 import { AboveKeyboard } from '../common/AboveKeyboard';
 import { Button } from '../common/Button';
@@ -18,7 +18,7 @@ import { useUnsent } from './useUnsent';
 /** One thread, with its composer. It holds that thread's history, so it is keyed by the thread. */
 export function Conversation({ threadId, unread }: { threadId: string; unread?: number }) {
   const { can } = usePermissions();
-  const today = dayOf(useNow(), useMembership().company.timeZone);
+  const today = useToday();
   const list = useRef<FlatList<TeamMessage>>(null);
   const history = useHistory(threadId);
   const messages = history.data;

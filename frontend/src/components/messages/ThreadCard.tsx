@@ -1,6 +1,6 @@
 import { dayOf, GENERAL_THREAD, showTime, type MessageThread } from '@dormer/domain';
 import { useMembership } from '../../hooks/useMembership';
-import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
 import { radius, space, usePalette } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 import { Icon } from '../common/Icon';
@@ -13,7 +13,7 @@ import { showDayNear } from './Bubbles';
 function SentAt({ at }: { at: string }) {
   const styles = useStyles();
   const zone = useMembership().company.timeZone;
-  const [day, today] = [dayOf(at, zone), dayOf(useNow(), zone)];
+  const [day, today] = [dayOf(at, zone), useToday()];
   return (
     <Txt kind="caption" muted style={styles.time}>
       {day === today ? showTime(at, zone) : showDayNear(day, today)}

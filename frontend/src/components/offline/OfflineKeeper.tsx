@@ -1,10 +1,10 @@
-import { addDays, dayOf, isOwner, type Company, type Member } from '@dormer/domain';
+import { addDays, canShoot, dayOf, isOwner, type Company, type Member } from '@dormer/domain';
 import { shallowEqual } from 'react-redux';
 import { useNow } from '../../hooks/useNow';
 import { useRead } from '../../hooks/useRead';
-import { cache, subjectOf, type Call } from '../../store/cache';
+import { cache, type Call } from '../../store/cache';
 import { useAppSelector } from '../../store/hooks';
-import { ALWAYS_KEPT } from '../../store/snapshot';
+import { ALWAYS_KEPT, isDated } from '../../store/snapshot';
 import type { State } from '../../store/store';
 import { useReconnecting } from './useReconnecting';
 import { useSnapshots } from './useSnapshots';
@@ -17,33 +17,37 @@ function Kept(call: Call) {
   return null;
 }
 
-const cachedJobIds = (state: State) =>
-  cache.util
-    .selectCachedArgsForQuery(state, 'read')
-    .flatMap((call) => (call.name === 'getJob' && subjectOf(call).jobId) || []);
+const datedInCache = (state: State) =>
+  cache.util.selectCachedArgsForQuery(state, 'read').filter(isDated);
 
-/** A member's jobs for today and tomorrow and, for an owner, the crew's after their own. */
-function useKeptJobIds(member: Member, { timeZone }: Company) {
+/** A member's schedule and jobs for today and tomorrow. An owner also gets the crew's jobs. */
+function useComingDays(member: Member, { timeZone }: Company): Call[] {
   const from = dayOf(useNow(), timeZone);
+  const to = addDays(from, 1);
   const memberId = isOwner(member) ? undefined : member.id;
-  const jobs = useRead('listJobs', { from, to: addDays(from, 1), memberId, limit: 200 }).data
-    ?.items;
+  const jobs = useRead('listJobs', { from, to, memberId, limit: 200 }).data?.items;
+  const isBehind = useAppSelector((state) => state.connection.isBehind);
+  const cached = useAppSelector(datedInCache, shallowEqual);
+  // What is let go with no network cannot be fetched again, so then nothing is.
+  if (!jobs || isBehind) return cached;
 
-  return useAppSelector((state) => {
-    // What is dropped with no network cannot be fetched again, so then nothing is.
-    if (!jobs || state.connection.isBehind) return cachedJobIds(state);
-    const own = jobs.filter(({ photographerId }) => photographerId === member.id);
-    return [...new Set([...own, ...jobs])].slice(0, MAX_KEPT_JOBS).map(({ id }) => id);
-  }, shallowEqual);
+  const own = jobs.filter(({ photographerId }) => photographerId === member.id);
+  const kept = [...new Set([...own, ...jobs])].slice(0, MAX_KEPT_JOBS);
+  const days = canShoot(member) ? [from, to] : [];
+  return [
+    ...kept.map(({ id }): Call => ({ name: 'getJob', input: { id } })),
+    ...days.map((day): Call => ({ name: 'getScheduleDay', input: { day } })),
+  ];
 }
 
 function Keeper({ member, company }: { member: Member; company: Company }) {
   useSnapshots(member.authSubject);
   useReconnecting();
-  return [
-    ...ALWAYS_KEPT.map((name) => <Kept key={name} name={name} input={{}} />),
-    ...useKeptJobIds(member, company).map((id) => <Kept key={id} name="getJob" input={{ id }} />),
+  const calls = [
+    ...ALWAYS_KEPT.map((name) => ({ name, input: {} })),
+    ...useComingDays(member, company),
   ];
+  return calls.map((call) => <Kept key={JSON.stringify(call)} {...call} />);
 }
 
 /** Draws nothing. It keeps a member's day on the device, and sends what waits once it can. */

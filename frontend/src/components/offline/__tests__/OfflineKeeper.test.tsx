@@ -16,7 +16,7 @@ async function moveInBasement() {
   const job = aJob({ photographerId: me.member.id, accessNotes: 'Lockbox 4471' });
   const answers = { ...serving([job]).answers, getMe: () => me };
   openApp('/', answers);
-  await screen.findByText('12 Oak St');
+  await screen.findAllByText('Pending');
   await pass(2);
   await pass(2);
   screen.unmount();

@@ -18,7 +18,7 @@ async function openShoot({ granted = true, sound = 'Mind the step' } = {}) {
 test('holding records, with a timer, and letting go saves', async () => {
   const { job, button } = await openShoot();
   fireEvent(button, 'longPress');
-  await pass(12);
+  await pass(12.3);
   expect(screen.getByText('0:12 of 5:00')).toBeOnTheScreen();
   fireEvent(screen.getByLabelText('Release to save'), 'pressOut');
   await waitFor(() => expect(job.voiceNotes).toMatchObject([{ seconds: 12 }]));
