@@ -49,11 +49,11 @@ const sendMove =
 const sendNote =
   (note: QueuedNote): Step =>
   async (dispatch, getState, { api }) => {
-    const file = await recordings.find(note.key);
+    const file = await recordings.find(note.key).catch(() => undefined);
     if (!file) {
       const wasSentByAnotherTab = !(await deviceStorage.hasChange(note));
       if (wasSentByAnotherTab) return dispatch(amendOutbox({ drop: [note] }));
-      throw new Refusal('RECORDING_GONE', 'The recording is no longer on this device.');
+      throw new Refusal('FILE_UNREADABLE', 'The recording could not be read from this device.');
     }
 
     // This takes several calls. Between them it can be discarded, or its account can sign out.

@@ -5,7 +5,7 @@ import { cachedReads } from './patches';
 import type { State, Thunk } from './store';
 
 // Android cannot read back a row of more than 2 MB, and a character can take three bytes.
-const MAX_READ_CHARACTERS = 600_000;
+const MAX_CHARACTERS = 600_000;
 
 /** Read with no input, and kept for offline whichever screen is open. */
 export const ALWAYS_KEPT: TeamCall[] = [
@@ -25,14 +25,13 @@ const dateOf = ({ arg, value }: Snapshot['reads'][number]) =>
   Date.parse('day' in arg.input ? String(arg.input.day) : (value as Job).startAt);
 
 /** What is always kept and then, for as long as they fit, the jobs and days nearest to now. */
-function readsWorthKeeping(state: State): Snapshot['reads'] {
+function readsWorthKeeping(state: State, room: number): Snapshot['reads'] {
   const reads = cachedReads(state);
   const now = Date.now();
   const dated = reads
     .filter(({ arg }) => isDated(arg))
     .sort((a, b) => Math.abs(dateOf(a) - now) - Math.abs(dateOf(b) - now));
 
-  let room = MAX_READ_CHARACTERS;
   return [...reads.filter(({ arg }) => isAlwaysKept(arg)), ...dated].filter((read) => {
     const { length } = JSON.stringify(read);
     if (length > room) return false;
@@ -46,8 +45,7 @@ export const saveSnapshot = (): Thunk<Promise<void>> => async (_, getState) => {
   const { session, uploads, unsentMessages } = state;
   if (!session.me) return;
   const slices = { uploads, unsentMessages };
-  // With no room, the last snapshot stands.
-  await deviceStorage
-    .writeSnapshot({ me: session.me, reads: readsWorthKeeping(state), slices })
-    .catch(() => undefined);
+  const reads = readsWorthKeeping(state, MAX_CHARACTERS - JSON.stringify(slices).length);
+  // On a full device, the last snapshot stands.
+  await deviceStorage.writeSnapshot({ me: session.me, reads, slices }).catch(() => undefined);
 };

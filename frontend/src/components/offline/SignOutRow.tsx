@@ -6,9 +6,10 @@ import type { State } from '../../store/store';
 import { useConfirm } from '../common/Confirm';
 import { Row } from '../common/Row';
 
-const countUnsent = ({ outbox, unsentMessages }: State) =>
+const countUnsent = ({ outbox, unsentMessages, uploads }: State) =>
   outbox.changes.filter((change) => change.kind === 'note' || isSendable(change)).length +
-  unsentMessages.written.length;
+  unsentMessages.written.length +
+  uploads.length;
 
 export function SignOutRow() {
   const dispatch = useAppDispatch();

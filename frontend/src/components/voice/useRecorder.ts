@@ -1,18 +1,16 @@
 import { MAX_VOICE_NOTE_SECONDS, Refusal, type Job } from '@dormer/domain';
-import { useFocusEffect, usePreventRemove } from '@react-navigation/native';
 import {
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
   useAudioRecorder,
 } from 'expo-audio';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
 import { useMembership } from '../../hooks/useMembership';
 import { useToast } from '../../hooks/usePerform';
-import { useGo } from '../../navigation/screen';
 import { useAppDispatch } from '../../store/hooks';
 import { queueNote } from '../../store/outbox';
+import { useEndings } from './useEndings';
 
 // AAC in MP4, which phones and browsers all play. Five minutes come to 2.4 MB.
 const SPEECH = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };
@@ -85,32 +83,4 @@ export function useRecorder(job: Job) {
     save,
     discard: () => inTurn(() => close(false)),
   };
-}
-
-/** Saves when the time is up, when the screen is left, and when the app is put away. */
-function useEndings(seconds: number | undefined, save: () => Promise<void>) {
-  const go = useGo();
-  const latestSave = useRef(save);
-  useEffect(() => {
-    latestSave.current = save;
-    if (seconds === MAX_VOICE_NOTE_SECONDS) void save();
-  });
-
-  // The recorder goes with its screen, so the screen has to wait.
-  usePreventRemove(seconds !== undefined, async ({ data }) => {
-    await save();
-    go.dispatch(data.action);
-  });
-
-  useFocusEffect(
-    useCallback(() => {
-      const putAway = AppState.addEventListener('change', (state) => {
-        if (state === 'background') void latestSave.current();
-      });
-      return () => {
-        putAway.remove();
-        void latestSave.current();
-      };
-    }, []),
-  );
 }

@@ -20,7 +20,7 @@ async function offlinePhone() {
 const refusing = (code: string) => () => Promise.reject(new Refusal(code, `Refused: ${code}`));
 const keysOf = (list: { key: string }[]) => list.map(({ key }) => key);
 
-test.each(Array.from({ length: 26 }, (_, steps) => steps))(
+test.each(Array.from({ length: 34 }, (_, steps) => steps))(
   'a move and a note go through once and in order when the app is closed %i steps into sending',
   async (steps) => {
     const { phone, job } = await offlinePhone();
