@@ -15,6 +15,9 @@ import { useHistory } from './useHistory';
 import { useReadMark } from './useReadMark';
 import { useUnsent } from './useUnsent';
 
+// A new message scrolls the list only for someone who is already at its end.
+const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: space.huge };
+
 /** One thread, with its composer. It holds that thread's history, so it is keyed by the thread. */
 export function Conversation({ threadId, unread }: { threadId: string; unread?: number }) {
   const { can } = usePermissions();
@@ -74,6 +77,7 @@ export function Conversation({ threadId, unread }: { threadId: string; unread?: 
             ) : null
           }
           onEndReached={can('listMessages') ? history.loadMore : undefined}
+          maintainVisibleContentPosition={KEEP_PLACE}
           initialNumToRender={20}
           windowSize={7}
           keyboardShouldPersistTaps="handled"
