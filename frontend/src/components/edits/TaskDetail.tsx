@@ -34,7 +34,6 @@ function TaskCards({ task, onRemoved }: { task: EditTask; onRemoved(): void }) {
       {(job) => (
         <Page>
           <TaskSummary task={task} job={job} />
-          <TaskTiles task={task} onRemoved={onRemoved} />
           {task.revisionFileId && (
             <Section title="Photo to change" icon="image-refresh-outline">
               <FinalsGrid files={job.files.filter(({ id }) => id === task.revisionFileId)} />
@@ -47,6 +46,7 @@ function TaskCards({ task, onRemoved }: { task: EditTask; onRemoved(): void }) {
           )}
           <SourcesCard job={job} />
           <TaskFinalsCard task={task} job={job} />
+          <TaskTiles task={task} onRemoved={onRemoved} />
         </Page>
       )}
     </Loaded>
