@@ -9,7 +9,7 @@ import { workers } from '../../backend/src/workers';
 import { taskListOf } from '../../backend/src/workers/worker';
 import { COMPANY, CREW, DEMO_SLUG, SETTINGS } from './cast';
 import type { Demo } from './demo';
-import { seedEdits } from './edits';
+import { seedEdits, seedRevision } from './edits';
 import { seedGalleries } from './galleries';
 import { seedInvoices } from './invoices';
 import { bookJobs, moveJobs } from './jobs';
@@ -65,6 +65,7 @@ export async function seedDemo(base: Context) {
     seedInvoices,
     seedTalk,
     moveJobs,
+    seedRevision,
     seedBriefings,
   ])
     await step(demo);
