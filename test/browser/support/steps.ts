@@ -16,21 +16,46 @@ export const card = (page: Page, name: string) => page.getByRole('group', { name
 export const column = (page: Page, name: string) => page.getByRole('region', { name });
 export const sheet = (page: Page) => page.getByRole('dialog').last();
 
-export const press = (scope: Scope, name: string | RegExp) => button(scope, name).click();
-export const goToTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+const MAX_TABS = 150;
+const withoutMouse = new WeakSet<Page>();
+
+/** From here on, these steps reach each of the page's controls with the Tab key. */
+export const keyboardOnly = (page: Page) => withoutMouse.add(page) && page;
+
+async function tabTo(control: Locator) {
+  await expect(control).toBeEnabled();
+  for (let tabs = 0; tabs < MAX_TABS; tabs++) {
+    if (await control.evaluate((element) => element === document.activeElement)) return;
+    await control.page().keyboard.press('Tab');
+  }
+  throw new Error(`The Tab key never reaches ${control}`);
+}
+
+export async function activate(control: Locator) {
+  if (!withoutMouse.has(control.page())) return control.click();
+  await tabTo(control);
+  await control
+    .page()
+    .keyboard.press((await control.getAttribute('role')) === 'checkbox' ? 'Space' : 'Enter');
+}
+
+export const press = (scope: Scope, name: string | RegExp) => activate(button(scope, name));
+export const goToTab = (page: Page, name: string) => activate(page.getByRole('tab', { name }));
 
 export async function fill(scope: Scope, values: Record<string, string>) {
-  for (const [name, value] of Object.entries(values)) await textbox(scope, name).fill(value);
+  for (const [name, value] of Object.entries(values)) {
+    const field = textbox(scope, name);
+    if (withoutMouse.has(field.page())) await tabTo(field);
+    await field.fill(value);
+  }
 }
 
 const openPicker = (page: Page, label: string) =>
-  button(page, new RegExp(`^${label}(:|$)`))
-    .last()
-    .click();
+  activate(button(page, new RegExp(`^${label}(:|$)`)).last());
 
 export async function choose(page: Page, label: string, option: string) {
   await openPicker(page, label);
-  await sheet(page).getByRole('button', { name: option }).first().click();
+  await activate(sheet(page).getByRole('button', { name: option }).first());
 }
 
 /** A day in the test company's time zone. */
@@ -56,7 +81,7 @@ export async function chooseFiles(
   opener: Locator,
   files: Parameters<Locator['setInputFiles']>[0],
 ) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), opener.click()]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), activate(opener)]);
   await chooser.setFiles(files);
 }
 

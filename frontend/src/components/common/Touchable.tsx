@@ -1,4 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { themedStyles } from '../../styles/themedStyles';
 
 /** Anything that can be pressed and is not a button. It shows the press. */
@@ -7,10 +13,20 @@ export function Touchable({
   ...props
 }: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }) {
   const styles = useStyles();
+  // In a browser, Space presses only what has the role of a button.
+  const bySpace = props.role &&
+    props.role !== 'button' && {
+      onKeyDown(event: GestureResponderEvent & { key: string }) {
+        if (event.key !== ' ' || props.disabled) return;
+        event.preventDefault();
+        props.onPress?.(event);
+      },
+    };
   return (
     <Pressable
       role="button"
       {...props}
+      {...bySpace}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />
   );
