@@ -31,7 +31,7 @@ export function invoiceLetter(ctx: CompanyContext, invoice: Invoice): Letter {
   const isPaid = invoice.state === 'paid';
   const standing = isPaid
     ? 'It is paid in full. Thank you.'
-    : `${total} is due on ${showDay(invoice.dueAt)}.`;
+    : `${total} ${invoice.state === 'overdue' ? 'was' : 'is'} due on ${showDay(invoice.dueAt)}.`;
   const letter = statement(ctx, invoice);
   return {
     ...letter,

@@ -86,7 +86,7 @@ function drawHowToPay(paper: Paper, ctx: CompanyContext, invoice: Invoice) {
     { text: 'How to pay', bold: true },
     ...(paymentInstructions ? [{ text: paymentInstructions }] : []),
     ...(paymentUrl ? [{ text: `Pay at ${paymentUrl}`, link: paymentUrl }] : []),
-    { ...caption(`This invoice is online at ${online}`), link: online },
+    { ...caption(`View and pay online: ${online}`), link: online },
   ];
   paper.skip(20);
   paper.together(cells.map((cell) => [cell]));

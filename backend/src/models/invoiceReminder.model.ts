@@ -9,7 +9,9 @@ export const pageWaiting = ({ db }: Connection, day: string, paging: Paging) =>
     db
       .selectFrom('invoices')
       .innerJoin('companies', 'companies.id', 'invoices.companyId')
-      .select(['invoices.id', 'companyId', 'state', 'dueAt', 'nextReminderOn', 'timeZone'])
+      .innerJoin('clients', 'clients.id', 'invoices.clientId')
+      .select(['invoices.id', 'invoices.companyId', 'state', 'dueAt', 'nextReminderOn'])
+      .select(['timeZone', 'refusedEmail', 'clients.email as clientEmail'])
       .where('state', '=', 'sent')
       .where('nextReminderOn', '<=', day),
     { keys: ['invoices.nextReminderOn', 'invoices.id'], direction: 'asc' },

@@ -9,7 +9,7 @@ export interface Period {
 
 const tally = [
   sql<number>`count(*)`.as('count'),
-  sql<number>`sum(invoices.total)`.as('total'),
+  sql<number>`coalesce(sum(invoices.total), 0)`.as('total'),
 ] as const;
 
 const invoicesOf = ({ db, company }: Tenant) =>
@@ -17,6 +17,9 @@ const invoicesOf = ({ db, company }: Tenant) =>
 
 const paidIn = (tenant: Tenant, { from, to }: Period) =>
   invoicesOf(tenant).where('paidAt', '>=', from).where('paidAt', '<', to);
+
+export const paidTotal = (tenant: Tenant, period: Period) =>
+  paidIn(tenant, period).select(tally).executeTakeFirstOrThrow();
 
 /** `dayStarts` are rising instants. A row's `dayIndex` is the last of them at or before its payments. */
 export const paidByDay = (tenant: Tenant, period: Period, dayStarts: string[]) =>

@@ -4,7 +4,7 @@ import { route } from './route';
 export const invoiceRoutes = [
   route('listInvoices', invoice.list),
   route('getInvoice', invoice.get),
-  route('getInvoicePdf', invoice.pdf, { name: 'invoice pdf', max: 120, minutes: 1 }),
+  route('getInvoicePdf', invoice.pdf, { name: 'invoice pdf', max: 30, minutes: 1 }),
   route('createInvoice', invoice.create),
   route('updateInvoice', invoice.update),
   route('sendInvoice', invoice.send),

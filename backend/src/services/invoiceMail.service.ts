@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { invoiceTitle, type Invoice } from '@dormer/domain';
+import { invoiceTitle, isAddressRefused, type Invoice } from '@dormer/domain';
 import { isUndeliverable } from '../adapters/mail.adapter';
 import type { CompanyContext, Context } from '../context';
 import { invoiceLetter } from '../mails/invoice.mail';
@@ -33,8 +33,9 @@ export async function invoiceFile(ctx: CompanyContext, invoice: Invoice) {
 /** Tells the owners, once for each address, that the mail server will not take it. */
 export function noteRefusedAddress(ctx: CompanyContext, id: string) {
   return write(ctx, async (tx) => {
-    const { number, billedTo, clientEmail, refusedEmail } = await lockInvoice(tx, id);
-    if (refusedEmail === clientEmail) return;
+    const invoice = await lockInvoice(tx, id);
+    if (isAddressRefused(invoice)) return;
+    const { number, billedTo, clientEmail } = invoice;
     await saveInvoice(tx, id, { refusedEmail: clientEmail });
     await notify(tx, 'owners', {
       kind: 'invoice',

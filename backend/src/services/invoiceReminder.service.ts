@@ -1,4 +1,11 @@
-import { addDays, dayOf, isReminderHour, reminderDue, timeOf } from '@dormer/domain';
+import {
+  addDays,
+  dayOf,
+  isAddressRefused,
+  isReminderHour,
+  reminderDue,
+  timeOf,
+} from '@dormer/domain';
 import { isUndeliverable } from '../adapters/mail.adapter';
 import type { CompanyContext, Context } from '../context';
 import { reminderLetter } from '../mails/invoice.mail';
@@ -20,15 +27,16 @@ const isMailServerAway = (error: unknown) => (error as { command?: string }).com
 
 export const listReminders = reminderModel.listForInvoice;
 
-async function* invoicesToRemind(ctx: Context, atAnyHour: boolean) {
+async function* invoicesToRemind(ctx: Context, byOperator: boolean) {
   // No time zone is more than a day ahead of UTC.
   const latestDay = addDays(dayOf(ctx.now(), 'UTC'), 1);
   let cursor: string | undefined;
   do {
     const page = await reminderModel.pageWaiting(ctx, latestDay, { cursor, limit: PAGE_SIZE });
     for (const { timeZone, ...invoice } of page.items) {
-      const isTime = atAnyHour || isReminderHour(timeOf(ctx.now(), timeZone));
-      if (isTime && reminderDue(invoice, dayOf(ctx.now(), timeZone))) yield invoice;
+      const mayTry =
+        byOperator || (isReminderHour(timeOf(ctx.now(), timeZone)) && !isAddressRefused(invoice));
+      if (mayTry && reminderDue(invoice, dayOf(ctx.now(), timeZone))) yield invoice;
     }
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
@@ -38,11 +46,11 @@ async function* invoicesToRemind(ctx: Context, atAnyHour: boolean) {
  * The invoice stays locked until the mail server has answered, so another run or a payment comes
  * wholly before or after. If the mail is not accepted, the count rolls back.
  */
-function remind(ctx: CompanyContext, id: string) {
+function remind(ctx: CompanyContext, id: string): Promise<'sent' | 'refused' | undefined> {
   return write(ctx, async (tx) => {
     const invoice = await lockInvoice(tx, id);
     const due = reminderDue(invoice, companyToday(tx));
-    if (!due) return false;
+    if (!due) return undefined;
 
     await reminderModel.insert(tx, {
       invoiceId: id,
@@ -57,23 +65,25 @@ function remind(ctx: CompanyContext, id: string) {
       refusedEmail: null,
     });
     await tx.mailer.send(clientLetter(tx, reminderLetter(tx, invoice)));
-    return true;
+    return 'sent' as const;
   }).catch(async (error: unknown) => {
-    if (isUndeliverable(error)) await noteRefusedAddress(ctx, id);
-    throw error;
+    if (!isUndeliverable(error)) throw error;
+    await noteRefusedAddress(ctx, id);
+    return 'refused' as const;
   });
 }
 
 /** Sends every company's reminders that are due. One that fails waits for the next run. */
-export async function sendInvoiceReminders(ctx: Context, { atAnyHour = false } = {}) {
-  const invoices = invoicesToRemind(ctx, atAnyHour);
-  const outcome = { sent: 0, failed: 0 };
+export async function sendInvoiceReminders(ctx: Context, { byOperator = false } = {}) {
+  const invoices = invoicesToRemind(ctx, byOperator);
+  const outcome = { sent: 0, refused: 0, failed: 0 };
   let unanswered = 0;
 
   async function sender() {
     for await (const { companyId, id } of invoices) {
       try {
-        if (await remind(await asCompany(ctx, companyId), id)) outcome.sent++;
+        const result = await remind(await asCompany(ctx, companyId), id);
+        if (result) outcome[result]++;
         unanswered = 0;
       } catch (error) {
         outcome.failed++;

@@ -23,24 +23,28 @@ const periodOf = ({ company: { timeZone } }: CompanyContext, first: string, last
   to: endOfDay(last, timeZone),
 });
 
+const yearUpTo = (ctx: CompanyContext, day: string) => periodOf(ctx, newYearsDay(yearOf(day)), day);
+
 // The days are cut here, because PostgreSQL's list of time zones need not be ours.
-async function paidOnDays(ctx: CompanyContext, first: string, last: string) {
-  const dayStarts = Array.from({ length: daysBetween(first, last) + 1 }, (_, index) =>
+async function paidEachDay(ctx: CompanyContext, today: string) {
+  const first = newYearsDay(yearOf(today));
+  const dayStarts = Array.from({ length: daysBetween(first, today) + 1 }, (_, index) =>
     startOfDay(addDays(first, index), ctx.company.timeZone),
   );
-  const rows = await numbersModel.paidByDay(ctx, periodOf(ctx, first, last), dayStarts);
+  const rows = await numbersModel.paidByDay(ctx, yearUpTo(ctx, today), dayStarts);
   return rows.map(({ dayIndex, ...tally }) => ({ day: addDays(first, dayIndex), ...tally }));
 }
 
-export async function getGoal(ctx: CompanyContext, today = companyToday(ctx)) {
+export async function getGoal(ctx: CompanyContext) {
+  const today = companyToday(ctx);
   const goal = goalFor(ctx.company, yearOf(today));
-  const paidByDay = await paidOnDays(ctx, newYearsDay(yearOf(today)), today);
+  const paidByDay = await paidEachDay(ctx, today);
   const paid = addTallies(paidByDay).total;
   return {
     goal,
     paid,
     monthsLeft: monthsLeftOn(today),
-    neededPerMonth: goal === null ? null : neededPerMonth(goal, paid, today),
+    neededPerMonth: neededPerMonth(goal, paid, today),
     today,
     paidByDay,
   };
@@ -50,8 +54,7 @@ export const getUnpaid = async (ctx: CompanyContext, today = companyToday(ctx)) 
   ageUnpaid(await numbersModel.unpaidByDueDay(ctx), today);
 
 export async function getYearNumbers(ctx: CompanyContext) {
-  const today = companyToday(ctx);
-  const year = periodOf(ctx, newYearsDay(yearOf(today)), today);
+  const year = yearUpTo(ctx, companyToday(ctx));
   const [services, clients, turnaround] = await Promise.all([
     numbersModel.bestLines(ctx, year, BEST_SERVICES),
     numbersModel.bestClients(ctx, year, BEST_CLIENTS),
@@ -63,10 +66,17 @@ export async function getYearNumbers(ctx: CompanyContext) {
 /** The money in an owner's briefing for a day. */
 export async function ownerMoney(ctx: CompanyContext, day: string) {
   const dayBefore = addDays(day, -1);
-  const [payments, { overdue }, { goal, paid, neededPerMonth }] = await Promise.all([
-    paidOnDays(ctx, dayBefore, dayBefore),
+  const goal = goalFor(ctx.company, yearOf(day));
+  const [paidYesterday, { total: paidThisYear }, { overdue }] = await Promise.all([
+    numbersModel.paidTotal(ctx, periodOf(ctx, dayBefore, dayBefore)),
+    numbersModel.paidTotal(ctx, yearUpTo(ctx, day)),
     getUnpaid(ctx, day),
-    getGoal(ctx, day),
   ]);
-  return { paidYesterday: addTallies(payments), overdue, goal, paidThisYear: paid, neededPerMonth };
+  return {
+    paidYesterday,
+    overdue,
+    goal,
+    paidThisYear,
+    neededPerMonth: neededPerMonth(goal, paidThisYear, day),
+  };
 }

@@ -15,8 +15,8 @@ export const goalFor = (
 /** The month of `today` counts as one of those left. */
 export const monthsLeftOn = (today: string) => 13 - Number(today.slice(5, 7));
 
-export const neededPerMonth = (goal: number, paid: number, today: string) =>
-  Math.max(0, Math.ceil((goal - paid) / monthsLeftOn(today)));
+export const neededPerMonth = (goal: number | null, paid: number, today: string) =>
+  goal === null ? null : Math.max(0, Math.ceil((goal - paid) / monthsLeftOn(today)));
 
 /** What an even pace toward the goal has brought in by the end of a day. */
 export function evenPace(goal: number, day: string) {

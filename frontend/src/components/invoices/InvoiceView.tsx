@@ -89,7 +89,7 @@ function Parties({ invoice: { billedTo, clientEmail, clientId, jobId } }: { invo
       <Row
         icon="account-tie-outline"
         title={billedTo.name}
-        subtitle={[billedTo.brokerage, clientEmail].filter(Boolean).join(' · ')}
+        subtitle={[billedTo.brokerage, clientEmail].filter(Boolean).join('\n')}
         onPress={() => go.navigate('Client', { id: clientId })}
       />
       <Row

@@ -1,4 +1,11 @@
-import { isUnpaid, reminderDue, showDay, showWhen, type InvoiceDetail } from '@dormer/domain';
+import {
+  isAddressRefused,
+  isUnpaid,
+  reminderDue,
+  showDay,
+  showWhen,
+  type InvoiceDetail,
+} from '@dormer/domain';
 import { useMembership } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
 import { Row } from '../common/Row';
@@ -6,6 +13,7 @@ import { Section } from '../common/Section';
 
 function whatComesNext(invoice: InvoiceDetail, today: string) {
   if (!invoice.nextReminderOn) return 'No more reminders will go out';
+  if (isAddressRefused(invoice)) return 'Reminders wait until the client’s address is corrected';
   return reminderDue(invoice, today)
     ? 'A reminder is waiting to go out, between 8 AM and 6 PM'
     : `Next reminder on ${showDay(invoice.nextReminderOn)}`;
@@ -35,7 +43,7 @@ export function ReminderLog({ invoice }: { invoice: InvoiceDetail }) {
           key={daysAfterDue}
           icon="bell-check-outline"
           title={`Reminder ${index + 1}`}
-          subtitle={`${showWhen(sentAt, timeZone)} · ${email}`}
+          subtitle={`${showWhen(sentAt, timeZone)}\n${email}`}
         />
       ))}
       {isUnpaid(invoice) && <Row icon="clock-outline" title={whatComesNext(invoice, today)} />}

@@ -4,14 +4,14 @@ import moment from 'moment';
 /** Days since the year began, and an amount. */
 export type ChartPoint = [days: number, amount: number];
 
-const Y_STEPS = 4;
+const MOST_STEPS = 6;
 /** A chart no longer than this is labelled by the week. */
 const WEEKLY_UP_TO_DAYS = 60;
 
 /** The smallest round number, at least `least`. */
 function roundStep(least: number) {
   const power = 10 ** Math.floor(Math.log10(least));
-  return power * ([1, 2, 3, 5].find((factor) => factor * power >= least) ?? 10);
+  return power * ([1, 2, 5].find((factor) => factor * power >= least) ?? 10);
 }
 
 function abbreviate(units: number) {
@@ -23,8 +23,8 @@ function dayTicks(start: string, days: number, room: number) {
   const [unit, format] =
     days > WEEKLY_UP_TO_DAYS ? ['month' as const, 'MMM'] : ['week' as const, 'MMM D'];
   const ticks = Array.from({ length: 12 }, (_, index) => moment.utc(start).add(index, unit))
-    .map((day) => ({ at: day.dayOfYear() - 1, label: day.format(format) }))
-    .filter(({ at }) => at < days);
+    .map((day) => ({ at: day.dayOfYear(), label: day.format(format) }))
+    .filter(({ at }) => at <= days);
   return ticks.filter((_, index) => index % Math.ceil(ticks.length / room) === 0);
 }
 
@@ -53,15 +53,17 @@ export function paceLayout(figures: Output<'getGoal'>, { until, room, decimals }
   const days = endOf(lastDay);
   const target = evenPace(goal ?? 0, lastDay);
   const unit = 10 ** decimals;
-  const step = roundStep(Math.max(paid, target, 100 * unit) / Y_STEPS);
+  const highest = Math.max(paid, target, 100 * unit);
+  const step = roundStep(highest / MOST_STEPS);
+  const steps = Math.ceil(highest / step);
   return {
     days,
     target,
     now,
     paidLine: [...paidLine, now],
-    top: step * Y_STEPS,
+    top: step * steps,
     dayTicks: dayTicks(start, days, room),
-    amountTicks: Array.from({ length: Y_STEPS + 1 }, (_, index) => ({
+    amountTicks: Array.from({ length: steps + 1 }, (_, index) => ({
       at: index * step,
       label: abbreviate((index * step) / unit),
     })),
