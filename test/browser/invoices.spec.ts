@@ -1,5 +1,6 @@
 import { productionAdapters } from '../../backend/src/adapters/production';
 import { openContext, startApi } from '../../backend/src/backend';
+import { planCommand } from '../../backend/src/commands/plan.command';
 import { readSettings } from '../../backend/src/config/settings';
 import { costing, draftInvoice, paidInvoice, sentInvoice } from '../support/invoices';
 import { operate } from '../support/operate';
@@ -23,6 +24,7 @@ test('a job is invoiced, the client says it is paid, and the owner marks it', as
   await expect(shown(page, 'Discounts cannot be more than the charges')).toBeVisible();
   await fill(card(page, 'Line 2'), { 'Amount off': '20' });
   await expect(shown(page, 'Total $197.96')).toBeVisible();
+  await expect(shown(page, 'Discounts cannot')).toBeHidden();
   await inspect(page, 'invoice-form');
   await press(page, 'Save draft');
 
@@ -88,6 +90,8 @@ test('with 30,000 of 120,000 paid in April, 10,000 a month is needed', async ({ 
   const inApril = await startApi(ctx);
 
   const studio = await createStudio({ origin, ctx });
+  // By the browser's own clock, the trial is long over.
+  await planCommand.run(ctx, [studio.company.portalSlug, 'active']);
   for (const day of ['2025-01-20', '2025-02-25', '2025-04-02']) {
     await paidInvoice(studio, costing(1_000_000), day);
   }
