@@ -9,7 +9,7 @@ import { DraggableTile } from './DraggableTile';
 import type { Arranging } from './useArranging';
 import { useViewer } from './useViewer';
 
-const TILE_WIDTH = 170;
+const TILE_WIDTH = 160;
 const GUTTER = 3;
 const MARGIN = space.md - GUTTER;
 

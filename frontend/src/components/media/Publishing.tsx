@@ -26,7 +26,7 @@ export function Publishing({ job }: { job: JobDetail }) {
   return (
     <Inline wrap spread gap="md">
       <Stack gap="sm" style={styles.counts}>
-        <Txt>{showFinalCounts(files)}</Txt>
+        <Txt>{showFinalCounts(files.filter(({ status }) => status !== 'failed'))}</Txt>
         <Inline wrap gap="xs">
           {counts.map(
             ([word, tone, { length }]) =>

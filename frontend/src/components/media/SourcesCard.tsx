@@ -9,9 +9,15 @@ import { Section } from '../common/Section';
 import { Txt } from '../common/Txt';
 import { UploadZone } from '../uploads/UploadZone';
 
-export function SourcesCard({ job }: { job: Pick<Job, 'id' | 'photographerId'> }) {
+interface Props {
+  job: Pick<Job, 'id' | 'photographerId'>;
+  /** For a screen where dropped files are finals. */
+  downloadOnly?: boolean;
+}
+
+export function SourcesCard({ job, downloadOnly }: Props) {
   const go = useGo();
-  const uploads = runsShoot(useMembership().member, job);
+  const uploads = runsShoot(useMembership().member, job) && !downloadOnly;
   const { data, error, refetch } = useRead('getSourceSummary', { id: job.id });
   const sources = !!data?.count && data;
   return (

@@ -88,7 +88,7 @@ export function UploadZone({ target, noun, hint }: Props) {
           )}
         </Inline>
         <Txt kind="small" muted style={styles.hint}>
-          {inBrowser && !isPhone ? `Or drop files or a folder on this window.\n${hint}` : hint}
+          {inBrowser && !isPhone ? `Or drop files or a folder on this window. ${hint}` : hint}
         </Txt>
       </Stack>
       {problem && (

@@ -1,0 +1,169 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { Refusal } from '@dormer/domain';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as ImagePicker from 'expo-image-picker';
+import { createFakeApi } from '../../../../test/support/fakeApi';
+import { aJob, meAs, pipelineOf } from '../../../../test/support/records';
+import { openApp } from '../../../jest/openApp';
+import { signedOut } from '../session.slice';
+import { createStore } from '../store';
+import { cancelUploads, queueUploads, unpauseUploads } from '../uploadQueue';
+import { isPaused, needsFile, uploadsAdded } from '../uploads.slice';
+
+const MB = 2 ** 20;
+const mockDisk = new Map<string, Buffer>();
+const mockReads: { offset: number; length: number }[] = [];
+
+jest.mock('../../utils/backoff', () => ({ backoffMs: () => 0 }));
+jest.mock('expo-image-picker');
+jest.mock('expo-file-system', () => ({
+  FileMode: { ReadOnly: 'r' },
+  File: function (uri: string) {
+    const content = mockDisk.get(uri);
+    const handle = {
+      offset: 0,
+      close() {},
+      readBytes(length: number) {
+        mockReads.push({ offset: handle.offset, length });
+        return content.subarray(handle.offset, handle.offset + length);
+      },
+    };
+    return { size: content.length, open: () => handle };
+  },
+}));
+
+const target = { call: 'addFinal', jobId: randomUUID() } as const;
+
+function onDisk(name: string, bytes: number, modifiedAt = 1) {
+  const uri = `file:///cache/${randomUUID()}`;
+  mockDisk.set(uri, randomBytes(bytes));
+  return { name, bytes, uri, modifiedAt, contentType: '' };
+}
+
+let api, store, added;
+const queue = () => store.getState().uploads;
+const untilEmpty = () => waitFor(() => expect(queue()).toEqual([]));
+const arrivedWhole = (file) => added.at(-1).content.equals(mockDisk.get(file.uri));
+
+beforeEach(() => {
+  added = [];
+  api = createFakeApi({ addFinal: ({ fileKey }) => void added.push(api.uploads.get(fileKey)) });
+  store = createStore({ api });
+});
+
+/** Sends two chunks of a file, and then loses the network. */
+async function interrupt(file) {
+  let chunks = 0;
+  api.network = (name) => (name === 'sendChunk' && ++chunks > 2 ? 'down' : 'up');
+  store.dispatch(queueUploads([file], target));
+  await waitFor(() => expect(isPaused(queue()[0])).toBe(true));
+  api.network = () => 'up';
+  mockReads.length = 0;
+}
+
+test('files join the job in the order chosen, whichever arrives first', async () => {
+  const files = [4 * MB, 10, 2 * MB, 10, 10].map((bytes, index) => onDisk(`${index}.jpg`, bytes));
+  store.dispatch(queueUploads(files, target));
+  store.dispatch(queueUploads(files, target));
+  await untilEmpty();
+  expect(added.map(({ name }) => name)).toEqual(files.map(({ name }) => name));
+});
+
+test('after a restart, a video goes on from the confirmed byte, a chunk at a time', async () => {
+  const video = onDisk('tour.mp4', 4.5 * MB);
+  await interrupt(video);
+  expect(added).toEqual([]);
+
+  const saved = JSON.stringify(queue());
+  store = createStore({ api });
+  store.dispatch(uploadsAdded(JSON.parse(saved)));
+  store.dispatch(unpauseUploads());
+  await untilEmpty();
+
+  expect(mockReads).toEqual([
+    { offset: 2 * MB, length: MB },
+    { offset: 3 * MB, length: MB },
+    { offset: 4 * MB, length: MB / 2 },
+  ]);
+  expect(arrivedWhole(video)).toBe(true);
+});
+
+test.each(['startUpload', 'sendChunk', 'completeUpload', 'addFinal'])(
+  'a lost reply to %s doubles nothing',
+  async (lost) => {
+    const file = onDisk('a.jpg', 2.5 * MB);
+    let calls = 0;
+    api.network = (name) => (name === lost && ++calls === 1 ? 'reply lost' : 'up');
+    store.dispatch(queueUploads([file], target));
+    await waitFor(() => expect(queue().every(isPaused)).toBe(true));
+    store.dispatch(unpauseUploads());
+    await untilEmpty();
+    expect([added.length, arrivedWhole(file)]).toEqual([1, true]);
+  },
+);
+
+test('a file that has gone resumes when chosen again, but a new export of it starts afresh', async () => {
+  const file = onDisk('a.tif', 3 * MB);
+  await interrupt(file);
+  const content = mockDisk.get(file.uri);
+  mockDisk.set(file.uri, content.subarray(0, MB));
+  store.dispatch(unpauseUploads());
+  await waitFor(() => expect(needsFile(queue()[0])).toBe(true));
+
+  const exportedAgain = onDisk('a.tif', 3 * MB, 2);
+  store.dispatch(queueUploads([exportedAgain], target));
+  await waitFor(() => expect(arrivedWhole(exportedAgain)).toBe(true));
+
+  mockDisk.set(file.uri, content);
+  mockReads.length = 0;
+  store.dispatch(queueUploads([file], target));
+  await untilEmpty();
+  expect([mockReads.length, arrivedWhole(file)]).toEqual([1, true]);
+});
+
+test('a refused file says why, and holds up no other', async () => {
+  const accept = api.answers.addFinal;
+  api.answers.addFinal = jest
+    .fn(accept)
+    .mockRejectedValueOnce(new Refusal('UNSUPPORTED_FILE', 'Export it as JPEG.'));
+  store.dispatch(queueUploads([onDisk('a.heic', 9), onDisk('b.jpg', 9)], target));
+  await waitFor(() =>
+    expect(queue()).toMatchObject([{ problem: { message: 'Export it as JPEG.' } }]),
+  );
+  expect(added).toMatchObject([{ name: 'b.jpg' }]);
+});
+
+test.each([
+  ['cancelling', () => cancelUploads(queue())],
+  ['signing out', signedOut],
+])('%s stops an upload part way', async (_, stop) => {
+  let chunks = 0;
+  api.network = (name) => {
+    if (name === 'sendChunk' && ++chunks === 2) store.dispatch(stop());
+    return 'up';
+  };
+  store.dispatch(queueUploads([onDisk('tour.mp4', 9 * MB)], target));
+  await untilEmpty();
+  expect([chunks, added]).toEqual([2, []]);
+});
+
+test('a denied photo library explains the need, and an allowed one uploads', async () => {
+  const [job, me, file] = [aJob(), meAs('owner'), onDisk('IMG_1.jpg', 9)];
+  const addSource = jest.fn();
+  openApp(`/jobs/${job.id}`, {
+    getMe: () => me,
+    getJob: () => job,
+    getPipeline: () => pipelineOf([job]),
+    addSource,
+  });
+  const picker = jest.mocked(ImagePicker);
+  picker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+  fireEvent.press(await screen.findByText('Photo library'));
+  expect(await screen.findByText(/needs your photo library/)).toBeOnTheScreen();
+  expect(screen.getByText('Open settings')).toBeOnTheScreen();
+
+  picker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
+  picker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: file.uri }] });
+  fireEvent.press(screen.getByText('Photo library'));
+  await waitFor(() => expect(addSource).toHaveBeenCalledTimes(1));
+});
