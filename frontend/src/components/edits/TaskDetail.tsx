@@ -44,7 +44,7 @@ function TaskCards({ task, onRemoved }: { task: EditTask; onRemoved(): void }) {
               <VoiceNoteList notes={job.voiceNotes} />
             </Section>
           )}
-          <SourcesCard job={job} />
+          <SourcesCard job={job} downloadOnly />
           <TaskFinalsCard task={task} job={job} />
           <TaskTiles task={task} onRemoved={onRemoved} />
         </Page>
