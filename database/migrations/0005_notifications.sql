@@ -12,5 +12,5 @@ CREATE TABLE notifications (
   read_at timestamptz(3),
   FOREIGN KEY (company_id, member_id) REFERENCES members (company_id, id)
 );
-CREATE INDEX ON notifications (company_id, member_id, position);
+CREATE INDEX ON notifications (company_id, member_id, created_at, position);
 CREATE INDEX ON notifications (company_id, member_id) WHERE read_at IS NULL;

@@ -13,11 +13,8 @@ async function openPressed({ type, detail }: Event) {
     await Linking.openURL(`dormer-dev://app${detail.notification?.data?.path}`);
 }
 
-// In a browser notifee has no events, and throws when it is asked for them.
-if (Platform.OS !== 'web') {
-  notifee.onForegroundEvent(openPressed);
-  notifee.onBackgroundEvent(openPressed);
-}
+notifee.onForegroundEvent(openPressed);
+notifee.onBackgroundEvent(openPressed);
 
 // On Android, notifee reads a title and a body as HTML.
 const asShown = (text: string) =>

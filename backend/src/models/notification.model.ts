@@ -10,7 +10,11 @@ const inboxOf = ({ db, company }: Tenant, memberId: string) =>
     .where('memberId', '=', memberId);
 
 export const page = (tenant: Tenant, memberId: string, paging: Paging) =>
-  pageBy(inboxOf(tenant, memberId).selectAll(), { keys: ['position'], direction: 'desc' }, paging);
+  pageBy(
+    inboxOf(tenant, memberId).selectAll(),
+    { keys: ['createdAt', 'position'], direction: 'desc' },
+    paging,
+  );
 
 export const find = (tenant: Tenant, memberId: string, id: string) =>
   inboxOf(tenant, memberId).selectAll().where('id', '=', id).executeTakeFirst();

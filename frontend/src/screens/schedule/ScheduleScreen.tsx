@@ -56,7 +56,8 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
           </ChipBar>
         </View>
         <DayPager day={day} onChange={pick} countOn={countOn}>
-          <Page width="wide">
+          {/* The key scrolls back to the top, where the month opens. */}
+          <Page key={String(wantsMonth)} width="wide">
             {!isDesk && wantsMonth && month}
             <DayByCrew day={day} photographerId={photographerId} />
             {!isDesk && <ScheduleLinks />}
