@@ -14,17 +14,21 @@ interface GroupProps {
   children: ReactNode;
 }
 
-/** A field made of many controls. It takes the focus when it is the first at fault. */
+/** A field made of many controls. Its error takes the focus when it is the form's first. */
 function FieldGroup({ booking, name, children }: GroupProps) {
   const {
     field: { ref },
     fieldState: { error },
   } = useController({ name, control: booking.draft.form.control });
   return (
-    <div ref={ref} tabIndex={-1} className="stack">
-      {error && <Notice tone="danger">{error.message}</Notice>}
+    <>
+      {error && (
+        <div ref={ref} tabIndex={-1}>
+          <Notice tone="danger">{error.message}</Notice>
+        </div>
+      )}
       {children}
-    </div>
+    </>
   );
 }
 

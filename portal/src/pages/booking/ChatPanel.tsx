@@ -18,6 +18,12 @@ export default function ChatPanel({ booking }: { booking: Booking }) {
   const { turns, typed, setTyped, isWaiting, problem, send } = useChat(booking);
   const log = useRef<HTMLDivElement>(null);
   useEffect(() => void log.current?.scrollTo(0, log.current.scrollHeight), [turns.length]);
+  useEffect(() => {
+    if (!isWaiting) return;
+    // When the reply comes, the slots and proposal under it may push it off a phone's screen.
+    const messages = log.current;
+    return () => void messages?.scrollIntoView({ block: 'nearest' });
+  }, [isWaiting]);
 
   return (
     <Section title="Book by chat" icon={mdiChatProcessingOutline}>

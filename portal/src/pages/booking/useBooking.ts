@@ -85,6 +85,7 @@ export function useBooking() {
   );
 
   function set(changes: Partial<Values>) {
+    form.clearErrors('root');
     for (const [name, value] of Object.entries(changes)) {
       form.setValue(name as keyof Values, value, { shouldValidate: form.formState.isSubmitted });
     }
