@@ -14,8 +14,6 @@ interface Span {
   endAt: string;
 }
 type Order = Stop & { lines: Pick<JobLine, 'serviceId'>[] };
-type Shoot = Order & Span;
-type Drive = (from: Stop, to: Stop) => number;
 
 export type WantedShoot = Order & { durationMin: number };
 export type BookableMember = Availability & { homeBase: Point | null; skippedServiceIds: string[] };
@@ -33,37 +31,56 @@ export interface SlotQuestion {
   wanted: WantedShoot;
   crew: BookableMember[];
   /** The day's jobs that are not cancelled, in start order. */
-  jobs: (Shoot & { photographerId: string | null })[];
+  jobs: (Order & Span & { photographerId: string | null })[];
   driveTime: DriveTime;
 }
 
-type Shooter = BookableMember & { hours: Span; shoots: Shoot[] };
+/** In minutes from the day's opening. */
+interface Period {
+  start: number;
+  end: number;
+}
+type Shoot = Period & { order: Order };
+type Shooter = BookableMember & { hours: Period; shoots: Shoot[] };
+type Drive = (from: Stop, to: Stop) => number;
 
 export const homeStopOf = ({ homeBase }: BookableMember): Stop =>
   homeBase ?? { lat: null, lng: null };
 
-/** Whether one person could not do both, with the drive between them. */
-function collide(one: Shoot, other: Shoot, drive: Drive) {
-  const [first, second] = one.startAt <= other.startAt ? [one, other] : [other, one];
-  return (
-    first.endAt > second.startAt ||
-    minutesBetween(first.endAt, second.startAt) < drive(first, second)
-  );
+/** Every slot of a day asks about the same legs, so each is worked out once. */
+function remembered(drive: Drive): Drive {
+  const legs = new Map<Stop, Map<Stop, number>>();
+  return (from, to) => {
+    const onward = legs.get(from) ?? new Map<Stop, number>();
+    const minutes = onward.get(to) ?? drive(from, to);
+    legs.set(from, onward.set(to, minutes));
+    return minutes;
+  };
 }
 
+/** Whether one person could not do both, with the drive between them. */
+const collide = (one: Shoot, other: Shoot, drive: Drive): boolean =>
+  one.start > other.start
+    ? collide(other, one, drive)
+    : one.end + drive(one.order, other.order) > other.start;
+
 const isFree = ({ hours, shoots }: Shooter, shoot: Shoot, drive: Drive) =>
-  hours.startAt <= shoot.startAt &&
-  shoot.endAt <= hours.endAt &&
+  hours.start <= shoot.start &&
+  shoot.end <= hours.end &&
   !shoots.some((other) => collide(shoot, other, drive));
 
-const does = ({ skippedServiceIds }: Shooter, { lines }: Order) =>
-  !lines.some(({ serviceId }) => serviceId && skippedServiceIds.includes(serviceId));
+const does = ({ skippedServiceIds }: Shooter, { order }: Shoot) =>
+  !order.lines.some(({ serviceId }) => serviceId && skippedServiceIds.includes(serviceId));
 
-function addedDriving(shooter: Shooter, shoot: Shoot, drive: Drive) {
-  const earlier = shooter.shoots.filter(({ startAt }) => startAt < shoot.startAt);
-  const from = earlier.at(-1) ?? homeStopOf(shooter);
-  const onTo = shooter.shoots[earlier.length];
-  return drive(from, shoot) + (onTo ? drive(shoot, onTo) - drive(from, onTo) : 0);
+/** An owner may hand out a job that leaves no time for the drive. */
+const couldBeGiven = (job: Shoot) => (shooter: Shooter) =>
+  does(shooter, job) && isFree(shooter, job, () => 0);
+
+function addedDriving(shooter: Shooter, { start, order }: Shoot, drive: Drive) {
+  const earlier = shooter.shoots.filter((other) => other.start < start);
+  const from = earlier.at(-1)?.order ?? homeStopOf(shooter);
+  const onTo = shooter.shoots[earlier.length]?.order;
+  return drive(from, order) + (onTo ? drive(order, onTo) - drive(from, onTo) : 0);
 }
 
 /**
@@ -76,31 +93,35 @@ function leavesCover(
   waiting: Shoot[],
   able: Map<Shoot, Shooter[]>,
 ) {
-  const busyUntil = new Map<Shooter, string>();
+  const busyUntil = new Map<Shooter, number>();
   return waiting.every((job) => {
     const suited = able.get(job) ?? [];
     const cover = (suited.includes(taken) ? suited : [...suited, ...free]).find(
-      (shooter) => shooter !== taken && (busyUntil.get(shooter) ?? '') <= job.startAt,
+      (shooter) => shooter !== taken && (busyUntil.get(shooter) ?? -Infinity) <= job.start,
     );
-    return cover && busyUntil.set(cover, job.endAt);
+    return cover && busyUntil.set(cover, job.end);
   });
 }
 
 /** A day's slots that the crew can keep. The form, the assistant and Confirm all ask this. */
 export function openSlots({ day, now, company, wanted, crew, jobs, driveTime }: SlotQuestion) {
-  const drive: Drive = (from, to) => driveTime(from, to) ?? company.defaultDriveMin;
+  const opens = instantAt(day, USUAL_DAY_HOURS.from, company.timeZone);
+  const drive = remembered((from, to) => driveTime(from, to) ?? company.defaultDriveMin);
+  const periodOf = ({ startAt, endAt }: Span) => ({
+    start: minutesBetween(opens, startAt),
+    end: minutesBetween(opens, endAt),
+  });
+  const shootsOf = (memberId: string | null): Shoot[] =>
+    jobs
+      .filter((job) => job.photographerId === memberId)
+      .map((order) => ({ ...periodOf(order), order }));
+
   const shooters = crew.flatMap((member): Shooter | [] => {
     const hours = member.takesBookings && workingSpan(member, day, company.timeZone);
-    const shoots = jobs.filter((job) => job.photographerId === member.memberId);
-    return hours ? { ...member, hours, shoots } : [];
+    return hours ? { ...member, hours: periodOf(hours), shoots: shootsOf(member.memberId) } : [];
   });
-  const unassigned: Shoot[] = jobs.filter((job) => !job.photographerId);
-  const able = new Map(
-    unassigned.map((job) => [
-      job,
-      shooters.filter((one) => does(one, job) && isFree(one, job, drive)),
-    ]),
-  );
+  const unassigned = shootsOf(null);
+  const able = new Map(unassigned.map((job) => [job, shooters.filter(couldBeGiven(job))]));
 
   function takersOf(shoot: Shoot) {
     const free = shooters.filter((shooter) => isFree(shooter, shoot, drive));
@@ -112,18 +133,13 @@ export function openSlots({ day, now, company, wanted, crew, jobs, driveTime }: 
       .map(({ memberId }) => memberId);
   }
 
-  const opens = instantAt(day, USUAL_DAY_HOURS.from, company.timeZone);
   const openMinutes = minutesBetween(opens, instantAt(day, USUAL_DAY_HOURS.to, company.timeZone));
   const earliest = addMinutes(now, company.bookingNoticeHours * 60);
   const slots: Slot[] = [];
-  for (let minute = 0; minute + wanted.durationMin <= openMinutes; minute += SLOT_STEP_MINUTES) {
-    const startAt = addMinutes(opens, minute);
+  for (let start = 0; start + wanted.durationMin <= openMinutes; start += SLOT_STEP_MINUTES) {
+    const startAt = addMinutes(opens, start);
     if (startAt <= now || startAt < earliest) continue;
-    const photographerIds = takersOf({
-      ...wanted,
-      startAt,
-      endAt: addMinutes(startAt, wanted.durationMin),
-    });
+    const photographerIds = takersOf({ start, end: start + wanted.durationMin, order: wanted });
     if (photographerIds.length > 0) slots.push({ startAt, photographerIds });
   }
   return slots;
