@@ -2,6 +2,7 @@ import { MAX_VOICE_NOTE_SECONDS } from '@dormer/domain';
 import { useFocusEffect, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
+import { useCloseWarning } from '../../hooks/useLeaveWarning';
 import { useGo } from '../../navigation/screen';
 
 /** Saves a recording when its time is up, when its screen is left, and when the app is put away. */
@@ -20,6 +21,7 @@ export function useEndings(seconds: number | undefined, save: () => Promise<void
     go.dispatch(data.action);
   });
   useFocusEffect(useCallback(() => () => void latestSave.current(), []));
+  useCloseWarning(isRecording);
 
   useEffect(() => {
     // Not sooner: on Android, the permission dialog also counts as the background.
