@@ -103,3 +103,20 @@ test('an unbranded link names nobody, is watermarked until paid, and ends when r
   await visitor.reload();
   await expect(shown(visitor, /This gallery is not available/)).toBeVisible();
 });
+
+test('an owner makes a branded link, and revokes it', async ({ open, studio }) => {
+  const { id } = await publish(studio);
+  const page = await open(studio.owner, `/app/jobs/${id}/gallery`, PHONE);
+  for (const verb of ['Create', 'Copy']) await press(page, `${verb} branded link`);
+  await expect(shown(page, 'Branded link copied')).toBeVisible();
+  await inspect(page, 'share-links');
+
+  const visitor = await open(null, await page.evaluate(() => navigator.clipboard.readText()));
+  await expect(shown(visitor, 'Presented by Mara Quinn')).toBeVisible();
+  await expect(visitor.getByRole('link', { name: 'Gable Media' })).toBeVisible();
+
+  await press(page, 'Revoke branded link');
+  await press(sheet(page), 'Revoke');
+  await expect(button(page, 'Create branded link')).toBeVisible();
+  expect((await visitor.reload()).status()).toBe(404);
+});

@@ -25,7 +25,13 @@ test('a photographer pins a job, and the map asks no other server for anything',
   await fill(page, { [FIELD]: 'https://www.google.com/maps/@30.2558,-97.7644,17z' });
   await press(page, 'Save pin');
   await expect(town('Austin')).toBeVisible();
-  for (let step = 0; step < 3; step++) await press(page, 'Zoom out');
+
+  await page.context().setOffline(true);
+  for (let step = 0; step < 2; step++) await press(page, 'Zoom out');
+  await expect(town('San Antonio')).toBeVisible();
+  await press(page, 'Zoom out');
+  await expect(shown(page, /will load when you are connected/)).toBeVisible();
+  await page.context().setOffline(false);
   await expect(town('Houston')).toBeVisible();
 
   await press(page, 'Change pin');

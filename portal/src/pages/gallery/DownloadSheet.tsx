@@ -2,7 +2,7 @@ import { DOWNLOAD_SIZES, showBytes, type DeliveredFile, type DownloadSize } from
 import { mdiHomeSearchOutline, mdiPrinterOutline, mdiWeb } from '@mdi/js';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Surfaces';
-import { contentsText } from './files';
+import { countsOf } from './files';
 import styles from './Gallery.module.css';
 
 const SIZES = {
@@ -20,10 +20,11 @@ interface Props {
 export function DownloadSheet({ files, onPick, onClose }: Props) {
   const totalAt = (size: DownloadSize) =>
     files.reduce((total, { downloadBytes }) => total + downloadBytes[size], 0);
+  const contents = new Intl.ListFormat('en').format(countsOf(files).map(({ text }) => text));
   return (
     <Sheet title="Choose a size" onClose={onClose}>
       <p className="muted">
-        {files.length === 1 ? files[0]?.name : `${contentsText(files)}, in order, as one ZIP file.`}
+        {files.length === 1 ? files[0]?.name : `${contents}, in order, as one ZIP file.`}
       </p>
       <div className={`stack ${styles.sizes}`}>
         {DOWNLOAD_SIZES.map((size) => (

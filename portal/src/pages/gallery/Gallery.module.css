@@ -4,14 +4,23 @@
 }
 
 .actions {
-  & > p {
+  & nav {
     flex: auto;
+    gap: 0 24px;
+  }
+  & nav a {
+    color: inherit;
+    font-weight: 600;
+    line-height: 44px;
+    &:not(:hover) {
+      text-decoration: none;
+    }
   }
   @media (width < 768px) {
     & > * {
       flex: auto;
     }
-    & > p {
+    & nav {
       width: 100%;
     }
   }
@@ -23,7 +32,7 @@
   gap: 16px;
   & video {
     width: 100%;
-    max-height: 56svh;
+    max-height: 70svh;
     border-radius: 8px;
     background: var(--stage);
   }

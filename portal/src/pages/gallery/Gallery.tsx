@@ -5,7 +5,7 @@ import { Button, LinkButton } from '../../components/Button';
 import { Notice } from '../../components/Surfaces';
 import { toast } from '../../components/Toasts';
 import { DownloadSheet } from './DownloadSheet';
-import { contentsText, filesOfKind } from './files';
+import { countsOf, filesOfKind } from './files';
 import styles from './Gallery.module.css';
 import { Documents, Videos } from './OtherFiles';
 import { PhotoGrid } from './PhotoGrid';
@@ -24,7 +24,7 @@ interface Props {
 
 export function Gallery({ gallery, prepare, revisingIds = [], onRevise, children }: Props) {
   const { files, hold, tourLinks } = gallery;
-  const photos = filesOfKind(gallery, 'photo');
+  const photos = filesOfKind(files, 'photo');
   const opened = useOpenedPhoto();
   const [sizing, setSizing] = useState<DeliveredFile[]>();
 
@@ -43,7 +43,13 @@ export function Gallery({ gallery, prepare, revisingIds = [], onRevise, children
     <div className={`stack ${styles.gallery}`}>
       <div className="stack">
         <div className={`inline wrap ${styles.actions}`}>
-          <p className="muted">{contentsText(files)}</p>
+          <nav aria-label="In this gallery" className="inline wrap">
+            {countsOf(files).map(({ kind, text }) => (
+              <a key={kind} href={`#${kind}s`}>
+                {text}
+              </a>
+            ))}
+          </nav>
           {tourLinks.map(({ label, url }, index) => (
             <LinkButton key={index} kind="outlined" icon={mdiRotate3d} href={url} target="_blank">
               {label}
@@ -67,7 +73,6 @@ export function Gallery({ gallery, prepare, revisingIds = [], onRevise, children
           </Notice>
         )}
       </div>
-      <Videos files={filesOfKind(gallery, 'video')} onDownload={onDownload} />
       {photos.length > 0 && (
         <PhotoGrid
           photos={photos}
@@ -76,7 +81,8 @@ export function Gallery({ gallery, prepare, revisingIds = [], onRevise, children
           onDownload={onDownload}
         />
       )}
-      <Documents files={filesOfKind(gallery, 'document')} onDownload={onDownload} />
+      <Videos files={filesOfKind(files, 'video')} onDownload={onDownload} />
+      <Documents files={filesOfKind(files, 'document')} onDownload={onDownload} />
       {opened.id && (
         <PhotoViewer
           key={opened.id}

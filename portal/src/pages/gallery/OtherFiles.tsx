@@ -14,27 +14,31 @@ interface Props {
 export function Videos({ files, onDownload }: Props) {
   if (files.length === 0) return null;
   return (
-    <Section title={files.length === 1 ? 'Video' : 'Videos'} icon={mdiMovieOpenOutline}>
-      <div className={styles.videos}>
-        {files.map((video) => (
-          <div key={video.id} className="stack">
-            <Player key={video.previews?.['2048']} video={video} />
-            <FileLine file={video} onDownload={onDownload} />
-          </div>
-        ))}
-      </div>
-    </Section>
+    <div id="videos">
+      <Section title={files.length === 1 ? 'Video' : 'Videos'} icon={mdiMovieOpenOutline}>
+        <div className={styles.videos}>
+          {files.map((video) => (
+            <div key={video.id} className="stack">
+              <Player key={video.previews?.['2048']} video={video} />
+              <FileLine file={video} onDownload={onDownload} />
+            </div>
+          ))}
+        </div>
+      </Section>
+    </div>
   );
 }
 
 export function Documents({ files, onDownload }: Props) {
   if (files.length === 0) return null;
   return (
-    <Section title="Documents" icon={mdiFileDocumentOutline}>
-      {files.map((file) => (
-        <FileLine key={file.id} file={file} onDownload={onDownload} />
-      ))}
-    </Section>
+    <div id="documents">
+      <Section title="Documents" icon={mdiFileDocumentOutline}>
+        {files.map((file) => (
+          <FileLine key={file.id} file={file} onDownload={onDownload} />
+        ))}
+      </Section>
+    </div>
   );
 }
 

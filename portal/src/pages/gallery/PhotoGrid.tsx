@@ -28,7 +28,7 @@ export function PhotoGrid({ photos, revisingIds, onOpen, onDownload }: Props) {
   }, []);
 
   return (
-    <section aria-label="Photos">
+    <section id="photos" aria-label="Photos">
       <div className={`inline ${styles.bar}`}>
         <h2 aria-live="polite">{selection ? `${selected.length} selected` : 'Photos'}</h2>
         {selection && (
