@@ -17,6 +17,7 @@ function useMapPage({ lat, lng }: Point, zoom: number, width: number) {
   const palette = usePalette();
   const online = useAppSelector((state) => state.connection.online);
   const [page, setPage] = useState<string | null>();
+  const [tries, setTries] = useState(0);
 
   useEffect(() => {
     if (width === 0) return;
@@ -26,15 +27,15 @@ function useMapPage({ lat, lng }: Point, zoom: number, width: number) {
       .catch(() => null)
       .then((drawn) => isWanted && setPage(drawn));
     return () => void (isWanted = false);
-  }, [lat, lng, zoom, width, palette, online]);
-  return page;
+  }, [lat, lng, zoom, width, palette, online, tries]);
+  return { page, retry: () => setTries(tries + 1) };
 }
 
 export function PinMap({ pin }: { pin: Point }) {
   const styles = useStyles();
   const [zoom, setZoom] = useState(FIRST_ZOOM);
   const [width, setWidth] = useState(0);
-  const page = useMapPage(pin, zoom, width);
+  const { page, retry } = useMapPage(pin, zoom, width);
 
   function zoomBy(steps: number) {
     const next = ZOOMS[ZOOMS.indexOf(zoom) + steps];
@@ -57,7 +58,11 @@ export function PinMap({ pin }: { pin: Point }) {
       )}
       {page === null && (
         <View style={styles.missing}>
-          <Notice tone="neutral" icon="cloud-off-outline">
+          <Notice
+            tone="neutral"
+            icon="cloud-off-outline"
+            action={{ label: 'Retry', onPress: retry }}
+          >
             This part of the map will load when you are connected.
           </Notice>
         </View>
@@ -78,7 +83,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.map.land,
   },
   picture: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  missing: { flex: 1, justifyContent: 'center', padding: space.md },
+  missing: { flex: 1, justifyContent: 'flex-end', padding: space.md },
   zoom: {
     position: 'absolute',
     top: space.sm,

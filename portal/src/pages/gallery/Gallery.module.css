@@ -6,15 +6,8 @@
 .actions {
   & nav {
     flex: auto;
-    gap: 0 24px;
-  }
-  & nav a {
-    color: inherit;
-    font-weight: 600;
-    line-height: 44px;
-    &:not(:hover) {
-      text-decoration: none;
-    }
+    gap: 0;
+    margin-left: -16px;
   }
   @media (width < 768px) {
     & > * {

@@ -22,6 +22,9 @@ interface Props {
   children?: ReactNode;
 }
 
+// Not a link to a fragment, which the page would jump back to whenever the viewer closes.
+const scrollTo = (id: string) => void document.getElementById(id)?.scrollIntoView();
+
 export function Gallery({ gallery, prepare, revisingIds = [], onRevise, children }: Props) {
   const { files, hold, tourLinks } = gallery;
   const photos = filesOfKind(files, 'photo');
@@ -45,9 +48,9 @@ export function Gallery({ gallery, prepare, revisingIds = [], onRevise, children
         <div className={`inline wrap ${styles.actions}`}>
           <nav aria-label="In this gallery" className="inline wrap">
             {countsOf(files).map(({ kind, text }) => (
-              <a key={kind} href={`#${kind}s`}>
+              <Button key={kind} kind="text" onClick={() => scrollTo(`${kind}s`)}>
                 {text}
-              </a>
+              </Button>
             ))}
           </nav>
           {tourLinks.map(({ label, url }, index) => (
