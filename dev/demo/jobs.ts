@@ -71,7 +71,7 @@ export async function moveJobs({ owner, photographers, jobs }: Demo) {
         id,
         to,
         updatedAt: job.updatedAt,
-      }).catch(() => ({ ...job, stage }));
+      });
     }
   }
 }

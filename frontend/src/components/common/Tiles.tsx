@@ -38,7 +38,7 @@ export function ActionTile({ label, icon, onPress, disabled }: Action & { icon: 
 }
 
 // A figure must not break across lines.
-const roomFor = (figure: string) => Math.max(150, 2 * space.md + 13 * figure.length);
+const roomFor = (figure: string) => Math.max(150, 2 * space.md + 11.5 * figure.length);
 
 export function FigureTile({
   label,
