@@ -1,17 +1,16 @@
-import { Readable } from 'node:stream';
 import type { MemberContext } from '../../backend/src/context';
 import { updateCompany } from '../../backend/src/services/company.service';
 import { addFinal } from '../../backend/src/services/final.service';
 import { arrangeGallery, publishFiles } from '../../backend/src/services/jobGallery.service';
 import { sizeFinal } from '../../backend/src/services/sizing.service';
 import { addSource } from '../../backend/src/services/source.service';
-import { receiveChunk, startUpload } from '../../backend/src/services/upload.service';
 import { after, type Demo } from './demo';
 import { placed, render, type Drawing } from './pictures/drawing';
 import { homeOf, type Home } from './pictures/homes';
 import { bedroom, floorPlan, kitchen, livingRoom } from './pictures/inside';
 import { drawLogo } from './pictures/logo';
 import { aerial, backyard, exterior, twilight } from './pictures/outside';
+import { upload } from './upload';
 
 type Scene = (home: Home) => Drawing;
 
@@ -43,14 +42,6 @@ const SCENES = Object.entries<Scene>({
 
 const RECENT_JOBS = 22;
 const TOUR = { label: '3D tour', url: 'https://tours.liveoak.example/walkthrough' };
-
-/** Sends a small file through the uploader, and gives its key. */
-async function upload(ctx: MemberContext, name: string, content: Buffer, contentType = '') {
-  const bytes = content.length;
-  const { id } = await startUpload(ctx, { name, bytes, contentType });
-  await receiveChunk(ctx, id, { offset: 0, bytes, content: Readable.from(content) });
-  return id;
-}
 
 const shoot = (ctx: MemberContext, home: Home, count: number, width: number) =>
   Promise.all(

@@ -7,7 +7,6 @@ import { useConfirm } from '../common/Confirm';
 import { Fact } from '../common/Fact';
 import { Section } from '../common/Section';
 import { Inline } from '../common/Stack';
-import { Publishing } from './Publishing';
 import { useFinalActions } from './useFinalActions';
 
 export function DeliveryCard({ job, gallery }: { job: JobDetail; gallery: JobGallery }) {
@@ -32,8 +31,7 @@ export function DeliveryCard({ job, gallery }: { job: JobDetail; gallery: JobGal
   }
 
   return (
-    <Section title={job.address}>
-      {job.files.length > 0 && <Publishing job={job} />}
+    <Section title="Delivery" icon="send-outline">
       <Fact icon="email-outline">
         {gallery.mailedAt
           ? `E-mailed to ${job.clientName} on ${showWhen(gallery.mailedAt, timeZone)}`

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useUploads, useUploadUpkeep } from '../../hooks/useUploads';
 import { useAppDispatch } from '../../store/hooks';
 import { cancelUploads, retryUploads } from '../../store/uploadQueue';
-import { hasFailed, isPaused, type QueuedUpload } from '../../store/uploads.slice';
+import { hasFailed, isPaused, needsFile, type QueuedUpload } from '../../store/uploads.slice';
 import { Button } from '../common/Button';
 import { useQuestion } from '../common/Confirm';
 import { Notice } from '../common/Notice';
@@ -64,7 +64,7 @@ function Tray({ uploads }: { uploads: QueuedUpload[] }) {
           footer={
             <>
               <Button kind="text" label="Cancel all" onPress={cancelAll} />
-              {stuck.length > 0 && (
+              {!stuck.every(needsFile) && (
                 <Button label="Retry all" onPress={() => dispatch(retryUploads(stuck))} />
               )}
             </>

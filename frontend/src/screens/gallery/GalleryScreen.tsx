@@ -1,11 +1,13 @@
 import { isOwner, type JobDetail, type JobGallery } from '@dormer/domain';
 import { StyleSheet, View } from 'react-native';
 import { Page } from '../../components/common/Page';
+import { Section } from '../../components/common/Section';
 import { Inline, Stack } from '../../components/common/Stack';
 import { EmptyState, Loaded } from '../../components/common/States';
 import { DeliveryCard } from '../../components/media/DeliveryCard';
 import { GalleryBar } from '../../components/media/GalleryBar';
 import { GalleryGrid } from '../../components/media/GalleryGrid';
+import { Publishing } from '../../components/media/Publishing';
 import { TourLinksCard } from '../../components/media/TourLinksCard';
 import { useArranging } from '../../components/media/useArranging';
 import { ShareLinkCard } from '../../components/share/ShareLinkCard';
@@ -37,12 +39,13 @@ function Gallery({ job, gallery }: { job: JobDetail; gallery: JobGallery }) {
 
   const above = (
     <>
-      <DeliveryCard job={job} gallery={gallery} />
+      <Section title={job.address}>{job.files.length > 0 && <Publishing job={job} />}</Section>
       {owns && <UploadFinals jobId={job.id} />}
     </>
   );
   const below = (
     <>
+      <DeliveryCard job={job} gallery={gallery} />
       <TourLinksCard jobId={job.id} links={gallery.tourLinks} />
       <ShareLinkCard job={job} />
     </>

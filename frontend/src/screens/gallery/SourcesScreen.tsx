@@ -3,6 +3,7 @@ import { IconButton } from '../../components/common/Button';
 import { useConfirm } from '../../components/common/Confirm';
 import { PagedList } from '../../components/common/PagedList';
 import { Row } from '../../components/common/Row';
+import { Section } from '../../components/common/Section';
 import { EmptyState } from '../../components/common/States';
 import { Txt } from '../../components/common/Txt';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
@@ -47,28 +48,30 @@ export default function SourcesScreen({ route, navigation }: ScreenProps<'Source
         />
       }
       renderItem={(source) => (
-        <Row
-          icon="file-outline"
-          title={source.name}
-          subtitle={`${showBytes(source.bytes)} · ${showWhen(source.createdAt, company.timeZone)}`}
-          control={
-            <>
-              <IconButton
-                icon="download"
-                label={`Download ${source.name}`}
-                onPress={() => saveFile(source.downloadUrl)}
-              />
-              {job && runsShoot(member, job) && (
+        <Section>
+          <Row
+            icon="file-outline"
+            title={source.name}
+            subtitle={`${showBytes(source.bytes)} · ${showWhen(source.createdAt, company.timeZone)}`}
+            control={
+              <>
                 <IconButton
-                  icon="delete-outline"
-                  label={`Delete ${source.name}`}
-                  disabled={!can('removeSource')}
-                  onPress={() => remove(source)}
+                  icon="download"
+                  label={`Download ${source.name}`}
+                  onPress={() => saveFile(source.downloadUrl)}
                 />
-              )}
-            </>
-          }
-        />
+                {job && runsShoot(member, job) && (
+                  <IconButton
+                    icon="delete-outline"
+                    label={`Delete ${source.name}`}
+                    disabled={!can('removeSource')}
+                    onPress={() => remove(source)}
+                  />
+                )}
+              </>
+            }
+          />
+        </Section>
       )}
     />
   );
