@@ -1,8 +1,10 @@
 // @ts-check
 // A program of its own: an .xlsx file on standard input, its sheets as JSON on standard output.
 // It is JavaScript so that Node can run it from the source as well as from the build.
+import { Buffer } from 'node:buffer';
 import process from 'node:process';
 import { buffer } from 'node:stream/consumers';
+import { unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 
 const MINUTE_MS = 60_000;
@@ -26,7 +28,14 @@ function cellOf(value) {
   return typeof value === 'number' ? Number(value.toPrecision(15)) : String(value ?? '');
 }
 
-const sheets = (await readWorkbook(await buffer(process.stdin))).map(({ sheet, data }) => ({
+// The library reads a formula's error as an empty cell, which would pass for an amount of nothing.
+const parts = unzipSync(await buffer(process.stdin));
+for (const [path, bytes] of Object.entries(parts)) {
+  if (!/sheet\d*\.xml$/.test(path)) continue;
+  parts[path] = Buffer.from(Buffer.from(bytes).toString().replaceAll(' t="e"', ' t="str"'));
+}
+
+const sheets = (await readWorkbook(zipSync(parts, { level: 0 }))).map(({ sheet, data }) => ({
   name: sheet,
   records: data.map((row) =>
     row.slice(0, row.findLastIndex((value) => value !== null) + 1).map(cellOf),

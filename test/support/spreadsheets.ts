@@ -43,6 +43,7 @@ function cellXml(cell: Cell, at: string) {
   if (cell === null) return '';
   if (cell instanceof Date) return `<c r="${at}" s="1"><v>${+cell / 86_400_000 + 25_569}</v></c>`;
   if (typeof cell === 'number') return `<c r="${at}"><v>${cell}</v></c>`;
+  if (cell.startsWith('#')) return `<c r="${at}" t="e"><v>${cell}</v></c>`;
   return `<c r="${at}" t="inlineStr"><is><t>${escapeXml(cell)}</t></is></c>`;
 }
 

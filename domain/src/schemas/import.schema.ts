@@ -39,7 +39,7 @@ export const IMPORT_ORDER_FIELDS = [
   'status',
   'cancelled',
 ] as const;
-export const importField = z.enum([...IMPORT_CLIENT_FIELDS, ...IMPORT_ORDER_FIELDS]);
+export const importField = z.enum([...IMPORT_CLIENT_FIELDS, ...IMPORT_ORDER_FIELDS, 'currency']);
 export type ImportField = z.infer<typeof importField>;
 
 /** What each column holds, in order. Null leaves a column out. */

@@ -44,7 +44,7 @@ export function readRowClient(fields: RowFields): ImportedClient | RowFault {
   const { data, error } = clientDraft.safeParse(draft);
   if (data) return data;
   const faulty = error.issues.map(({ path }) => path[0] as keyof typeof draft);
-  if (faulty.includes('email')) return invalidField('e-mail', draft.email, 'cannot be written to');
+  if (faulty.includes('email')) return invalidField('e-mail', draft.email, 'is not an address');
   const [field = 'name'] = faulty;
   return draft.name ? invalidField(field, draft[field], 'is too long') : { reason: 'Missing name' };
 }

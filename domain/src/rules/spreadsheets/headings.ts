@@ -58,6 +58,7 @@ const SPELLINGS: Record<ImportField, string[]> = {
     `(${WHAT}|order|invoice)?(amount|price|fee|value)(usd|cad|eur|gbp|aud)?|betrag|preis|montant|prix|importe|precio`,
     '(net|gross)sales|subtotal|revenue|cost|(total|amount)(paid|collected)',
   ],
+  currency: ['currency(code)?'],
   status: [`(${WHAT}|order|fulfill?ment|booking)?(status|stage)|statut|estado`],
   cancelled: ['(is|date)?cancell?ed(at|on)?'],
 };

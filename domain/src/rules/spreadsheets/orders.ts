@@ -8,6 +8,7 @@ import {
 import { jobDraft } from '../../schemas/job.schema';
 import { text } from '../../schemas/common.schema';
 import { dayOf } from '../calendar';
+import { CURRENCIES } from '../money';
 import { amountReader } from './amounts';
 import { readSheetDate } from './dates';
 import { fieldText, invalidField, type RowFault, type RowFields } from './fields';
@@ -78,6 +79,10 @@ export function orderReader(
     const [amountCell = ''] = fields.amount ?? [];
     const amount = readAmount(amountCell);
     if (typeof amount !== 'number') return invalidField('amount', amountCell, amount.fault);
+    const named = fieldText(fields.currency).toUpperCase();
+    if (named in CURRENCIES && named !== currency) {
+      return invalidField('amount', `${amountCell} ${named}`, `is not in ${currency}`);
+    }
 
     const isCancelled =
       fields.cancelled ?? fields.status?.some((cell) => CANCELLED.test(`${cell}`));

@@ -1,10 +1,11 @@
-import { showMoney, type ClientDetail } from '@dormer/domain';
+import { plural, showMoney, type ClientDetail } from '@dormer/domain';
 import { useState } from 'react';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { useRead } from '../../hooks/useRead';
 import { useGo } from '../../navigation/screen';
 import { dial, writeTo } from '../../utils/contact';
 import { Avatar } from '../common/Avatar';
+import { IconButton } from '../common/Button';
 import { Fact } from '../common/Fact';
 import { Page } from '../common/Page';
 import { Section } from '../common/Section';
@@ -32,20 +33,32 @@ export function ClientPage({ id }: { id: string }) {
 }
 
 function Summary({ client }: { client: ClientDetail }) {
-  const { name, brokerage, importedFrom } = client;
+  const { can } = usePermissions();
+  const [isEditing, setEditing] = useState(false);
+  const { name, brokerage, importedFrom, jobCount } = client;
   return (
     <Section>
       <Inline gap="md">
         <Avatar name={name} />
-        <Txt kind="headline" role="heading" aria-level={2} selectable>
-          {name}
-        </Txt>
+        <Stack fill>
+          <Txt kind="headline" role="heading" aria-level={2} selectable>
+            {name}
+          </Txt>
+        </Stack>
+        <IconButton
+          icon="pencil-outline"
+          label="Edit client"
+          disabled={!can('updateClient')}
+          onPress={() => setEditing(true)}
+        />
       </Inline>
       <Stack gap="xs">
         {!!brokerage && <Fact icon="office-building-outline">{brokerage}</Fact>}
         <ClientContact client={client} />
+        <Fact icon="camera-outline">{plural(jobCount, 'shoot')}</Fact>
         {!!importedFrom && <Fact icon="file-table-outline">{`Imported from ${importedFrom}`}</Fact>}
       </Stack>
+      {isEditing && <ClientSheet client={client} onClose={() => setEditing(false)} />}
     </Section>
   );
 }
@@ -53,7 +66,6 @@ function Summary({ client }: { client: ClientDetail }) {
 function Actions({ client }: { client: ClientDetail }) {
   const go = useGo();
   const { can } = usePermissions();
-  const [isEditing, setEditing] = useState(false);
   const { id, email, phone } = client;
   return (
     <Tiles>
@@ -65,20 +77,13 @@ function Actions({ client }: { client: ClientDetail }) {
       />
       {!!phone && <ActionTile icon="phone-outline" label="Call" onPress={() => dial(phone)} />}
       <ActionTile icon="email-outline" label="Write" onPress={() => writeTo(email)} />
-      <ActionTile
-        icon="pencil-outline"
-        label="Edit client"
-        disabled={!can('updateClient')}
-        onPress={() => setEditing(true)}
-      />
-      {isEditing && <ClientSheet client={client} onClose={() => setEditing(false)} />}
     </Tiles>
   );
 }
 
 function Figures({ client }: { client: ClientDetail }) {
   const { currency } = useMembership().company;
-  const { lifetimeRevenue, importedRevenue, unpaid, jobCount } = client;
+  const { lifetimeRevenue, importedRevenue, unpaid } = client;
   const imported =
     importedRevenue > 0 ? `, and ${showMoney(importedRevenue, currency)} of imported history` : '';
   return (
@@ -94,7 +99,6 @@ function Figures({ client }: { client: ClientDetail }) {
         note="Sent and overdue invoices"
         tone={unpaid > 0 ? 'warning' : undefined}
       />
-      <FigureTile label="Shoots" value={jobCount.toLocaleString('en-US')} note="Past and booked" />
     </Tiles>
   );
 }

@@ -16,6 +16,7 @@ const LABELS: Record<ImportField, string> = {
   time: 'Time of day',
   service: 'Services',
   amount: 'Amount',
+  currency: 'Currency',
   status: 'Order status',
   cancelled: 'Cancelled (yes or no)',
 };

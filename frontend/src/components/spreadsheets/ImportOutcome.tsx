@@ -28,7 +28,7 @@ export function ImportOutcome({ result, onRestart }: { result: ImportResult; onR
           label="Merged"
           value={figure(clientsMerged)}
           tone="info"
-          note="Rows with a known e-mail"
+          note="Repeats of a client"
         />
         <FigureTile
           label="Orders created"

@@ -140,6 +140,13 @@ test('a workbook’s table is found on any sheet, with its own dates, times and 
   expect((await readSpreadsheet(workbook)).sheetName).toBe('Orders');
 });
 
+test('a formula’s error in a workbook is not an amount of nothing', async () => {
+  const [header, row] = orderHistory(1);
+  expect(await read(workbookOf({ Orders: [header, row.with(-1, '#REF!')] }))).toEqual([
+    { row: 2, reason: 'Invalid amount: “#REF!” is not a number' },
+  ]);
+});
+
 test('the limit counts data rows alone', async () => {
   const file = (count) =>
     `Orders\n\n${orderHistory(count).join('\n\n')}\nTotal,,1\n${',,,\n'.repeat(100_000)}`;

@@ -131,6 +131,16 @@ test('a formula’s error is never stored, nor taken for an amount of nothing', 
   ]);
 });
 
+test('an amount is rejected if a column names another currency', () => {
+  const rows = ['usd', 'JPY'].map(
+    (code) => `Mara|mara@example.com|1 Oak St|2026-01-05|250|${code}`,
+  );
+  expect(read('Name|Email|Address|Date|Amount|Currency', ...rows)).toMatchObject([
+    { order: { amount: 25_000 } },
+    { reason: 'Invalid amount: “250 JPY” is not in USD' },
+  ]);
+});
+
 test('whatever a cell holds, its row is accepted with a whole amount or rejected with a reason', () => {
   const cell = fc.oneof(fc.string(), fc.double(), fc.stringMatching(/^[\d ,.:/$apm-]{1,14}$/));
   const sound = {
