@@ -41,7 +41,7 @@ function Summary({ client }: { client: ClientDetail }) {
       <Inline gap="md">
         <Avatar name={name} />
         <Stack fill>
-          <Txt kind="headline" role="heading" aria-level={2} selectable>
+          <Txt kind="title" role="heading" aria-level={2} selectable>
             {name}
           </Txt>
         </Stack>
