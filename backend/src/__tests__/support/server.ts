@@ -91,7 +91,8 @@ export function testServer(adapters: Partial<Adapters> = {}) {
       await around.remove();
     };
   });
-  beforeEach(() => {
+  beforeEach(async () => {
+    await server.ctx.db.deleteFrom('rateWindows').execute();
     server.setTime(START);
     server.mail.setDown(false);
     server.ctx.log.silent = false;
