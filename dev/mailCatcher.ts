@@ -32,7 +32,8 @@ export async function startMailCatcher(port = 0) {
   // A sender that is killed part way resets its connection.
   server.on('error', () => undefined);
 
-  const to = (address: string) => mails.filter(({ recipient }) => recipient === address);
+  const to = (address: string, about = /^/) =>
+    mails.filter(({ recipient, subject = '' }) => recipient === address && about.test(subject));
   return {
     url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
     mails,

@@ -1,3 +1,4 @@
+import { publishedJob } from '../../../test/support/delivery';
 import { addFinal } from '../../../test/support/media';
 import { at, DAY, jobsOf, orderOf, slotsOf, soloStudio } from './support/booking';
 import { refusalOf, testServer } from './support/server';
@@ -48,6 +49,17 @@ test('a job says that its photos are ready for as long as any is published', asy
     'ready',
     'booked',
   ]);
+});
+
+test('a listed job has its gallery’s cover, among the photos that are published', async () => {
+  const { id, fileIds } = await publishedJob(studio, server.work);
+  const covers = async () => (await client.call('listOwnJobs')).items.map((each) => each.coverUrl);
+  const { files } = await client.call('getPortalJob', { id });
+
+  await studio.owner.call('arrangeGallery', { id, coverId: fileIds[1] });
+  expect(await covers()).toEqual([null, files[1].previews['1024']]);
+  await studio.owner.call('unpublishFiles', { id, fileIds: [fileIds[1]] });
+  expect(await covers()).toEqual([null, files[0].previews['1024']]);
 });
 
 test('a shoot moves over its own time, at its own price, and its calendar entry follows', async () => {

@@ -1,17 +1,16 @@
 import {
   DOWNLOAD_SIZES,
   type ArchiveChoice,
+  type DeliveredFileRequest,
   type DeliveredGallery,
   type DownloadChoice,
   type FileSize,
-  type Input,
 } from '@dormer/domain';
-import type { CompanyContext } from '../context';
+import type { ClientContext, CompanyContext } from '../context';
 import * as deliveries from '../services/delivery.service';
 import type { Delivery } from '../services/delivery.service';
 import { getFinal } from '../services/final.service';
 import { bytesAt } from '../services/finalContent.service';
-import { getJob } from '../services/job.service';
 import { getClientJob } from '../services/portalJob.service';
 import { portalUrl } from '../utils/addresses';
 import { signedLink } from '../utils/signing';
@@ -23,13 +22,14 @@ const PREVIEW_SIZES = ['thumbnail', '1024', '2048'] as const;
 
 /** Where one viewer fetches a gallery's files: signed addresses, or under a share link. */
 export interface Addresses {
-  file(request: Input<'getDeliveredFile'>): string;
+  file(request: DeliveredFileRequest): string;
   archive(choice: ArchiveChoice): string;
 }
 
-const signedAddresses = (ctx: CompanyContext, jobId: string): Addresses => ({
-  file: (request) => signedLink(ctx, 'getDeliveredFile', request),
-  archive: (choice) => signedLink(ctx, 'getDeliveredArchive', { id: jobId, ...choice }),
+const signedAddresses = (ctx: ClientContext, jobId: string): Addresses => ({
+  file: (request) => signedLink(ctx, 'getDeliveredFile', { ...request, clientId: ctx.client.id }),
+  archive: (choice) =>
+    signedLink(ctx, 'getDeliveredArchive', { id: jobId, ...choice, clientId: ctx.client.id }),
 });
 
 const bySize = <Size extends FileSize, T>(sizes: readonly Size[], valueAt: (size: Size) => T) =>
@@ -96,11 +96,14 @@ export const prepare: Controller<'prepareDownload'> = async (ctx, { id, ...choic
 
 export const file: Controller<'getDeliveredFile'> = async (ctx, request) => {
   const final = await getFinal(ctx, request.id);
-  return deliveries.deliverFile(ctx, await getJob(ctx, final.jobId), final, request);
+  const job = await getClientJob({ ...ctx, client: { id: request.clientId } }, final.jobId);
+  return deliveries.deliverFile(ctx, job, final, request);
 };
 
-export const archive: Controller<'getDeliveredArchive'> = async (ctx, { id, ...choice }) =>
-  deliveries.deliverArchive(ctx, await deliveries.getDelivery(ctx, await getJob(ctx, id)), choice);
+export const archive: Controller<'getDeliveredArchive'> = async (ctx, request) => {
+  const job = await getClientJob({ ...ctx, client: { id: request.clientId } }, request.id);
+  return deliveries.deliverArchive(ctx, await deliveries.getDelivery(ctx, job), request);
+};
 
 export const revise: Controller<'askForRevision'> = async (ctx, { id, fileId, notes }) =>
   deliveries.askForRevision(ctx, await getClientJob(ctx, id), await getFinal(ctx, fileId), notes);

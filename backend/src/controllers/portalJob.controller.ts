@@ -7,6 +7,7 @@ import {
   listClientJobs,
   rescheduleClientJob,
 } from '../services/portalJob.service';
+import { signedLink } from '../utils/signing';
 import type { Controller } from './controller';
 
 /** A job for its client. The contract's `portalJob` schema drops what is only the team's. */
@@ -20,7 +21,15 @@ export const showPortalJob = (ctx: CompanyContext, row: ClientJobRow): PortalJob
 
 export const list: Controller<'listOwnJobs'> = async (ctx, filter) => {
   const { items, nextCursor } = await listClientJobs(ctx, filter);
-  return { items: items.map((job) => showPortalJob(ctx, job)), nextCursor };
+  const coverUrl = (id: string) =>
+    signedLink(ctx, 'getDeliveredFile', { id, size: '1024', clientId: ctx.client.id });
+  return {
+    items: items.map((job) => ({
+      ...showPortalJob(ctx, job),
+      coverUrl: job.coverId && coverUrl(job.coverId),
+    })),
+    nextCursor,
+  };
 };
 
 export const days: Controller<'listDaysToMoveTo'> = async (ctx, { id, from }) => ({

@@ -3,7 +3,7 @@ import { sql, type InferResult } from 'kysely';
 import { ofCompany } from './job.model';
 import { pageBy, type Tenant } from './query';
 
-type ClientTenant = Tenant & { client: { id: string } };
+export type ClientTenant = Tenant & { client: { id: string } };
 
 const ofClient = (tenant: ClientTenant) =>
   ofCompany(tenant)
@@ -20,6 +20,12 @@ export type ClientJobRow = InferResult<ReturnType<typeof ofClient>>[number];
 export const find = (tenant: ClientTenant, id: string) =>
   ofClient(tenant).where('jobs.id', '=', id).executeTakeFirst();
 
+/** `coverAmong` the published files. */
+const coverId = sql<string | null>`(
+  SELECT id FROM media_files LEFT JOIN job_galleries USING (company_id, job_id)
+  WHERE company_id = jobs.company_id AND job_id = jobs.id AND published AND kind = 'photo'
+  ORDER BY id IS DISTINCT FROM cover_id, position LIMIT 1)`;
+
 /** Upcoming jobs come soonest first, and any other list latest first. */
 export function page(
   tenant: ClientTenant,
@@ -27,8 +33,9 @@ export function page(
   now: string,
 ) {
   const isUpcoming = sql`(jobs.stage = 'pending' AND jobs.end_at > ${now})`;
+  const query = ofClient(tenant).select(coverId.as('coverId'));
   return pageBy(
-    when ? ofClient(tenant).where(isUpcoming, '=', when === 'upcoming') : ofClient(tenant),
+    when ? query.where(isUpcoming, '=', when === 'upcoming') : query,
     { keys: ['jobs.startAt', 'jobs.id'], direction: when === 'upcoming' ? 'asc' : 'desc' },
     paging,
   );

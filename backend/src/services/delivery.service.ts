@@ -4,8 +4,8 @@ import {
   found,
   Refusal,
   type ArchiveChoice,
+  type DeliveredFileRequest,
   type DownloadChoice,
-  type Parsed,
 } from '@dormer/domain';
 import type { CompanyContext } from '../context';
 import type { FinalRow } from '../models/final.model';
@@ -44,7 +44,7 @@ export async function deliverFile(
   ctx: CompanyContext,
   job: DeliveredJob,
   file: FinalRow,
-  { size, download }: Parsed<'getDeliveredFile'>,
+  { size, download }: DeliveredFileRequest,
 ) {
   checkPublished(job, file);
   if (!(await holdOf(ctx, job))) return finalReply(ctx, file, size, { download });

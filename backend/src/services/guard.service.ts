@@ -7,17 +7,28 @@ import { write } from './write';
 // Long enough for a phone that stayed offline through a holiday.
 const REPLY_KEPT_MINUTES = 60 * DAY_MINUTES;
 
+interface KeyedCall {
+  subject: string;
+  key: string;
+  call: string;
+}
+
+async function findEarlier(ctx: Context, { subject, key, call }: KeyedCall) {
+  const earlier = await guardModel.findReply(ctx, subject, key);
+  if (!earlier || earlier.call === call) return earlier;
+  throw new Refusal('INVALID_INPUT', 'That Idempotency-Key was for another call.');
+}
+
 /** Runs a call once for a key. Its reply commits with its change, and a repeat gets that reply. */
 export function once<C extends Context>(
   ctx: C,
-  request: { subject: string; key: string; call: string },
+  request: KeyedCall,
   run: (tx: C) => Promise<unknown>,
 ) {
   return write(ctx, async (tx) => {
     await takeTurn(tx, `${request.subject} ${request.key}`);
-    const earlier = await guardModel.findReply(tx, request.subject, request.key);
-    if (earlier?.call === request.call) return earlier.reply;
-    if (earlier) throw new Refusal('INVALID_INPUT', 'That Idempotency-Key was for another call.');
+    const earlier = await findEarlier(tx, request);
+    if (earlier) return earlier.reply;
 
     const reply = await run(tx);
     const expiresAt = addMinutes(tx.now(), REPLY_KEPT_MINUTES);
@@ -25,6 +36,12 @@ export function once<C extends Context>(
     return reply;
   });
 }
+
+/** The same for a call that is `notAtomic`: it runs first, and its reply is kept afterwards. */
+export const onceAfterwards: typeof once = async (ctx, request, run) => {
+  const reply = (await findEarlier(ctx, request))?.reply ?? (await run(ctx));
+  return once(ctx, request, () => Promise.resolve(reply));
+};
 
 /** The counters behind a rate limit. They are in the database, so every process shares them. */
 export const hitCounter = (ctx: Context, minutes: number) => ({

@@ -17,7 +17,7 @@ import { recordMove } from './stage.service';
 import { write } from './write';
 
 /** Another client's job is not found. */
-export const getClientJob = async (ctx: ClientContext, id: string) =>
+export const getClientJob = async (ctx: clientJobModel.ClientTenant, id: string) =>
   found(await clientJobModel.find(ctx, id), 'job');
 
 export const listClientJobs = (ctx: ClientContext, filter: Parsed<'listOwnJobs'>) =>

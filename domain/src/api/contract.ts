@@ -28,6 +28,8 @@ export interface Contract {
   topics?: readonly Topic[];
   /** A write that still works once the trial has ended. */
   afterTrial?: true;
+  /** It cannot be one transaction: it waits on something slow, or must count a failure. */
+  notAtomic?: true;
   /** The body is raw bytes, not JSON. */
   rawBody?: true;
 }

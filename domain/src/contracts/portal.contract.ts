@@ -39,6 +39,7 @@ export const portalContracts = {
     access: 'visitor',
     input: onPortal.extend({ email, name: personName.optional(), code: signInCode.optional() }),
     output: z.object({ accessToken: z.string().optional() }),
+    notAtomic: true,
     afterTrial: true,
   },
   renewClientSession: {

@@ -25,5 +25,6 @@ export const portalAssistantContracts = {
       slots: z.array(timestamp),
       proposal: bookingProposal.optional(),
     }),
+    notAtomic: true,
   },
 } as const satisfies ContractTable;

@@ -58,9 +58,9 @@ export const portalGalleryContracts = {
   getDeliveredFile: {
     method: 'GET',
     path: '/deliveries/files/:id/:size',
-    summary: 'A published file',
+    summary: 'A published file, for as long as its job is this client’s',
     access: 'link',
-    input: deliveredFileRequest,
+    input: deliveredFileRequest.extend({ clientId: id }),
     output: fileOutput,
   },
   getDeliveredArchive: {
@@ -68,7 +68,7 @@ export const portalGalleryContracts = {
     path: '/deliveries/archives/:id/:size',
     summary: 'A ZIP of a job’s published files',
     access: 'link',
-    input: archiveChoice.extend({ id }),
+    input: archiveChoice.extend({ id, clientId: id }),
     output: fileOutput,
   },
   askForRevision: {

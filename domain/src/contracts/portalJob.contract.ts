@@ -3,7 +3,7 @@ import type { ContractTable } from '../api/contract';
 import { openDays } from '../schemas/booking.schema';
 import { day, id, instant, pageOf, paging } from '../schemas/common.schema';
 import { onPortal } from '../schemas/company.schema';
-import { portalJob } from '../schemas/portalJob.schema';
+import { portalJob, portalJobCard } from '../schemas/portalJob.schema';
 
 export const portalJobContracts = {
   listOwnJobs: {
@@ -12,7 +12,7 @@ export const portalJobContracts = {
     summary: 'The client’s own jobs',
     access: 'client',
     input: onPortal.extend({ when: z.enum(['upcoming', 'past']).optional(), ...paging }),
-    output: pageOf(portalJob),
+    output: pageOf(portalJobCard),
   },
   listDaysToMoveTo: {
     method: 'GET',

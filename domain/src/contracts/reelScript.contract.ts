@@ -12,6 +12,7 @@ export const reelScriptContracts = {
     access: WRITERS,
     input: byId.extend({ answers: reelBrief }),
     output: reelScript.pick({ hook: true, shots: true, flags: true }),
+    notAtomic: true,
   },
   createReelScript: {
     method: 'POST',

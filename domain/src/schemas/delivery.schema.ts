@@ -34,6 +34,7 @@ export const deliveredFileRequest = z.object({
   /** Decides nothing. It changes the address, so that an open page reloads its photos once paid. */
   held: queryFlag.optional(),
 });
+export type DeliveredFileRequest = z.infer<typeof deliveredFileRequest>;
 
 /** Without `fileIds`, everything. */
 export const downloadChoice = z.object({

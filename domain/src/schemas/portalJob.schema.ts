@@ -16,3 +16,9 @@ export const portalJob = job
     changeUntil: timestamp.nullable(),
   });
 export type PortalJob = z.infer<typeof portalJob>;
+
+export const portalJobCard = portalJob.extend({
+  /** The gallery's cover at 1024 px, while any photo is published. */
+  coverUrl: z.string().nullable(),
+});
+export type PortalJobCard = z.infer<typeof portalJobCard>;
