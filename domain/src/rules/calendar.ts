@@ -1,34 +1,62 @@
-import moment from 'moment-timezone';
-import { addDays } from './instants';
+import { zoneAbbreviation, zoneOffset } from '../../zones/clock';
+import { addDays, DAY_MINUTES } from './instants';
 
-export const isTimeZone = (name: string) => moment.tz.names().includes(name);
+export { isTimeZone, timeZoneNames } from '../../zones';
 
-/** The zones that people live in, without their older aliases. */
-export const timeZoneNames = () =>
-  [...new Set(moment.tz.countries().flatMap((code) => moment.tz.zonesForCountry(code)))].sort();
+const DAY_MS = DAY_MINUTES * 60_000;
 
-export const dayOf = (at: string, zone: string) => moment.tz(at, zone).format('YYYY-MM-DD');
+function wallClockAt(at: string, zone: string) {
+  const instant = Date.parse(at);
+  return new Date(instant + zoneOffset(instant, zone)).toISOString();
+}
+
+/**
+ * The instant of a wall-clock time, both in milliseconds. A time that comes twice is the first,
+ * and one that the clocks skip moves forward with them.
+ */
+export function fromWallClock(wallClock: number, zone: string) {
+  const before = zoneOffset(wallClock - DAY_MS, zone);
+  const after = zoneOffset(wallClock + DAY_MS, zone);
+  const fits = (offset: number) => zoneOffset(wallClock - offset, zone) === offset;
+  return wallClock - (before !== after && !fits(before) && fits(after) ? after : before);
+}
+
+export const dayOf = (at: string, zone: string) => wallClockAt(at, zone).slice(0, 10);
 
 /** The wall clock, as HH:mm. */
-export const timeOf = (at: string, zone: string) => moment.tz(at, zone).format('HH:mm');
+export const timeOf = (at: string, zone: string) => wallClockAt(at, zone).slice(11, 16);
 
 /** The instant at which the wall clock shows `time` (HH:mm) on `day`. */
 export const instantAt = (day: string, time: string, zone: string) =>
-  moment.tz(`${day}T${time}`, zone).toISOString();
+  new Date(fromWallClock(Date.parse(`${day}T${time}Z`), zone)).toISOString();
 
 export const startOfDay = (day: string, zone: string) => instantAt(day, '00:00', zone);
 
 /** The first instant that is no longer on `day`. */
 export const endOfDay = (day: string, zone: string) => startOfDay(addDays(day, 1), zone);
 
+function dayShower(options: Intl.DateTimeFormatOptions) {
+  const format = new Intl.DateTimeFormat('en-US', {
+    timeZone: 'UTC',
+    month: 'short',
+    day: 'numeric',
+    ...options,
+  });
+  return (day: string) => format.format(Date.parse(day));
+}
+
 /** "Jun 15, 2027" */
-export const showDay = (day: string) => moment.utc(day).format('MMM D, YYYY');
+export const showDay = dayShower({ year: 'numeric' });
 
 /** "Tue, Jun 15" */
-export const showWeekday = (day: string) => moment.utc(day).format('ddd, MMM D');
+export const showWeekday = dayShower({ weekday: 'short' });
 
 /** "10:30 AM" */
-export const showTime = (at: string, zone: string) => moment.tz(at, zone).format('h:mm A');
+export function showTime(at: string, zone: string) {
+  const time = timeOf(at, zone);
+  const hour = parseInt(time, 10);
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
 
 /** "Tue, Jun 15, 10:30 AM" */
 export const showWhen = (at: string, zone: string) =>
@@ -36,4 +64,4 @@ export const showWhen = (at: string, zone: string) =>
 
 /** "EDT", or "UTC+07" where the zone has no abbreviation. */
 export const showZone = (at: string, zone: string) =>
-  moment.tz(at, zone).format('z').replace(/^[+-]/, 'UTC$&');
+  zoneAbbreviation(Date.parse(at), zone).replace(/^[+-]/, 'UTC$&');
