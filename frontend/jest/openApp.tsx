@@ -3,6 +3,8 @@ import { Linking } from 'react-native';
 import { createLocalRealtime } from '../../dev/app/localRealtime';
 import { createFakeApi, type Answers } from '../../test/support/fakeApi';
 import { buildApp } from '../src/buildApp';
+// Compiled now, or the first test would time out waiting for its screen.
+import '../src/screens';
 import type { Services } from '../src/services/services';
 
 /** Draws the whole phone app at an address, such as /jobs/…, over the fake API. */

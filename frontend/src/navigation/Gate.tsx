@@ -1,16 +1,28 @@
-import { useMemo } from 'react';
+import { Suspense, useMemo } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
 import { CrashGuard } from '../components/shell/CrashGuard';
 import { MembershipContext } from '../hooks/useMembership';
 import { OpeningScreen } from '../screens/welcome/OpeningScreen';
-import { SignInScreen } from '../screens/welcome/SignInScreen';
-import { StartOrJoinScreen } from '../screens/welcome/StartOrJoinScreen';
+import { WelcomeFrame } from '../screens/welcome/WelcomeFrame';
 import { useAppSelector } from '../store/hooks';
+import { later } from './later';
 import { Workspace } from './Workspace';
+
+const SignInScreen = later((rest) => rest.SignIn);
+const StartOrJoinScreen = later((rest) => rest.StartOrJoin);
 
 /** The gate leaves the address alone, so a link still lands in the right place after signing in. */
 export const Gate = () => (
   <CrashGuard>
-    <Entrance />
+    <Suspense
+      fallback={
+        <WelcomeFrame title="Dormer">
+          <ActivityIndicator aria-label="Opening" />
+        </WelcomeFrame>
+      }
+    >
+      <Entrance />
+    </Suspense>
   </CrashGuard>
 );
 

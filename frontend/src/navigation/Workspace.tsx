@@ -7,6 +7,7 @@ import { useMembership } from '../hooks/useMembership';
 import { useWidth } from '../hooks/useWidth';
 import { useServices } from '../services/services';
 import { usePalette } from '../styles/theme';
+import { usePrefetchedScreens } from './later';
 import { linkingFor } from './linking';
 import { TabBar } from './TabBar';
 import { tabName, tabsFor } from './tabs';
@@ -27,6 +28,7 @@ export function Workspace() {
   );
   useLiveUpdates();
   useDevicePush();
+  usePrefetchedScreens();
 
   return (
     <NavigationContainer

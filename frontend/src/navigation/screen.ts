@@ -1,18 +1,48 @@
 import type { Role } from '@dormer/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
-import type { ComponentType } from 'react';
 
-/** Each area adds its screens' parameters to this, in its own screens.ts. */
-// eslint-disable-next-line @typescript-eslint/no-empty-object-type
-export interface ScreenParams {}
+export type ParamList = {
+  Pipeline: undefined;
+  Job: { id: string };
+  NewJob: { clientId?: string; photographerId?: string; day?: string } | undefined;
+  JobForm: { id: string };
+  Gallery: { id: string };
+  Sources: { id: string };
+  ReelWriter: { id: string; scriptId?: string };
+  Briefing: undefined;
+  Inbox: undefined;
+  Schedule: { day?: string } | undefined;
+  CalendarFeed: undefined;
+  EditQueue: undefined;
+  EditorDay: undefined;
+  Edit: { id: string };
+  Invoices: undefined;
+  Invoice: { id: string };
+  InvoiceForm: { id: string };
+  Clients: undefined;
+  Client: { id: string };
+  Numbers: undefined;
+  Threads: { open?: string } | undefined;
+  Thread: { threadId: string };
+  Settings: undefined;
+  HomeBase: undefined;
+  Availability: { memberId: string };
+  Company: undefined;
+  PriceList: undefined;
+  ServiceForm: { id?: string } | undefined;
+  Team: undefined;
+  OnlineBooking: undefined;
+  Payments: undefined;
+  Plan: undefined;
+  Import: undefined;
+  Export: undefined;
+};
 
-export type ScreenName = keyof ScreenParams;
-export type ParamList = Pick<ScreenParams, ScreenName>;
+export type ScreenName = keyof ParamList;
 export type ScreenProps<Name extends ScreenName> = StackScreenProps<ParamList, Name>;
 
-export interface Screen<Name extends ScreenName> {
-  component: ComponentType<ScreenProps<Name>>;
+export interface Screen {
   title: string;
   /** Its address under /app. */
   path: string;
@@ -21,8 +51,6 @@ export interface Screen<Name extends ScreenName> {
   /** The default is everyone. */
   roles?: readonly Role[];
 }
-
-export type Screens = { [Name in ScreenName]?: Screen<Name> };
 
 /** Every tab's stack holds every screen, so Back always returns to where the user came from. */
 export const useGo = () => useNavigation<StackNavigationProp<ParamList>>();

@@ -1,38 +1,76 @@
-import type { Role } from '@dormer/domain';
-import { bookingScreens } from '../screens/booking/screens';
-import { briefingScreens } from '../screens/briefing/screens';
-import { clientsScreens } from '../screens/clients/screens';
-import { editsScreens } from '../screens/edits/screens';
-import { galleryScreens } from '../screens/gallery/screens';
-import { invoicesScreens } from '../screens/invoices/screens';
-import { jobsScreens } from '../screens/jobs/screens';
-import { messagesScreens } from '../screens/messages/screens';
-import { numbersScreens } from '../screens/numbers/screens';
-import { planScreens } from '../screens/plan/screens';
-import { reelsScreens } from '../screens/reels/screens';
-import { scheduleScreens } from '../screens/schedule/screens';
-import { settingsScreens } from '../screens/settings/screens';
-import { spreadsheetsScreens } from '../screens/spreadsheets/screens';
+import { OWNERS, type Role } from '@dormer/domain';
+import type { ComponentType } from 'react';
+import { PipelineScreen } from '../screens/jobs/PipelineScreen';
+import { later } from './later';
 import type { Screen, ScreenName } from './screen';
 
-const screens = Object.entries({
-  ...bookingScreens,
-  ...briefingScreens,
-  ...clientsScreens,
-  ...editsScreens,
-  ...galleryScreens,
-  ...invoicesScreens,
-  ...jobsScreens,
-  ...messagesScreens,
-  ...numbersScreens,
-  ...planScreens,
-  ...reelsScreens,
-  ...scheduleScreens,
-  ...settingsScreens,
-  ...spreadsheetsScreens,
-}) as [ScreenName, Screen<ScreenName>][];
+const SHOOTERS = ['owner', 'photographer'] as const;
+const ownersSetting = { under: 'Settings', roles: OWNERS } as const;
+
+const SCREENS: Record<ScreenName, Screen> = {
+  Pipeline: { title: 'Pipeline', path: '' },
+  Job: { title: 'Job', path: 'jobs/:id' },
+  NewJob: { title: 'New job', path: 'jobs/new', roles: OWNERS },
+  JobForm: { title: 'Edit job', path: 'jobs/:id/edit', roles: OWNERS },
+  Gallery: { title: 'Gallery', path: 'jobs/:id/gallery' },
+  Sources: { title: 'Source files', path: 'jobs/:id/sources' },
+  ReelWriter: { title: 'Reel script', path: 'jobs/:id/reel', roles: SHOOTERS },
+  Briefing: { title: 'Briefing', path: 'briefing' },
+  Inbox: { title: 'Inbox', path: 'inbox' },
+
+  Schedule: { title: 'Schedule', path: 'schedule', roles: SHOOTERS },
+  CalendarFeed: {
+    title: 'Calendar feed',
+    path: 'schedule/feed',
+    under: 'Schedule',
+    roles: SHOOTERS,
+  },
+
+  EditQueue: { title: 'Edit Queue', path: 'edits', roles: OWNERS },
+  EditorDay: {
+    title: 'My edits',
+    path: 'my-edits',
+    under: 'EditQueue',
+    roles: ['owner', 'editor'],
+  },
+  Edit: { title: 'Edit task', path: 'edits/:id', under: 'EditQueue' },
+
+  Invoices: { title: 'Invoices', path: 'invoices', roles: OWNERS },
+  Invoice: { title: 'Invoice', path: 'invoices/:id', under: 'Invoices', roles: OWNERS },
+  InvoiceForm: { title: 'Edit draft', path: 'invoices/:id/edit', under: 'Invoices', roles: OWNERS },
+  Clients: { title: 'Clients', path: 'clients', roles: OWNERS },
+  Client: { title: 'Client', path: 'clients/:id', under: 'Clients', roles: OWNERS },
+  Numbers: { title: 'Goal & Numbers', path: 'numbers', roles: OWNERS },
+
+  Threads: { title: 'Messages', path: 'messages' },
+  Thread: { title: 'Messages', path: 'messages/:threadId', under: 'Threads' },
+
+  Settings: { title: 'Settings', path: 'settings' },
+  HomeBase: { title: 'Your preferences', path: 'settings/home', under: 'Settings' },
+  Availability: {
+    title: 'Hours and time off',
+    path: 'settings/hours/:memberId',
+    under: 'Settings',
+    roles: SHOOTERS,
+  },
+  Company: { ...ownersSetting, title: 'Company and brand', path: 'settings/company' },
+  PriceList: { ...ownersSetting, title: 'Services and prices', path: 'settings/services' },
+  ServiceForm: { ...ownersSetting, title: 'Service', path: 'settings/service/:id?' },
+  Team: { ...ownersSetting, title: 'Team', path: 'settings/team' },
+  OnlineBooking: { ...ownersSetting, title: 'Online booking', path: 'settings/booking' },
+  Payments: { ...ownersSetting, title: 'Getting paid', path: 'settings/payments' },
+  Plan: { ...ownersSetting, title: 'Plan', path: 'settings/plan' },
+  Import: { ...ownersSetting, title: 'Import', path: 'import' },
+  Export: { ...ownersSetting, title: 'Export', path: 'export' },
+};
+
+const screens = (Object.keys(SCREENS) as ScreenName[]).map((name) => ({
+  ...SCREENS[name],
+  name,
+  component: (name === 'Pipeline'
+    ? PipelineScreen
+    : later((rest) => rest[name] as ComponentType)) as ComponentType,
+}));
 
 export const screensFor = (role: Role) =>
-  screens
-    .map(([name, screen]) => ({ name, ...screen }))
-    .filter(({ roles }) => roles?.includes(role) ?? true);
+  screens.filter(({ roles }) => roles?.includes(role) ?? true);

@@ -1,0 +1,36 @@
+// What the first page can do without, with each screen under its route's name.
+// Only navigation/later.tsx may import this.
+export { default as OnlineBooking } from './booking/OnlineBookingScreen';
+export { BriefingScreen as Briefing } from './briefing/BriefingScreen';
+export { default as Inbox } from './briefing/InboxScreen';
+export { default as Client } from './clients/ClientScreen';
+export { default as Clients } from './clients/ClientsScreen';
+export { default as EditQueue } from './edits/EditQueueScreen';
+export { default as Edit } from './edits/EditScreen';
+export { default as EditorDay } from './edits/EditorDayScreen';
+export { default as Gallery } from './gallery/GalleryScreen';
+export { default as Sources } from './gallery/SourcesScreen';
+export { default as InvoiceForm } from './invoices/InvoiceFormScreen';
+export { default as Invoice } from './invoices/InvoiceScreen';
+export { default as Invoices } from './invoices/InvoicesScreen';
+export { default as Payments } from './invoices/PaymentsScreen';
+export { JobFormScreen as JobForm, NewJobScreen as NewJob } from './jobs/JobFormScreen';
+export { JobScreen as Job } from './jobs/JobScreen';
+export { ThreadScreen as Thread } from './messages/ThreadScreen';
+export { ThreadsScreen as Threads } from './messages/ThreadsScreen';
+export { default as Numbers } from './numbers/NumbersScreen';
+export { default as Plan } from './plan/PlanScreen';
+export { default as ReelWriter } from './reels/ReelWriterScreen';
+export { default as Availability } from './schedule/AvailabilityScreen';
+export { default as CalendarFeed } from './schedule/CalendarFeedScreen';
+export { default as HomeBase } from './schedule/HomeBaseScreen';
+export { ScheduleScreen as Schedule } from './schedule/ScheduleScreen';
+export { CompanyScreen as Company } from './settings/CompanyScreen';
+export { PriceListScreen as PriceList } from './settings/PriceListScreen';
+export { ServiceFormScreen as ServiceForm } from './settings/ServiceFormScreen';
+export { SettingsHomeScreen as Settings } from './settings/SettingsHomeScreen';
+export { TeamScreen as Team } from './settings/TeamScreen';
+export { default as Export } from './spreadsheets/ExportScreen';
+export { default as Import } from './spreadsheets/ImportScreen';
+export { SignInScreen as SignIn } from './welcome/SignInScreen';
+export { StartOrJoinScreen as StartOrJoin } from './welcome/StartOrJoinScreen';
