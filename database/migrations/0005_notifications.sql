@@ -14,3 +14,4 @@ CREATE TABLE notifications (
 );
 CREATE INDEX ON notifications (company_id, member_id, created_at, position);
 CREATE INDEX ON notifications (company_id, member_id) WHERE read_at IS NULL;
+CREATE INDEX ON notifications (created_at);

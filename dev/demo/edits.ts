@@ -1,9 +1,10 @@
-import { addDays, addMinutes, dayOf, instantAt, usualDeadline } from '@dormer/domain';
+import { addDays, addMinutes, instantAt, usualDeadline } from '@dormer/domain';
 import type { MemberContext } from '../../backend/src/context';
 import type { JobRow } from '../../backend/src/models/job.model';
 import { listFinals } from '../../backend/src/services/final.service';
 import { createTask, requestRevision } from '../../backend/src/services/task.service';
 import { commitTask, completeTask, declineTask } from '../../backend/src/services/taskWork.service';
+import { companyToday } from '../../backend/src/utils/companyDays';
 import { after, cycle, type Demo } from './demo';
 
 const NOTES = [
@@ -40,7 +41,7 @@ async function seedFinished({ owner, editors, jobs }: Demo) {
 async function seedOpen({ owner, editors, jobs }: Demo) {
   const { timeZone } = owner.company;
   const at = (days: number, time: string) =>
-    instantAt(addDays(dayOf(owner.now(), timeZone), days), time, timeZone);
+    instantAt(addDays(companyToday(owner), days), time, timeZone);
   const laterToday = (time: string) => at(0, at(0, time) > owner.now() ? time : '23:55');
   const shot = jobs.filter(({ stage }) => stage === 'shot').map(({ job }) => job);
   const give = (

@@ -11,7 +11,7 @@ import type { MemberContext } from '../../backend/src/context';
 import type { JobRow } from '../../backend/src/models/job.model';
 import { getClient } from '../../backend/src/services/client.service';
 import { updateCompany } from '../../backend/src/services/company.service';
-import { companyToday, saveInvoice } from '../../backend/src/services/invoice.service';
+import { saveInvoice } from '../../backend/src/services/invoice.service';
 import { sendInvoiceReminders } from '../../backend/src/services/invoiceReminder.service';
 import {
   createInvoice,
@@ -22,6 +22,7 @@ import { createJob } from '../../backend/src/services/job.service';
 import { markInvoicePaid, reportPayment } from '../../backend/src/services/payment.service';
 import { listServices } from '../../backend/src/services/service.service';
 import { recordMove } from '../../backend/src/services/stage.service';
+import { companyToday } from '../../backend/src/utils/companyDays';
 import { STREETS } from './cast';
 import { after, cycle, type Demo } from './demo';
 

@@ -1,9 +1,10 @@
-import { addDays, dayOf, instantAt, nextStage, type Stage } from '@dormer/domain';
+import { addDays, instantAt, nextStage, type Stage } from '@dormer/domain';
 import type { MemberContext } from '../../backend/src/context';
 import { createClient } from '../../backend/src/services/client.service';
 import { createJob, getJob } from '../../backend/src/services/job.service';
 import { createService } from '../../backend/src/services/service.service';
 import { moveJob } from '../../backend/src/services/stage.service';
+import { companyToday } from '../../backend/src/utils/companyDays';
 import { ACCESS_NOTES, CLIENTS, SERVICES, STREETS } from './cast';
 import { after, cycle, type Demo } from './demo';
 
@@ -30,7 +31,7 @@ const PACKAGES = [[0], [0, 3], [0, 4, 5], [0, 1], [0, 2], [0, 3, 4]];
 
 export async function bookJobs(owner: MemberContext, photographers: MemberContext[]) {
   const { timeZone } = owner.company;
-  const today = dayOf(owner.now(), timeZone);
+  const today = companyToday(owner);
   const clients = [];
   const services: { id: string }[] = [];
   const jobs: Demo['jobs'] = [];

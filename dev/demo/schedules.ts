@@ -1,7 +1,8 @@
-import { addDays, dayOf, instantAt } from '@dormer/domain';
+import { addDays, instantAt } from '@dormer/domain';
 import { updateAvailability } from '../../backend/src/services/availability.service';
 import { briefCompany } from '../../backend/src/services/briefingRun.service';
 import { addTimeOff } from '../../backend/src/services/timeOff.service';
+import { companyToday } from '../../backend/src/utils/companyDays';
 import { cycle, type Demo } from './demo';
 
 const FULL = { from: '08:00', to: '18:00' };
@@ -13,7 +14,7 @@ export async function seedSchedules({ owner, photographers }: Demo) {
     weeklyHours: [null, MORNING, FULL, MORNING, FULL, MORNING, null],
   });
 
-  const today = dayOf(owner.now(), owner.company.timeZone);
+  const today = companyToday(owner);
   const traveller = cycle(photographers, 1);
   await addTimeOff(traveller, {
     memberId: traveller.member.id,
@@ -25,7 +26,6 @@ export async function seedSchedules({ owner, photographers }: Demo) {
 
 /** Sends this morning's briefings, whatever the hour. */
 export async function seedBriefings({ owner }: Demo) {
-  const { id, timeZone } = owner.company;
-  const morning = instantAt(dayOf(owner.now(), timeZone), '07:00', timeZone);
-  if (morning < owner.now()) await briefCompany({ ...owner, now: () => morning }, id);
+  const morning = instantAt(companyToday(owner), '07:00', owner.company.timeZone);
+  if (morning < owner.now()) await briefCompany({ ...owner, now: () => morning });
 }

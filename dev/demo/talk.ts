@@ -1,11 +1,10 @@
-import { Readable } from 'node:stream';
 import { addMinutes, GENERAL_THREAD } from '@dormer/domain';
 import type { MemberContext } from '../../backend/src/context';
 import { sendMessage } from '../../backend/src/services/message.service';
-import { receiveChunk, startUpload } from '../../backend/src/services/upload.service';
 import { addVoiceNote } from '../../backend/src/services/voiceNote.service';
 import { chimes } from './chimes';
 import { after, cycle, type Demo } from './demo';
+import { upload } from './upload';
 
 type Speaker = 'owner' | 'photographer' | 'editor';
 
@@ -41,11 +40,8 @@ const ON_JOBS: [Speaker, string][][] = [
 ];
 
 async function recordNote(ctx: MemberContext, jobId: string, seconds: number) {
-  const sound = chimes(seconds);
-  const bytes = sound.length;
-  const { id } = await startUpload(ctx, { name: 'note.wav', bytes, contentType: 'audio/wav' });
-  await receiveChunk(ctx, id, { offset: 0, bytes, content: Readable.from(sound) });
-  await addVoiceNote(ctx, { id: jobId, fileKey: id, seconds });
+  const fileKey = await upload(ctx, 'note.wav', chimes(seconds));
+  await addVoiceNote(ctx, { id: jobId, fileKey, seconds });
 }
 
 export async function seedTalk({ owner, photographers, editors, jobs }: Demo) {

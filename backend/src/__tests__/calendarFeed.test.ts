@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import type { Studio } from '../../../test/support/studio';
-import { shootCalendar } from '../utils/shootCalendar';
+import { shootCalendar } from '../documents/shootCalendar';
 import { testServer } from './support/server';
 
 const server = testServer();

@@ -1,5 +1,5 @@
 import { prepareBriefings } from '../services/briefing.service';
-import { companyToday } from '../services/invoice.service';
+import { companyToday } from '../utils/companyDays';
 import type { Controller } from './controller';
 import { showRoute } from './schedule.controller';
 

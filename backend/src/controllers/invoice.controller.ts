@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { findInvoiceOfJob, getInvoice, listInvoices } from '../services/invoice.service';
+import { getInvoice, listInvoices } from '../services/invoice.service';
 import { invoiceFile } from '../services/invoiceMail.service';
 import { listReminders } from '../services/invoiceReminder.service';
 import {
@@ -12,8 +12,6 @@ import {
 import { markInvoicePaid, markInvoiceUnpaid } from '../services/payment.service';
 import { signedLink } from '../utils/signing';
 import type { Controller } from './controller';
-
-export const invoiceOfJob = findInvoiceOfJob;
 
 export const list: Controller<'listInvoices'> = listInvoices;
 

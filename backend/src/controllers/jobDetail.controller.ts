@@ -1,9 +1,9 @@
 import { isOwner } from '@dormer/domain';
 import { getClient } from '../services/client.service';
+import { findInvoiceOfJob } from '../services/invoice.service';
 import { getJob } from '../services/job.service';
 import { listStageEvents } from '../services/stage.service';
 import type { Controller } from './controller';
-import { invoiceOfJob } from './invoice.controller';
 import { showJob } from './job.controller';
 import { filesOfJob } from './media.controller';
 import { reelScriptsOfJob } from './reelScript.controller';
@@ -20,7 +20,7 @@ export const get: Controller<'getJob'> = async (ctx, { id }) => {
       reelScriptsOfJob(ctx, id),
       tasksOfJob(ctx, id),
       filesOfJob(ctx, id),
-      isOwner(ctx.member) ? invoiceOfJob(ctx, id) : undefined,
+      isOwner(ctx.member) ? findInvoiceOfJob(ctx, id) : undefined,
     ]);
   return {
     ...showJob(ctx, job),

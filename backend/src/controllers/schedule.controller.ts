@@ -2,9 +2,9 @@ import { managesHoursOf, wholeList, type DriveLeg, type RouteStop } from '@dorme
 import type { MemberContext } from '../context';
 import type { JobRow } from '../models/job.model';
 import { availabilityOf, updateAvailability } from '../services/availability.service';
-import { companyToday } from '../services/invoice.service';
 import { countShootsInMonth, crewDays, warningsFor } from '../services/schedule.service';
 import * as timeOff from '../services/timeOff.service';
+import { companyToday } from '../utils/companyDays';
 import type { Controller } from './controller';
 import { showJob } from './job.controller';
 

@@ -1,9 +1,10 @@
 import { addMinutes, MAX_JOB_MINUTES } from '@dormer/domain';
 import { sql } from 'kysely';
+import type { Period } from '../utils/companyDays';
 import type { Tenant } from './query';
 
 /** The jobs that take up any time between two instants. */
-export const listBusy = ({ db, company }: Tenant, from: string, to: string) =>
+export const listBusy = ({ db, company }: Tenant, { from, to }: Period) =>
   db
     .selectFrom('jobs')
     .select(['id', 'photographerId', 'startAt', 'endAt', 'address', 'lat', 'lng', 'lines'])

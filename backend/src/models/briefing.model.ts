@@ -32,3 +32,6 @@ export async function claim({ db, company }: Tenant, memberIds: string[], day: s
     .execute();
   return new Set(claimed.map(({ memberId }) => memberId));
 }
+
+export const removeBefore = ({ db }: Connection, day: string) =>
+  db.deleteFrom('briefings').where('day', '<', day).execute();

@@ -1,6 +1,6 @@
 import type { Paging } from '@dormer/domain';
 import type { Insertable } from 'kysely';
-import { pageBy, type Tenant } from './query';
+import { pageBy, type Connection, type Tenant } from './query';
 import type { DB } from './tables';
 
 const inboxOf = ({ db, company }: Tenant, memberId: string) =>
@@ -45,3 +45,13 @@ export function markRead({ db, company }: Tenant, memberId: string, readAt: stri
     .where('readAt', 'is', null);
   return (id ? query.where('id', '=', id) : query).execute();
 }
+
+export const removeAllOf = ({ db, company }: Tenant, memberId: string) =>
+  db
+    .deleteFrom('notifications')
+    .where('companyId', '=', company.id)
+    .where('memberId', '=', memberId)
+    .execute();
+
+export const removeBefore = ({ db }: Connection, at: string) =>
+  db.deleteFrom('notifications').where('createdAt', '<', at).execute();

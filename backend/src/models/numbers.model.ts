@@ -1,11 +1,6 @@
 import { sql } from 'kysely';
+import type { Period } from '../utils/companyDays';
 import type { Tenant } from './query';
-
-/** Instants. `to` is the first that is left out. */
-export interface Period {
-  from: string;
-  to: string;
-}
 
 const tally = [
   sql<number>`count(*)`.as('count'),

@@ -1,13 +1,9 @@
 import { sql } from 'kysely';
+import type { Period } from '../utils/companyDays';
 import { ofCompany } from './job.model';
 import type { Tenant } from './query';
 
-/** `from` and `to` are instants, and `to` is the first that is left out. */
-interface Span {
-  from: string;
-  to: string;
-  photographerId?: string;
-}
+type Span = Period & { photographerId?: string };
 
 function startingIn(tenant: Tenant, { from, to, photographerId }: Span) {
   const query = ofCompany(tenant)

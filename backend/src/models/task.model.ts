@@ -1,13 +1,8 @@
 import { OPEN_TASK_GROUPS, type Paging, type TaskFilter, type TaskGroup } from '@dormer/domain';
 import { sql, type InferResult, type Insertable, type Updateable } from 'kysely';
+import type { Period } from '../utils/companyDays';
 import { pageBy, type Connection, type Tenant } from './query';
 import type { DB } from './tables';
-
-/** A span of deadlines. `to` is the first instant that is left out. */
-export interface DueSpan {
-  from: string;
-  to: string;
-}
 
 const isOpen = sql<boolean>`edit_tasks.state <> 'done'`;
 
@@ -17,7 +12,7 @@ const groupAt = (now: string) => sql<TaskGroup>`CASE
   WHEN ${isOpen} AND deadline <= ${now} THEN 'overdue'
   ELSE edit_tasks.state::text END`;
 
-const isDueIn = ({ from, to }: DueSpan) => sql<boolean>`(deadline >= ${from} AND deadline < ${to})`;
+const isDueIn = ({ from, to }: Period) => sql<boolean>`(deadline >= ${from} AND deadline < ${to})`;
 
 const withJobs = ({ db }: Connection) =>
   db.selectFrom('editTasks').innerJoin('jobs', 'jobs.id', 'editTasks.jobId');
@@ -56,7 +51,7 @@ export const listForJob = (tenant: Tenant, jobId: string) =>
     .orderBy('editTasks.id')
     .execute();
 
-type Filter = Omit<TaskFilter, 'day'> & { due?: DueSpan };
+type Filter = Omit<TaskFilter, 'day'> & { due?: Period };
 
 function matching(tenant: Tenant, { group, editorId, due }: Filter, now: string) {
   let query = queued(tenant);
@@ -88,7 +83,7 @@ export const listOpen = (tenant: Tenant, filter: Filter, now: string) =>
   matching(tenant, filter, now).where(isOpen).orderBy('deadline').execute();
 
 /** The open tasks, counted by editor and group. `due` counts those still to come in the span. */
-export const tally = (tenant: Tenant, span: DueSpan, now: string) =>
+export const tally = (tenant: Tenant, span: Period, now: string) =>
   queued(tenant)
     .clearSelect()
     .select(({ fn }) => [

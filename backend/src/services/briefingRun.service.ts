@@ -1,11 +1,14 @@
-import { briefingDayAt, briefingLines, planAt, showWeekday } from '@dormer/domain';
-import type { Context } from '../context';
+import { addDays, briefingDayAt, briefingLines, planAt, showWeekday } from '@dormer/domain';
+import type { CompanyContext, Context } from '../context';
 import * as briefingModel from '../models/briefing.model';
 import { prepareBriefings } from './briefing.service';
 import { asCompany } from './caller.service';
 import { listMembers } from './member.service';
 import { notifyMember } from './notify.service';
 import { enqueue, write, type Work } from './write';
+
+// More than any change of time zone can turn the day back.
+const CLAIM_KEPT_DAYS = 7;
 
 export const briefCompanyWork: Work<{ companyId: string }> = { name: 'brief_company' };
 
@@ -19,8 +22,7 @@ async function* companiesDue(ctx: Context) {
 }
 
 /** Briefs the members who have not been briefed today, and resolves to how many were sent one. */
-export async function briefCompany(base: Context, companyId: string) {
-  const ctx = await asCompany(base, companyId);
+export async function briefCompany(ctx: CompanyContext) {
   const day = briefingDayAt(ctx.now(), ctx.company.timeZone);
   if (!day) return 0;
 
@@ -56,6 +58,11 @@ export async function queueBriefings(ctx: Context) {
 
 export async function sendDueBriefings(ctx: Context) {
   let sent = 0;
-  for await (const companyId of companiesDue(ctx)) sent += await briefCompany(ctx, companyId);
+  for await (const companyId of companiesDue(ctx)) {
+    sent += await briefCompany(await asCompany(ctx, companyId));
+  }
   return sent;
 }
+
+export const clearOldBriefings = (ctx: Context) =>
+  briefingModel.removeBefore(ctx, addDays(ctx.now(), -CLAIM_KEPT_DAYS));

@@ -8,10 +8,10 @@ import {
   requestFor,
 } from '@dormer/domain';
 import type { Context, MemberContext } from '../context';
+import { shootCalendar } from '../documents/shootCalendar';
 import * as feedModel from '../models/calendarFeed.model';
 import * as memberModel from '../models/member.model';
 import * as scheduleModel from '../models/schedule.model';
-import { shootCalendar } from '../utils/shootCalendar';
 import { digest } from '../utils/signing';
 import { asCompany } from './caller.service';
 import { announce, write } from './write';

@@ -12,6 +12,7 @@ import {
   type WantedShoot,
 } from '@dormer/domain';
 import type { CompanyContext } from '../context';
+import { companyToday } from '../utils/companyDays';
 import { findStartTimes, quoteShoot } from './slot.service';
 
 const MAX_SERVICES_NAMED = 8;
@@ -38,7 +39,7 @@ async function settleTime(ctx: CompanyContext, wanted: WantedShoot, draft: ChatM
     : undefined;
 
   const wish = draft.wish ?? (held || {});
-  const today = dayOf(ctx.now(), zone);
+  const today = companyToday(ctx);
   const firstDay = wish.day && wish.day > today ? wish.day : today;
   const open = await findStartTimes(ctx, wanted, firstDay, CALENDAR_DAYS);
   const { granted, offers: slots } = matchWish(open, wish, zone);

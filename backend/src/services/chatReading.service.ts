@@ -12,6 +12,7 @@ import {
 } from '@dormer/domain';
 import * as z from 'zod';
 import type { CompanyContext } from '../context';
+import { companyToday } from '../utils/companyDays';
 import { askAssistant } from './assistant.service';
 
 // Enough to follow "and the day after?", and small enough for a local model's context.
@@ -42,12 +43,12 @@ const readingOf = (serviceNames: string[]) =>
     reply: text(500),
   });
 
-function instructions({ company, now }: CompanyContext, services: Service[]) {
-  const today = dayOf(now(), company.timeZone);
+function instructions(ctx: CompanyContext, services: Service[]) {
+  const today = companyToday(ctx);
   const days = Array.from({ length: DAYS_SHOWN }, (_, index) => addDays(today, index));
   const facts = {
-    company: company.name,
-    brandVoice: company.brandVoice,
+    company: ctx.company.name,
+    brandVoice: ctx.company.brandVoice,
     services: services.map(({ name, description, addOn }) => ({ name, description, addOn })),
     daysFromToday: Object.fromEntries(days.map((day) => [day, showWeekday(day)])),
   };

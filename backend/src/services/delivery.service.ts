@@ -8,10 +8,10 @@ import {
   type DownloadChoice,
 } from '@dormer/domain';
 import type { CompanyContext } from '../context';
+import { watermark } from '../media/watermark';
 import type { FinalRow } from '../models/final.model';
 import type { JobRow } from '../models/job.model';
 import { digest } from '../utils/signing';
-import { watermark } from '../utils/watermark';
 import { finalReply, finalsArchive } from './finalContent.service';
 import { holdOf } from './hold.service';
 import { getGallery } from './jobGallery.service';

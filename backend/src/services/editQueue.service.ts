@@ -1,18 +1,14 @@
-import { dayOf, endOfDay, isOwner, startOfDay, type Parsed, type TaskGroup } from '@dormer/domain';
+import { isOwner, type Parsed, type TaskGroup } from '@dormer/domain';
 import type { CompanyContext, Context, MemberContext } from '../context';
-import * as companyModel from '../models/company.model';
 import * as memberModel from '../models/member.model';
 import * as taskModel from '../models/task.model';
+import { companyToday, periodOf } from '../utils/companyDays';
+import { asCompany } from './caller.service';
 import { saveTask } from './task.service';
 import { showDeadline, tellOwners } from './taskNotice.service';
 import { write } from './write';
 
 type Tally = Awaited<ReturnType<typeof taskModel.tally>>;
-
-const spanOf = ({ company: { timeZone } }: CompanyContext, day: string) => ({
-  from: startOfDay(day, timeZone),
-  to: endOfDay(day, timeZone),
-});
 
 function addUp(tally: Tally) {
   const sum = (rows: Tally, figure: 'open' | 'due') =>
@@ -36,13 +32,13 @@ function addUp(tally: Tally) {
 
 export function listTasks(ctx: MemberContext, { day, ...filter }: Parsed<'listTasks'>) {
   const editorId = isOwner(ctx.member) ? filter.editorId : ctx.member.id;
-  const due = day ? spanOf(ctx, day) : undefined;
+  const due = day ? periodOf(ctx, day) : undefined;
   return taskModel.page(ctx, { ...filter, editorId, due }, ctx.now());
 }
 
 /** An owner is listed among the editors only while they have edits of their own. */
 export async function getEditQueue(ctx: CompanyContext) {
-  const today = spanOf(ctx, dayOf(ctx.now(), ctx.company.timeZone));
+  const today = periodOf(ctx, companyToday(ctx));
   const [team, tally] = await Promise.all([
     memberModel.list(ctx),
     taskModel.tally(ctx, today, ctx.now()),
@@ -57,11 +53,11 @@ export async function getEditQueue(ctx: CompanyContext) {
 
 /** A member's open edits for a day, soonest first. Today's include what is overdue. */
 export const listEditsDue = (ctx: CompanyContext, editorId: string, day: string) =>
-  taskModel.listOpen(ctx, { editorId, due: spanOf(ctx, day) }, ctx.now());
+  taskModel.listOpen(ctx, { editorId, due: periodOf(ctx, day) }, ctx.now());
 
 /** `due` is what is still to come on the day. The other two are as the queue stands now. */
 export async function countEdits(ctx: CompanyContext, day: string) {
-  const { due, counts } = addUp(await taskModel.tally(ctx, spanOf(ctx, day), ctx.now()));
+  const { due, counts } = addUp(await taskModel.tally(ctx, periodOf(ctx, day), ctx.now()));
   return { due, overdue: counts.overdue, unassigned: counts.unassigned };
 }
 
@@ -80,7 +76,6 @@ async function reportMiss(tx: CompanyContext, id: string) {
 
 export async function reportMissedDeadlines(ctx: Context) {
   for (const { id, companyId } of await taskModel.listUnreportedMisses(ctx, ctx.now())) {
-    const company = await companyModel.find(ctx, companyId);
-    if (company) await write({ ...ctx, company }, (tx) => reportMiss(tx, id));
+    await write(await asCompany(ctx, companyId), (tx) => reportMiss(tx, id));
   }
 }

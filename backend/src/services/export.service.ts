@@ -12,7 +12,8 @@ import {
 } from '@dormer/domain';
 import type { CompanyContext } from '../context';
 import * as exportModel from '../models/export.model';
-import { writeCsv, type CsvRow } from '../utils/spreadsheets/csv';
+import { writeCsv, type CsvRow } from '../spreadsheets/csv';
+import { companyToday } from '../utils/companyDays';
 import { listClients } from './client.service';
 import { listInvoices } from './invoice.service';
 
@@ -89,6 +90,6 @@ function contentOf(ctx: CompanyContext, kind: ExportKind) {
 export const countExports = exportModel.countRows;
 
 export const exportFile = (ctx: CompanyContext, kind: ExportKind) => ({
-  name: `${ctx.company.name} ${kind} ${dayOf(ctx.now(), ctx.company.timeZone)}`,
+  name: `${ctx.company.name} ${kind} ${companyToday(ctx)}`,
   content: contentOf(ctx, kind),
 });

@@ -16,8 +16,8 @@ import {
 } from '@dormer/domain';
 import type { CompanyContext, Context, MemberContext } from '../context';
 import * as importModel from '../models/import.model';
-import { writeCsv } from '../utils/spreadsheets/csv';
-import { readSpreadsheet } from '../utils/spreadsheets/readSpreadsheet';
+import { writeCsv } from '../spreadsheets/csv';
+import { readSpreadsheet } from '../spreadsheets/readSpreadsheet';
 import { holdSchedule } from './job.service';
 import { discardFile, readFile } from './storedFile.service';
 import { claimUpload, getWholeUpload } from './upload.service';

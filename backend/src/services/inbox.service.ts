@@ -1,7 +1,9 @@
-import { found, type Paging } from '@dormer/domain';
-import type { MemberContext } from '../context';
+import { addMinutes, DAY_MINUTES, found, type Paging } from '@dormer/domain';
+import type { Context, MemberContext } from '../context';
 import * as notificationModel from '../models/notification.model';
 import { announce, write } from './write';
+
+const KEPT_MINUTES = 90 * DAY_MINUTES;
 
 export const listInbox = (ctx: MemberContext, paging: Paging) =>
   notificationModel.page(ctx, ctx.member.id, paging);
@@ -21,3 +23,6 @@ export function markRead(ctx: MemberContext, id?: string) {
     await announce(tx, 'notification.read', {}, { memberId });
   });
 }
+
+export const clearOldNotifications = (ctx: Context) =>
+  notificationModel.removeBefore(ctx, addMinutes(ctx.now(), -KEPT_MINUTES));

@@ -1,5 +1,4 @@
 import {
-  dayOf,
   found,
   invoiceProblem,
   invoiceStateOn,
@@ -15,9 +14,8 @@ import {
 import type { ClientContext, CompanyContext } from '../context';
 import * as invoiceModel from '../models/invoice.model';
 import type { InvoiceChanges, InvoiceRow } from '../models/invoice.model';
+import { companyToday } from '../utils/companyDays';
 import { announce } from './write';
-
-export const companyToday = (ctx: CompanyContext) => dayOf(ctx.now(), ctx.company.timeZone);
 
 /** A draft shows what sending it today would freeze. */
 function asOf(today: string, { company }: CompanyContext, row: InvoiceRow): Invoice {

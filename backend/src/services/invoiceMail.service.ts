@@ -1,22 +1,16 @@
 import { buffer } from 'node:stream/consumers';
 import { invoiceTitle, isAddressRefused, type Invoice } from '@dormer/domain';
 import { isUndeliverable } from '../adapters/mail.adapter';
-import type { CompanyContext, Context } from '../context';
+import type { CompanyContext } from '../context';
+import { drawInvoice } from '../documents/invoicePdf';
 import { invoiceLetter } from '../mails/invoice.mail';
-import { drawInvoice } from '../mails/invoice.pdf';
 import { clientLetter } from '../mails/letter';
-import * as companyModel from '../models/company.model';
 import { getInvoice, lockInvoice, saveInvoice } from './invoice.service';
 import { openLogo } from './logo.service';
 import { notify } from './notify.service';
 import { enqueue, write, type Work } from './write';
 
-interface InvoiceRef {
-  companyId: string;
-  id: string;
-}
-
-export const mailInvoiceWork: Work<InvoiceRef> = { name: 'mail_invoice' };
+export const mailInvoiceWork: Work<{ companyId: string; id: string }> = { name: 'mail_invoice' };
 
 export const queueInvoiceMail = (tx: CompanyContext, id: string) =>
   enqueue(tx, mailInvoiceWork, { companyId: tx.company.id, id }, { key: `mail_invoice ${id}` });
@@ -46,10 +40,7 @@ export function noteRefusedAddress(ctx: CompanyContext, id: string) {
   });
 }
 
-export async function mailInvoice(base: Context, { companyId, id }: InvoiceRef) {
-  const company = await companyModel.find(base, companyId);
-  if (!company) return;
-  const ctx = { ...base, company };
+export async function mailInvoice(ctx: CompanyContext, id: string) {
   const invoice = await getInvoice(ctx, id);
   if (invoice.state === 'void') return;
 

@@ -11,8 +11,9 @@ import type { CompanyContext, Context } from '../context';
 import { reminderLetter } from '../mails/invoice.mail';
 import { clientLetter } from '../mails/letter';
 import * as reminderModel from '../models/invoiceReminder.model';
+import { companyToday } from '../utils/companyDays';
 import { asCompany } from './caller.service';
-import { companyToday, lockInvoice, saveInvoice } from './invoice.service';
+import { lockInvoice, saveInvoice } from './invoice.service';
 import { noteRefusedAddress } from './invoiceMail.service';
 import { write } from './write';
 

@@ -10,7 +10,8 @@ import {
 import type { CompanyContext } from '../context';
 import * as companyModel from '../models/company.model';
 import * as invoiceModel from '../models/invoice.model';
-import { announceInvoice, companyToday, lockInvoice, saveInvoice } from './invoice.service';
+import { companyToday } from '../utils/companyDays';
+import { announceInvoice, lockInvoice, saveInvoice } from './invoice.service';
 import { queueInvoiceMail } from './invoiceMail.service';
 import { getJob } from './job.service';
 import { write } from './write';

@@ -3,7 +3,6 @@ import {
   addTallies,
   ageUnpaid,
   daysBetween,
-  endOfDay,
   goalFor,
   monthsLeftOn,
   neededPerMonth,
@@ -13,15 +12,10 @@ import {
 } from '@dormer/domain';
 import type { CompanyContext } from '../context';
 import * as numbersModel from '../models/numbers.model';
-import { companyToday } from './invoice.service';
+import { companyToday, periodOf } from '../utils/companyDays';
 
 const BEST_SERVICES = 10;
 const BEST_CLIENTS = 5;
-
-const periodOf = ({ company: { timeZone } }: CompanyContext, first: string, last: string) => ({
-  from: startOfDay(first, timeZone),
-  to: endOfDay(last, timeZone),
-});
 
 const yearUpTo = (ctx: CompanyContext, day: string) => periodOf(ctx, newYearsDay(yearOf(day)), day);
 
@@ -68,7 +62,7 @@ export async function ownerMoney(ctx: CompanyContext, day: string) {
   const dayBefore = addDays(day, -1);
   const goal = goalFor(ctx.company, yearOf(day));
   const [paidYesterday, { total: paidThisYear }, { overdue }] = await Promise.all([
-    numbersModel.paidTotal(ctx, periodOf(ctx, dayBefore, dayBefore)),
+    numbersModel.paidTotal(ctx, periodOf(ctx, dayBefore)),
     numbersModel.paidTotal(ctx, yearUpTo(ctx, day)),
     getUnpaid(ctx, day),
   ]);

@@ -1,6 +1,7 @@
 import { day, dayOf, instantAt, Refusal, showMoney, type Parsed } from '@dormer/domain';
 import type { ClientContext, CompanyContext } from '../context';
-import { companyToday, getOwnInvoice, lockInvoice, saveInvoice } from './invoice.service';
+import { companyToday } from '../utils/companyDays';
+import { getOwnInvoice, lockInvoice, saveInvoice } from './invoice.service';
 import { notify } from './notify.service';
 import { write } from './write';
 

@@ -5,7 +5,6 @@ import {
   DAY_MINUTES,
   dayOf,
   driveWarnings,
-  endOfDay,
   found,
   hoursWarnings,
   planRoute,
@@ -18,6 +17,7 @@ import type { CompanyContext } from '../context';
 import * as jobModel from '../models/job.model';
 import type { MemberRow } from '../models/member.model';
 import * as scheduleModel from '../models/schedule.model';
+import { periodOf } from '../utils/companyDays';
 import { availabilityOf } from './availability.service';
 import { driveTimes } from './drive.service';
 import { getMember, listMembers } from './member.service';
@@ -41,11 +41,7 @@ export async function countShootsInMonth(
 
 /** The company's shoots on a day, and the route through their own for any of `members`. */
 export async function routesOn(ctx: CompanyContext, day: string, members: MemberRow[]) {
-  const zone = ctx.company.timeZone;
-  const shoots = await scheduleModel.listShoots(ctx, {
-    from: startOfDay(day, zone),
-    to: endOfDay(day, zone),
-  });
+  const shoots = await scheduleModel.listShoots(ctx, periodOf(ctx, day));
   const shootsOf = ({ id }: MemberRow) => shoots.filter((job) => job.photographerId === id);
   const drive = await driveTimes(
     ctx,

@@ -1,19 +1,19 @@
 import {
   addDays,
   dayOf,
-  endOfDay,
   homeStopOf,
   openSlots,
   pickServices,
+  planAt,
   quote,
   Refusal,
   showWhen,
-  startOfDay,
   type BookingDraft,
   type WantedShoot,
 } from '@dormer/domain';
 import type { CompanyContext } from '../context';
 import * as bookingModel from '../models/booking.model';
+import { periodOf } from '../utils/companyDays';
 import { bookableCrew } from './bookingCrew.service';
 import { driveTimes } from './drive.service';
 import { listServices } from './service.service';
@@ -32,19 +32,15 @@ export async function quoteShoot(
 
 async function slotsByDay(ctx: CompanyContext, wanted: Wanted, firstDay: string, count: number) {
   const { company } = ctx;
-  const zone = company.timeZone;
+  if (planAt(company, ctx.now()) === 'expired') return [];
   const lastDay = addDays(firstDay, count - 1);
   const crew = await bookableCrew(ctx, firstDay, lastDay);
-  const busy = await bookingModel.listBusy(
-    ctx,
-    startOfDay(firstDay, zone),
-    endOfDay(lastDay, zone),
-  );
+  const busy = await bookingModel.listBusy(ctx, periodOf(ctx, firstDay, lastDay));
 
   const days = Array.from({ length: count }, (_, index) => addDays(firstDay, index));
   return Promise.all(
     days.map(async (day) => {
-      const [from, to] = [startOfDay(day, zone), endOfDay(day, zone)];
+      const { from, to } = periodOf(ctx, day);
       const jobs = busy.filter(
         (job) => job.id !== wanted.id && job.startAt < to && job.endAt > from,
       );

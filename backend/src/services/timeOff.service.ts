@@ -1,18 +1,16 @@
 import {
-  endOfDay,
   found,
   MAX_TIME_OFF_ENTRIES,
   plural,
   Refusal,
   showTimeOff,
-  startOfDay,
   type Parsed,
 } from '@dormer/domain';
 import type { MemberContext } from '../context';
 import * as availabilityModel from '../models/availability.model';
 import * as scheduleModel from '../models/schedule.model';
+import { companyToday, periodOf } from '../utils/companyDays';
 import { getManagedMember } from './availability.service';
-import { companyToday } from './invoice.service';
 import { holdSchedule } from './job.service';
 import { notify } from './notify.service';
 import { announce, write } from './write';
@@ -28,7 +26,6 @@ async function checkRoom(tx: MemberContext, memberId: string) {
 
 export function addTimeOff(ctx: MemberContext, draft: Parsed<'addTimeOff'>) {
   const { memberId, firstDay, lastDay } = draft;
-  const zone = ctx.company.timeZone;
   return write(ctx, async (tx) => {
     await holdSchedule(tx);
     const { name } = await getManagedMember(tx, memberId);
@@ -36,8 +33,7 @@ export function addTimeOff(ctx: MemberContext, draft: Parsed<'addTimeOff'>) {
     const added = await availabilityModel.insertTimeOff(tx, draft);
 
     const shoots = await scheduleModel.listShoots(tx, {
-      from: startOfDay(firstDay, zone),
-      to: endOfDay(lastDay, zone),
+      ...periodOf(tx, firstDay, lastDay),
       photographerId: memberId,
     });
     const bookedShoots = shoots.filter(({ stage }) => stage === 'pending').length;

@@ -1,7 +1,5 @@
-import { bookingWorkers } from './booking.worker';
 import { briefingWorkers } from './briefing.worker';
 import { housekeepingWorkers } from './housekeeping.worker';
-import { importWorkers } from './import.worker';
 import { invoiceWorkers } from './invoice.worker';
 import { mailWorkers } from './mail.worker';
 import { mediaWorkers } from './media.worker';
@@ -14,6 +12,4 @@ export const workers = [
   ...mediaWorkers,
   ...taskWorkers,
   ...invoiceWorkers,
-  ...bookingWorkers,
-  ...importWorkers,
 ];

@@ -1,8 +1,8 @@
 import { mailInvoice, mailInvoiceWork } from '../services/invoiceMail.service';
 import { sendInvoiceReminders } from '../services/invoiceReminder.service';
-import { onSchedule, onWork } from './worker';
+import { onCompanyWork, onSchedule } from './worker';
 
 export const invoiceWorkers = [
-  onWork(mailInvoiceWork, mailInvoice),
+  onCompanyWork(mailInvoiceWork, (ctx, { id }) => mailInvoice(ctx, id)),
   onSchedule('send_invoice_reminders', '*/15 * * * *', sendInvoiceReminders),
 ];

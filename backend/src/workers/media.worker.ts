@@ -1,17 +1,12 @@
-import { asCompany } from '../services/caller.service';
 import {
   measureFinal,
   measureVideoWork,
   sizeFinal,
   sizePhotoWork,
 } from '../services/sizing.service';
-import { onWork } from './worker';
+import { onCompanyWork } from './worker';
 
 export const mediaWorkers = [
-  onWork(sizePhotoWork, async (ctx, { id, companyId }) =>
-    sizeFinal(await asCompany(ctx, companyId), id),
-  ),
-  onWork(measureVideoWork, async (ctx, { id, companyId }) =>
-    measureFinal(await asCompany(ctx, companyId), id),
-  ),
+  onCompanyWork(sizePhotoWork, (ctx, { id }) => sizeFinal(ctx, id)),
+  onCompanyWork(measureVideoWork, (ctx, { id }) => measureFinal(ctx, id)),
 ];

@@ -1,7 +1,8 @@
 import { problemOf } from '@dormer/domain';
 import type { Task } from 'graphile-worker';
 import { reportCrash } from '../config/crashReports';
-import type { Context } from '../context';
+import type { CompanyContext, Context } from '../context';
+import { asCompany } from '../services/caller.service';
 import type { Work } from '../services/write';
 
 export interface Worker {
@@ -15,6 +16,11 @@ export const onWork = <Payload>(
   { name }: Work<Payload>,
   run: (ctx: Context, payload: Payload) => Promise<unknown>,
 ): Worker => ({ name, run });
+
+export const onCompanyWork = <Payload extends { companyId: string }>(
+  work: Work<Payload>,
+  run: (ctx: CompanyContext, payload: Payload) => Promise<unknown>,
+) => onWork(work, async (ctx, payload) => run(await asCompany(ctx, payload.companyId), payload));
 
 /** Runs on one process, whatever their number, at the times of a crontab pattern in UTC. */
 export const onSchedule = (

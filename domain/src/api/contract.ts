@@ -14,6 +14,8 @@ export type Access = readonly Role[] | 'account' | 'client' | 'visitor' | 'link'
 
 export const TEAM = ['owner', 'photographer', 'editor'] as const;
 export const OWNERS = ['owner'] as const;
+export const SHOOTERS = ['owner', 'photographer'] as const;
+export const EDITORS = ['owner', 'editor'] as const;
 
 export interface Contract {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { fileOutput, noInput, noOutput, type ContractTable } from '../api/contract';
+import { fileOutput, noInput, noOutput, SHOOTERS, type ContractTable } from '../api/contract';
 import { byId, text } from '../schemas/common.schema';
 
 export const calendarFeedContracts = {
@@ -7,7 +7,7 @@ export const calendarFeedContracts = {
     method: 'GET',
     path: '/calendar-feed',
     summary: 'The address of the caller’s calendar feed, if they have one',
-    access: ['owner', 'photographer'],
+    access: SHOOTERS,
     input: noInput,
     output: z.object({ url: z.string().nullable() }),
     topics: ['schedule'],
@@ -16,7 +16,7 @@ export const calendarFeedContracts = {
     method: 'POST',
     path: '/calendar-feed',
     summary: 'Give the caller a calendar feed, unless they have one',
-    access: ['owner', 'photographer'],
+    access: SHOOTERS,
     input: noInput,
     output: z.object({ url: z.string() }),
     topics: ['schedule'],
@@ -25,7 +25,7 @@ export const calendarFeedContracts = {
     method: 'DELETE',
     path: '/calendar-feed',
     summary: 'End the caller’s calendar feed. Its address never works again',
-    access: ['owner', 'photographer'],
+    access: SHOOTERS,
     input: noInput,
     output: noOutput,
     topics: ['schedule'],

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { OWNERS, TEAM, type ContractTable } from '../api/contract';
+import { OWNERS, SHOOTERS, TEAM, type ContractTable } from '../api/contract';
 import { client } from '../schemas/client.schema';
 import { byId, id, instant, pageOf, paging, point } from '../schemas/common.schema';
 import { invoice } from '../schemas/invoice.schema';
@@ -90,7 +90,7 @@ export const jobContracts = {
     method: 'PUT',
     path: '/jobs/:id/pin',
     summary: 'Set or clear a job’s coordinates, as an owner or its photographer',
-    access: ['owner', 'photographer'],
+    access: SHOOTERS,
     input: byId.extend({ pin: point.nullable() }),
     output: job,
     topics: ['job'],

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { fileOutput, noOutput, OWNERS, TEAM, type ContractTable } from '../api/contract';
+import { EDITORS, fileOutput, noOutput, OWNERS, TEAM, type ContractTable } from '../api/contract';
 import { byId, id, queryFlag } from '../schemas/common.schema';
 import {
   fileSize,
@@ -17,7 +17,7 @@ export const mediaContracts = {
     method: 'POST',
     path: '/jobs/:id/files',
     summary: 'Add an upload to a job as a final, as an owner or the task’s editor',
-    access: ['owner', 'editor'],
+    access: EDITORS,
     input: byId.extend({ fileKey: id, editTaskId: id.nullish() }),
     output: mediaFile,
     topics: ['file'],
@@ -26,7 +26,7 @@ export const mediaContracts = {
     method: 'POST',
     path: '/jobs/:id/files/remove',
     summary: 'Delete finals. An editor can delete their own that are not published',
-    access: ['owner', 'editor'],
+    access: EDITORS,
     input: byId.extend({ fileIds }),
     output: noOutput,
     topics: ['file'],

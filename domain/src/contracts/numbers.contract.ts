@@ -1,14 +1,12 @@
 import * as z from 'zod';
 import { noInput, OWNERS, type ContractTable } from '../api/contract';
 import { id } from '../schemas/common.schema';
-import { planContracts } from './plan.contract';
 
 const tally = z.object({ count: z.int(), total: z.int() });
 
 const report = { method: 'GET', access: OWNERS, input: noInput } as const;
 
 export const numbersContracts = {
-  ...planContracts,
   getGoal: {
     ...report,
     path: '/goal',

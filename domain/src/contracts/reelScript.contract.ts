@@ -1,15 +1,13 @@
-import { noOutput, type ContractTable } from '../api/contract';
+import { noOutput, SHOOTERS, type ContractTable } from '../api/contract';
 import { byId, id } from '../schemas/common.schema';
 import { reelBrief, reelScript, reelScriptDraft } from '../schemas/reelScript.schema';
-
-const WRITERS = ['owner', 'photographer'] as const;
 
 export const reelScriptContracts = {
   draftReelScript: {
     method: 'POST',
     path: '/jobs/:id/reel-scripts/draft',
     summary: 'Have the assistant write a hook and shots. Nothing is saved',
-    access: WRITERS,
+    access: SHOOTERS,
     input: byId.extend({ answers: reelBrief }),
     output: reelScript.pick({ hook: true, shots: true, flags: true }),
     notAtomic: true,
@@ -19,7 +17,7 @@ export const reelScriptContracts = {
     path: '/jobs/:id/reel-scripts',
     summary:
       'Save a script whose shots add up to its length, as an owner or the job’s photographer',
-    access: WRITERS,
+    access: SHOOTERS,
     input: reelScriptDraft.extend({ id }),
     output: reelScript,
     topics: ['reel_script'],
@@ -28,7 +26,7 @@ export const reelScriptContracts = {
     method: 'PUT',
     path: '/reel-scripts/:id',
     summary: 'Replace a saved script',
-    access: WRITERS,
+    access: SHOOTERS,
     input: reelScriptDraft.extend({ id }),
     output: reelScript,
     topics: ['reel_script'],
@@ -37,7 +35,7 @@ export const reelScriptContracts = {
     method: 'DELETE',
     path: '/reel-scripts/:id',
     summary: 'Delete a saved script',
-    access: WRITERS,
+    access: SHOOTERS,
     input: byId,
     output: noOutput,
     topics: ['reel_script'],

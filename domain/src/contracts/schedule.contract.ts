@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { noInput, noOutput, type ContractTable } from '../api/contract';
+import { noInput, noOutput, SHOOTERS, type ContractTable } from '../api/contract';
 import {
   byId,
   day,
@@ -14,14 +14,13 @@ import {
 } from '../schemas/common.schema';
 import { availability, crewDay, timeOff, timeOffDraft } from '../schemas/schedule.schema';
 import { MAX_JOB_MINUTES } from '../schemas/service.schema';
-import { calendarFeedContracts } from './calendarFeed.contract';
 
 export const scheduleContracts = {
   getScheduleMonth: {
     method: 'GET',
     path: '/schedule/month',
     summary: 'The number of shoots on each day in the month of `day`, and a week either side',
-    access: ['owner', 'photographer'],
+    access: SHOOTERS,
     input: z.object({ day, photographerId: id.optional() }),
     output: z.object({ days: z.array(z.object({ day, shoots: z.int() })) }),
     topics: ['job', 'company'],
@@ -30,7 +29,7 @@ export const scheduleContracts = {
     method: 'GET',
     path: '/schedule/day',
     summary: 'Each photographer’s hours, shoots and drives on a day',
-    access: ['owner', 'photographer'],
+    access: SHOOTERS,
     input: z.object({ day }),
     output: z.object({ crew: z.array(crewDay) }),
     topics: ['job', 'client', 'member', 'schedule', 'company'],
@@ -57,7 +56,7 @@ export const scheduleContracts = {
     method: 'GET',
     path: '/availability',
     summary: 'Each member’s weekly hours, and their time off from today on',
-    access: ['owner', 'photographer'],
+    access: SHOOTERS,
     input: noInput,
     output: pageOf(availability),
     topics: ['schedule', 'member'],
@@ -66,7 +65,7 @@ export const scheduleContracts = {
     method: 'PATCH',
     path: '/members/:id/availability',
     summary: 'Change your own hours or, as an owner, anyone’s',
-    access: ['owner', 'photographer'],
+    access: SHOOTERS,
     input: availability.pick({ takesBookings: true, weeklyHours: true }).partial().extend({ id }),
     output: noOutput,
     topics: ['schedule'],
@@ -75,7 +74,7 @@ export const scheduleContracts = {
     method: 'POST',
     path: '/time-off',
     summary: 'Add time off for yourself or, as an owner, for anyone. Booked shoots stay',
-    access: ['owner', 'photographer'],
+    access: SHOOTERS,
     input: timeOffDraft,
     output: timeOff.extend({ bookedShoots: z.int() }),
     topics: ['schedule'],
@@ -84,10 +83,9 @@ export const scheduleContracts = {
     method: 'DELETE',
     path: '/time-off/:id',
     summary: 'Remove your own time off or, as an owner, anyone’s',
-    access: ['owner', 'photographer'],
+    access: SHOOTERS,
     input: byId,
     output: noOutput,
     topics: ['schedule'],
   },
-  ...calendarFeedContracts,
 } as const satisfies ContractTable;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { fileOutput, noOutput, TEAM, type ContractTable } from '../api/contract';
+import { fileOutput, noOutput, SHOOTERS, TEAM, type ContractTable } from '../api/contract';
 import { byId, id, pageOf, paging } from '../schemas/common.schema';
 import { sourceFile } from '../schemas/media.schema';
 
@@ -8,7 +8,7 @@ export const sourceContracts = {
     method: 'POST',
     path: '/jobs/:id/sources',
     summary: 'Add an upload to a job as a source file, as an owner or its photographer',
-    access: ['owner', 'photographer'],
+    access: SHOOTERS,
     input: byId.extend({ fileKey: id }),
     output: sourceFile,
     topics: ['file'],
@@ -35,7 +35,7 @@ export const sourceContracts = {
     method: 'DELETE',
     path: '/sources/:id',
     summary: 'Delete a source file, as an owner or the job’s photographer',
-    access: ['owner', 'photographer'],
+    access: SHOOTERS,
     input: byId,
     output: noOutput,
     topics: ['file'],

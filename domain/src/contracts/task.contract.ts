@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { noInput, noOutput, OWNERS, TEAM, type ContractTable } from '../api/contract';
+import { EDITORS, noInput, noOutput, OWNERS, TEAM, type ContractTable } from '../api/contract';
 import { byId, id, pageOf, paging } from '../schemas/common.schema';
 import {
   editorLoad,
@@ -10,8 +10,6 @@ import {
   taskFilter,
   taskPromise,
 } from '../schemas/task.schema';
-
-const EDITORS = ['owner', 'editor'] as const;
 
 export const taskContracts = {
   getEditQueue: {

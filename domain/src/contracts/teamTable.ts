@@ -1,10 +1,10 @@
 import { authContracts } from './auth.contract';
 import { bookingDeskContracts } from './bookingDesk.contract';
 import { briefingContracts } from './briefing.contract';
+import { calendarFeedContracts } from './calendarFeed.contract';
 import { clientContracts } from './client.contract';
 import { companyContracts } from './company.contract';
 import { exportContracts } from './export.contract';
-import { galleryContracts } from './gallery.contract';
 import { importContracts } from './import.contract';
 import { invoiceContracts } from './invoice.contract';
 import { jobContracts } from './job.contract';
@@ -13,9 +13,11 @@ import { memberContracts } from './member.contract';
 import { messageContracts } from './message.contract';
 import { notificationContracts } from './notification.contract';
 import { numbersContracts } from './numbers.contract';
+import { planContracts } from './plan.contract';
 import { reelScriptContracts } from './reelScript.contract';
 import { scheduleContracts } from './schedule.contract';
 import { serviceContracts } from './service.contract';
+import { shareLinkContracts } from './shareLink.contract';
 import { sourceContracts } from './source.contract';
 import { taskContracts } from './task.contract';
 import { uploadContracts } from './upload.contract';
@@ -24,6 +26,7 @@ import { voiceNoteContracts } from './voiceNote.contract';
 export const teamTable = {
   ...authContracts,
   ...companyContracts,
+  ...planContracts,
   ...memberContracts,
   ...serviceContracts,
   ...clientContracts,
@@ -33,10 +36,11 @@ export const teamTable = {
   ...messageContracts,
   ...briefingContracts,
   ...scheduleContracts,
+  ...calendarFeedContracts,
   ...notificationContracts,
   ...mediaContracts,
   ...sourceContracts,
-  ...galleryContracts,
+  ...shareLinkContracts,
   ...invoiceContracts,
   ...numbersContracts,
   ...bookingDeskContracts,

@@ -1,4 +1,4 @@
-import { fileOutput, type ContractTable } from '../api/contract';
+import { fileOutput, SHOOTERS, type ContractTable } from '../api/contract';
 import { byId, id, instant, wholeNumber } from '../schemas/common.schema';
 import { MAX_VOICE_NOTE_SECONDS, voiceNote } from '../schemas/voiceNote.schema';
 
@@ -7,7 +7,7 @@ export const voiceNoteContracts = {
     method: 'POST',
     path: '/jobs/:id/voice-notes',
     summary: 'Put an uploaded recording on a job, as an owner or its photographer',
-    access: ['owner', 'photographer'],
+    access: SHOOTERS,
     input: byId.extend({
       fileKey: id,
       seconds: wholeNumber(1, MAX_VOICE_NOTE_SECONDS),

@@ -13,6 +13,10 @@ export interface Quote {
   durationMin: number;
 }
 
+/** Whether a quote for these would be too low without the property's size. */
+export const needsSize = (services: Pick<Service, 'tiers'>[]) =>
+  services.some(({ tiers }) => tiers.length > 0);
+
 /** A service's price and duration for a property. With no size, its own. */
 export function lineFor(service: Sellable, sqft?: number | null): JobLine {
   const reached = service.tiers.filter((tier) => tier.minSqft <= (sqft ?? 0));

@@ -2,7 +2,7 @@ import { MAX_IMPORT_ROWS, tableReader } from '@dormer/domain';
 import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import moment from 'moment';
-import { orderHistory, workbookOf } from '../../../../../test/support/spreadsheets';
+import { orderHistory, workbookOf } from '../../../../test/support/spreadsheets';
 import { readCsv } from '../csv';
 import { readSpreadsheet } from '../readSpreadsheet';
 

@@ -2,7 +2,8 @@ import { execFile, type ExecFileException } from 'node:child_process';
 import { promisify } from 'node:util';
 import { Refusal, showBytes, type SheetCell } from '@dormer/domain';
 import { unzipSync } from 'fflate';
-import { paths } from '../../paths';
+import pLimit from 'p-limit';
+import { paths } from '../paths';
 
 const MAX_UNPACKED_BYTES = 50 * 2 ** 20;
 const MAX_HEAP_MB = 256;
@@ -54,15 +55,11 @@ async function runReader(bytes: Buffer) {
   return JSON.parse(stdout) as { name: string; records: SheetCell[][] }[];
 }
 
-let lastInLine: Promise<unknown> = Promise.resolve();
+const oneAtATime = pLimit(1);
 
-/** The sheets that hold anything. Workbooks are read one at a time. */
+/** The sheets that hold anything. */
 export async function readWorkbook(bytes: Buffer) {
   if (unpackedSize(bytes) > MAX_UNPACKED_BYTES) throw unpacksTooLarge();
-  const sheets = lastInLine.then(() => runReader(bytes));
-  lastInLine = sheets.then(
-    () => undefined,
-    () => undefined,
-  );
-  return (await sheets).filter(({ records }) => records.length > 0);
+  const sheets = await oneAtATime(runReader, bytes);
+  return sheets.filter(({ records }) => records.length > 0);
 }

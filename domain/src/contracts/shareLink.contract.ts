@@ -2,7 +2,7 @@ import { noOutput, OWNERS, type ContractTable } from '../api/contract';
 import { byId, pageOf } from '../schemas/common.schema';
 import { byShareLink, shareLink, shareLinkDraft } from '../schemas/delivery.schema';
 
-export const galleryContracts = {
+export const shareLinkContracts = {
   listShareLinks: {
     method: 'GET',
     path: '/jobs/:id/share-links',

@@ -1,7 +1,7 @@
 import { escape, ICalCalendar } from 'ical-generator';
 import type { MemberContext } from '../context';
 import type { JobRow } from '../models/job.model';
-import { teamAppUrl } from './addresses';
+import { teamAppUrl } from '../utils/addresses';
 
 const MAX_LINE_BYTES = 75;
 /** At most 74 bytes, since a character takes up to four. */
