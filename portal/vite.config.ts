@@ -4,6 +4,11 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   base: '/p/',
   plugins: [react()],
-  // No slug has an underscore, so this folder cannot hide a company.
-  build: { assetsDir: '_assets' },
+  build: {
+    // No slug has an underscore, so this folder cannot hide a company.
+    assetsDir: '_assets',
+    // The icons are constants in one module. Inlined, each comes with the page that draws it.
+    rolldownOptions: { optimization: { inlineConst: { mode: 'all' } } },
+    modulePreload: { polyfill: false },
+  },
 });

@@ -1,17 +1,13 @@
 import { lazy, Suspense } from 'react';
-import { Redirect, Route, Router, Switch } from 'wouter';
+import { Route, Router, Switch } from 'wouter';
 import { Frame } from './components/Frame';
-import { SignedIn } from './components/SignedIn';
 import { Loaded, Skeleton } from './components/States';
 import { useRead } from './hooks/useRead';
 import { StorefrontContext } from './hooks/useStorefront';
-import BookingPage from './pages/booking/BookingPage';
+import { BookingPage } from './pages/booking/BookingPage';
 import { slug } from './services/api';
 
-const JobsPage = lazy(() => import('./pages/jobs/JobsPage'));
-const JobPage = lazy(() => import('./pages/jobs/JobPage'));
-const InvoicesPage = lazy(() => import('./pages/invoices/InvoicesPage'));
-const InvoicePage = lazy(() => import('./pages/invoices/InvoicePage'));
+const ClientPages = lazy(() => import('./pages/ClientPages'));
 const SharedGalleryPage = lazy(() => import('./pages/gallery/SharedGalleryPage'));
 
 export function Portal() {
@@ -42,19 +38,5 @@ function CompanySite() {
         </StorefrontContext>
       )}
     </Loaded>
-  );
-}
-
-function ClientPages() {
-  return (
-    <SignedIn>
-      <Switch>
-        <Route path="/jobs" component={JobsPage} />
-        <Route path="/jobs/:id" component={JobPage} />
-        <Route path="/invoices" component={InvoicesPage} />
-        <Route path="/invoices/:id" component={InvoicePage} />
-        <Redirect to="/jobs" replace />
-      </Switch>
-    </SignedIn>
   );
 }

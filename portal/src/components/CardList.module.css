@@ -1,7 +1,14 @@
+.cards {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(18rem, 100%), 1fr));
+  gap: 16px;
+}
+
 .card {
   display: flex;
   flex-direction: column;
   gap: 8px;
+  overflow: hidden;
   padding: 16px;
   border-radius: 16px;
   background: var(--card);
@@ -10,6 +17,11 @@
   text-decoration: none;
   &:hover,
   &:active {
-    background: var(--brand-tint);
+    box-shadow: 0 0 0 2px var(--brand);
+  }
+  /* Footers line up across a row. */
+  & > :last-child {
+    margin-top: auto;
+    padding-top: 4px;
   }
 }

@@ -18,12 +18,17 @@ export function CardList<T>({ from, empty, linkOf, children }: Props<T>) {
     <Loaded from={from}>
       {(items) => (
         <>
-          {items.length === 0 && empty}
-          {items.map((item) => (
-            <Link key={linkOf(item)} href={linkOf(item)} className={styles.card}>
-              {children(item)}
-            </Link>
-          ))}
+          {items.length === 0 ? (
+            empty
+          ) : (
+            <div className={styles.cards}>
+              {items.map((item) => (
+                <Link key={linkOf(item)} href={linkOf(item)} className={styles.card}>
+                  {children(item)}
+                </Link>
+              ))}
+            </div>
+          )}
           {from.hasNextPage && (
             <Button kind="text" onClick={() => from.fetchNextPage({ throwOnError: true })}>
               Show more

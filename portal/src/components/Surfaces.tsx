@@ -1,8 +1,7 @@
-import { mdiAlertCircleOutline, mdiClose, mdiInformationOutline } from '@mdi/js';
+import { mdiAlertCircleOutline, mdiInformationOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { useTitle } from '../hooks/useBrand';
 import { useStorefront } from '../hooks/useStorefront';
-import { Button } from './Button';
 import { Icon } from './Icon';
 import styles from './Surfaces.module.css';
 
@@ -78,35 +77,5 @@ export function Notice({ tone, children }: { tone: Tone; children: ReactNode }) 
       <Icon path={isAlert ? mdiAlertCircleOutline : mdiInformationOutline} />
       <span>{children}</span>
     </div>
-  );
-}
-
-export const showModal = (dialog: HTMLDialogElement | null) => dialog?.showModal();
-
-/** A bottom sheet on a phone and a dialog elsewhere. It is open for as long as it is drawn. */
-export function Sheet({
-  title,
-  onClose,
-  children,
-}: {
-  title: string;
-  onClose(): void;
-  children: ReactNode;
-}) {
-  return (
-    <dialog
-      ref={showModal}
-      aria-label={title}
-      className={styles.sheet}
-      onClose={(event) => event.target === event.currentTarget && onClose()}
-    >
-      <div className="stack">
-        <div className="inline spread">
-          <h2>{title}</h2>
-          <Button kind="text" icon={mdiClose} aria-label="Close" onClick={onClose} />
-        </div>
-        {children}
-      </div>
-    </dialog>
   );
 }

@@ -66,7 +66,8 @@ h1 {
   font-size: 1.75rem;
   line-height: 1.25;
 }
-h2 {
+h2,
+h3 {
   font-size: 1.125rem;
   font-weight: 600;
 }
@@ -101,6 +102,12 @@ svg {
   align-items: center;
   gap: 8px;
   min-width: 0;
+}
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(22rem, 100%), 1fr));
+  align-items: start;
+  gap: 16px;
 }
 .tight {
   gap: 4px;

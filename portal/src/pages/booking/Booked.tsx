@@ -3,7 +3,7 @@ import { mdiCalendarCheckOutline } from '@mdi/js';
 import { Button, LinkButton } from '../../components/Button';
 import { EmptyState } from '../../components/States';
 import { Page, Section } from '../../components/Surfaces';
-import { OrderSummary } from './OrderSummary';
+import { OrderSummary } from '../../components/OrderSummary';
 
 export function Booked({ job, onBookAnother }: { job: PortalJob; onBookAnother(): void }) {
   return (

@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 import { Field } from '../../components/Form';
 import { Notice, Section } from '../../components/Surfaces';
 import { ServiceChoices } from './ServiceChoices';
-import { SlotPicker } from './SlotPicker';
+import { SlotPicker } from '../../components/slots/SlotPicker';
 import type { Booking } from './useBooking';
 
 interface GroupProps {

@@ -8,7 +8,7 @@ import { useStorefront } from '../../hooks/useStorefront';
 import { Booked } from './Booked';
 import { BookingForm } from './BookingForm';
 import styles from './BookingPage.module.css';
-import { ContactButtons } from './ContactButtons';
+import { ContactButtons } from '../../components/ContactButtons';
 import { Hero } from './Hero';
 import { RunningQuote } from './RunningQuote';
 import { useBooking } from './useBooking';
@@ -17,7 +17,7 @@ import { useBooking } from './useBooking';
 const ChatPanel = lazy(() => import('./ChatPanel').catch(() => ({ default: () => <></> })));
 const ReviewSheet = lazy(() => import('./ReviewSheet'));
 
-export default function BookingPage() {
+export function BookingPage() {
   const { name, takingBookings, services } = useStorefront();
   if (takingBookings && services.some(({ addOn }) => !addOn)) return <OpenForBooking />;
   return (

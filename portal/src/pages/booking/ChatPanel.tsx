@@ -5,8 +5,8 @@ import { Button } from '../../components/Button';
 import { Notice, Section } from '../../components/Surfaces';
 import { useStorefront } from '../../hooks/useStorefront';
 import styles from './ChatPanel.module.css';
-import { OrderSummary } from './OrderSummary';
-import { SlotButtons } from './SlotButtons';
+import { OrderSummary } from '../../components/OrderSummary';
+import { SlotButtons } from '../../components/slots/SlotButtons';
 import type { Booking } from './useBooking';
 import { useChat } from './useChat';
 

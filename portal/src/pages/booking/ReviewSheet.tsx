@@ -3,11 +3,12 @@ import { mdiCheck } from '@mdi/js';
 import { Button } from '../../components/Button';
 import { SignInForm } from '../../components/SignInForm';
 import { Loaded } from '../../components/States';
-import { Notice, Sheet } from '../../components/Surfaces';
+import { Sheet } from '../../components/Sheet';
+import { Notice } from '../../components/Surfaces';
 import { useClient } from '../../hooks/useRead';
 import { useStorefront } from '../../hooks/useStorefront';
 import { perform } from '../../services/api';
-import { OrderSummary } from './OrderSummary';
+import { OrderSummary } from '../../components/OrderSummary';
 import type { Booking, Order } from './useBooking';
 
 interface Props {

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Surfaces';
 import { useStorefront } from '../../hooks/useStorefront';
 import styles from './BookingPage.module.css';
-import { OrderSummary } from './OrderSummary';
+import { OrderSummary } from '../../components/OrderSummary';
 import type { Booking } from './useBooking';
 
 /** A card beside the form at a desk, and a bar under the thumb on a phone. */

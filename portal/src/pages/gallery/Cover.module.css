@@ -27,10 +27,9 @@
     letter-spacing: -0.02em;
   }
   & h1 span {
-    display: block;
     margin-top: 4px;
+    color: inherit;
     font-size: clamp(1rem, 2vw, 1.375rem);
-    font-weight: 400;
     line-height: 1.3;
     letter-spacing: 0;
   }

@@ -1,10 +1,11 @@
 import type { DeliveredGallery } from '@dormer/domain';
+import { Address } from '../../components/Address';
 import styles from './Cover.module.css';
 import { sourcesOf } from './files';
 
 export function Cover({ gallery, byline }: { gallery: DeliveredGallery; byline: string }) {
   const photo = gallery.files.find(({ id }) => id === gallery.coverId);
-  const [street, ...area] = gallery.address.split(',');
+
   return (
     <div className={styles.cover}>
       {photo && (
@@ -16,10 +17,7 @@ export function Cover({ gallery, byline }: { gallery: DeliveredGallery; byline: 
         />
       )}
       <div className={styles.caption}>
-        <h1 aria-label={gallery.address}>
-          {street}
-          <span>{area.join(',')}</span>
-        </h1>
+        <Address as="h1">{gallery.address}</Address>
         {byline && <p>{byline}</p>}
       </div>
     </div>

@@ -1,7 +1,7 @@
 import { DOWNLOAD_SIZES, showBytes, type DeliveredFile, type DownloadSize } from '@dormer/domain';
 import { mdiHomeSearchOutline, mdiPrinterOutline, mdiWeb } from '@mdi/js';
 import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Surfaces';
+import { Sheet } from '../../components/Sheet';
 import { countsOf } from './files';
 import styles from './Gallery.module.css';
 

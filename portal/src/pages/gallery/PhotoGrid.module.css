@@ -24,6 +24,7 @@
 }
 
 .tile {
+  content-visibility: auto;
   position: relative;
   flex: calc(var(--aspect) * 100) 1 calc(var(--aspect) * var(--row));
   min-width: 44px;

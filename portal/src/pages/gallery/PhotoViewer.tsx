@@ -8,7 +8,8 @@ import {
 } from '@mdi/js';
 import { useState, type KeyboardEvent } from 'react';
 import { Button } from '../../components/Button';
-import { Pill, showModal } from '../../components/Surfaces';
+import { showModal } from '../../components/Sheet';
+import { Pill } from '../../components/Surfaces';
 import styles from './PhotoViewer.module.css';
 import { useSwipe } from './useSwipe';
 

@@ -1,7 +1,7 @@
 import { portalTable, type DeliveredFile } from '@dormer/domain';
 import type { SyntheticEvent } from 'react';
 import { Field, Form } from '../../components/Form';
-import { Sheet } from '../../components/Surfaces';
+import { Sheet } from '../../components/Sheet';
 import { toast } from '../../components/Toasts';
 import { useDraft } from '../../hooks/useDraft';
 import { forgetKept, useKept } from '../../hooks/useKept';

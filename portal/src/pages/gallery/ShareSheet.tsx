@@ -7,7 +7,7 @@ import {
 import { mdiContentCopy, mdiLinkVariantPlus } from '@mdi/js';
 import { useState } from 'react';
 import { Button, LinkButton } from '../../components/Button';
-import { Sheet } from '../../components/Surfaces';
+import { Sheet } from '../../components/Sheet';
 import { toast } from '../../components/Toasts';
 import { perform } from '../../services/api';
 import styles from './Gallery.module.css';

@@ -18,34 +18,38 @@ import { HowToPay } from './HowToPay';
 import styles from './InvoicePage.module.css';
 import { InvoicePill, InvoiceStanding } from './InvoiceStanding';
 
-export default function InvoicePage() {
+export function InvoicePage() {
   const { id } = useParams<{ id: string }>();
   const { currency } = useStorefront();
   return (
     <Loaded from={useRead('getOwnInvoice', { id })}>
       {(invoice) => (
-        <Page title={invoiceTitle(invoice)}>
-          <Section>
-            <div className="inline spread">
-              <p className={styles.amount}>{showMoney(invoice.total, currency)}</p>
-              <InvoicePill invoice={invoice} />
+        <Page title={invoiceTitle(invoice)} width="wide">
+          <div className="columns">
+            <div className="stack">
+              <Section>
+                <div className="inline wrap spread">
+                  <p className={styles.amount}>{showMoney(invoice.total, currency)}</p>
+                  <InvoicePill invoice={invoice} />
+                </div>
+                <div className="stack tight">
+                  <InvoiceStanding invoice={invoice} />
+                  <Fact icon={mdiHomeOutline}>
+                    <Link href={`/jobs/${invoice.jobId}`}>{invoice.billedTo.address}</Link>
+                  </Fact>
+                </div>
+              </Section>
+              {isUnpaid(invoice) && <HowToPay invoice={invoice} />}
             </div>
-            <div className="stack tight">
-              <InvoiceStanding invoice={invoice} />
-              <Fact icon={mdiHomeOutline}>
-                <Link href={`/jobs/${invoice.jobId}`}>{invoice.billedTo.address}</Link>
-              </Fact>
-            </div>
-          </Section>
-          {isUnpaid(invoice) && <HowToPay invoice={invoice} />}
-          <Section title="Details" icon={mdiFormatListBulleted}>
-            <Lines invoice={invoice} />
-            <div className="inline">
-              <LinkButton kind="outlined" icon={mdiFileDownloadOutline} href={invoice.pdfUrl}>
-                Download PDF
-              </LinkButton>
-            </div>
-          </Section>
+            <Section title="Details" icon={mdiFormatListBulleted}>
+              <Lines invoice={invoice} />
+              <div className="inline">
+                <LinkButton kind="outlined" icon={mdiFileDownloadOutline} href={invoice.pdfUrl}>
+                  Download PDF
+                </LinkButton>
+              </div>
+            </Section>
+          </div>
         </Page>
       )}
     </Loaded>

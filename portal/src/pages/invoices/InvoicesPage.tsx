@@ -1,5 +1,6 @@
 import { invoiceTitle, showMoney } from '@dormer/domain';
 import { mdiReceiptTextOutline } from '@mdi/js';
+import { Address } from '../../components/Address';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/States';
 import { Fact, Page } from '../../components/Surfaces';
@@ -7,10 +8,10 @@ import { usePages } from '../../hooks/useRead';
 import { useStorefront } from '../../hooks/useStorefront';
 import { InvoicePill, InvoiceStanding } from './InvoiceStanding';
 
-export default function InvoicesPage() {
+export function InvoicesPage() {
   const { name, currency } = useStorefront();
   return (
-    <Page title="Invoices">
+    <Page title="Invoices" width="wide">
       <CardList
         from={usePages('listOwnInvoices', {})}
         linkOf={({ id }) => `/invoices/${id}`}
@@ -24,10 +25,10 @@ export default function InvoicesPage() {
       >
         {(invoice) => (
           <>
-            <h2>{invoice.billedTo.address}</h2>
+            <Address as="h2">{invoice.billedTo.address}</Address>
             <Fact icon={mdiReceiptTextOutline}>{invoiceTitle(invoice)}</Fact>
             <InvoiceStanding invoice={invoice} />
-            <div className="inline spread">
+            <div className="inline wrap spread">
               <InvoicePill invoice={invoice} />
               <strong>{showMoney(invoice.total, currency)}</strong>
             </div>

@@ -1,12 +1,12 @@
 import type { PortalJob } from '@dormer/domain';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Surfaces';
+import { Sheet } from '../../components/Sheet';
 import { toast } from '../../components/Toasts';
 import { useStorefront } from '../../hooks/useStorefront';
 import { perform } from '../../services/api';
-import { whenText } from '../booking/days';
-import { SlotPicker } from '../booking/SlotPicker';
+import { whenText } from '../../utils/dates';
+import { SlotPicker } from '../../components/slots/SlotPicker';
 import styles from './ChangeSheets.module.css';
 
 interface Props {

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { Section } from '../../components/Surfaces';
 import { useStorefront } from '../../hooks/useStorefront';
-import { ContactButtons } from '../booking/ContactButtons';
-import { whenText } from '../booking/days';
-import { OrderSummary } from '../booking/OrderSummary';
+import { ContactButtons } from '../../components/ContactButtons';
+import { whenText } from '../../utils/dates';
+import { OrderSummary } from '../../components/OrderSummary';
 import { CancelSheet, RescheduleSheet } from './ChangeSheets';
 import { JobStatus } from './JobStatus';
 

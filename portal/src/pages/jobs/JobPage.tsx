@@ -1,9 +1,10 @@
 import type { DeliveredFile, PortalJobDetail } from '@dormer/domain';
-import { mdiImageMultipleOutline, mdiShareVariantOutline } from '@mdi/js';
+import { mdiShareVariantOutline } from '@mdi/js';
 import { useState } from 'react';
 import { useParams } from 'wouter';
+import { Address } from '../../components/Address';
 import { Button } from '../../components/Button';
-import { EmptyState, Loaded } from '../../components/States';
+import { Loaded } from '../../components/States';
 import { Page } from '../../components/Surfaces';
 import { useRead } from '../../hooks/useRead';
 import { useStorefront } from '../../hooks/useStorefront';
@@ -14,8 +15,9 @@ import { Gallery } from '../gallery/Gallery';
 import { RevisionSheet } from '../gallery/RevisionSheet';
 import { ShareSheet } from '../gallery/ShareSheet';
 import { JobDetails } from './JobDetails';
+import { JobProgress } from './JobProgress';
 
-export default function JobPage() {
+export function JobPage() {
   const { id } = useParams<{ id: string }>();
   return (
     <Loaded from={useRead('getPortalJob', { id })}>
@@ -26,15 +28,11 @@ export default function JobPage() {
 
 function Awaited({ job }: { job: PortalJobDetail }) {
   return (
-    <Page title={job.address}>
-      <JobDetails job={job} />
-      {(job.status === 'booked' || job.status === 'editing') && (
-        <EmptyState
-          icon={mdiImageMultipleOutline}
-          title="Your gallery will be here"
-          message="We will e-mail you as soon as it is ready."
-        />
-      )}
+    <Page title={job.address} heading={<Address as="h1">{job.address}</Address>} width="wide">
+      <div className="columns">
+        <JobDetails job={job} />
+        <JobProgress job={job} />
+      </div>
     </Page>
   );
 }

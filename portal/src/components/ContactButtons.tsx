@@ -1,6 +1,6 @@
 import { mdiEmailOutline, mdiPhoneOutline } from '@mdi/js';
-import { LinkButton } from '../../components/Button';
-import { useStorefront } from '../../hooks/useStorefront';
+import { LinkButton } from './Button';
+import { useStorefront } from '../hooks/useStorefront';
 
 export function ContactButtons() {
   const { contactPhone, contactEmail } = useStorefront();

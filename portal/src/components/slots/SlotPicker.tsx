@@ -1,10 +1,10 @@
-import { addDays, CALENDAR_DAYS } from '@dormer/domain';
+import { addDays, CALENDAR_DAYS, daysBetween } from '@dormer/domain';
 import { useEffect, useState } from 'react';
-import { Loaded } from '../../components/States';
-import { toast } from '../../components/Toasts';
+import { Loaded } from '../States';
+import { toast } from '../Toasts';
 import { useStorefront } from '../../hooks/useStorefront';
 import { DayGrid } from './DayGrid';
-import { dayIn, pageStartOf, whenText, zoneText } from './days';
+import { dayIn, whenText, zoneText } from '../../utils/dates';
 import { SlotButtons } from './SlotButtons';
 import styles from './SlotPicker.module.css';
 import { useOpenDays, type Shoot } from './useOpenDays';
@@ -14,6 +14,13 @@ interface Props {
   /** A start time, or blank. */
   value: string;
   onChange(startAt: string): void;
+}
+
+/** The Sunday that starts the calendar's page with `day` on it. The first page has this week. */
+function pageStartOf(day: string, today: string) {
+  const first = addDays(today, -new Date(today).getUTCDay());
+  const page = Math.max(0, Math.floor(daysBetween(first, day) / CALENDAR_DAYS));
+  return addDays(first, page * CALENDAR_DAYS);
 }
 
 /** A calendar of the days that have room, and one day's slots. */

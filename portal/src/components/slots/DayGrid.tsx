@@ -1,6 +1,6 @@
 import { addDays, CALENDAR_DAYS } from '@dormer/domain';
 import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
-import { Button } from '../../components/Button';
+import { Button } from '../Button';
 import styles from './SlotPicker.module.css';
 
 const inUtc = (options: Intl.DateTimeFormatOptions) =>

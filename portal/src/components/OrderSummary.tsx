@@ -6,9 +6,9 @@ import {
   mdiFloorPlan,
   mdiMapMarkerOutline,
 } from '@mdi/js';
-import { Fact } from '../../components/Surfaces';
-import { useStorefront } from '../../hooks/useStorefront';
-import { whenText } from './days';
+import { Fact } from './Surfaces';
+import { useStorefront } from '../hooks/useStorefront';
+import { whenText } from '../utils/dates';
 import styles from './OrderSummary.module.css';
 
 interface Props {
