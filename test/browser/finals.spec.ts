@@ -94,7 +94,7 @@ test('an owner uploads finals, arranges them and publishes', async ({ open, stud
   await tile(page, '2.jpg').click();
   await press(page, 'Unpublish');
   await expect(tile(page, '2.jpg, Hidden')).toBeVisible();
-  await expect.poll(() => server.mail.to(studio.client.email).length).toBe(1);
+  await expect.poll(() => server.mail.to(studio.client.email, /gallery/).length).toBe(1);
 });
 
 test('a source upload outlasts a lost network and a reload, and reaches the editor', async ({

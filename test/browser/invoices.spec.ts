@@ -37,7 +37,9 @@ test('a job is invoiced, the client says it is paid, and the owner marks it', as
   await expect(card(page, 'Reminder log')).toContainText('Invoice e-mailed');
   await inspect(page, 'invoice');
 
-  const [payLink] = /http\S+\/invoices\/\S+/.exec(server.mail.to(studio.client.email)[0].text);
+  const [payLink] = /http\S+\/invoices\/\S+/.exec(
+    server.mail.to(studio.client.email, /Invoice/)[0].text,
+  );
   const portal = await open(studio.client, payLink, PHONE);
   await expect(portal.getByRole('link', { name: 'Pay $197.96' })).toHaveAttribute(
     'href',

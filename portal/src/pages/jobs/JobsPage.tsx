@@ -1,4 +1,4 @@
-import type { PortalJob } from '@dormer/domain';
+import type { PortalJobCard } from '@dormer/domain';
 import { mdiCameraOutline, mdiPlus } from '@mdi/js';
 import { LinkButton } from '../../components/Button';
 import { CardList } from '../../components/CardList';
@@ -8,7 +8,7 @@ import { usePages } from '../../hooks/useRead';
 import { useStorefront } from '../../hooks/useStorefront';
 import { PastJobCard, UpcomingJobCard } from './JobCard';
 
-const linkOf = ({ id }: PortalJob) => `/jobs/${id}`;
+const linkOf = ({ id }: PortalJobCard) => `/jobs/${id}`;
 
 export function JobsPage() {
   const { takingBookings } = useStorefront();
