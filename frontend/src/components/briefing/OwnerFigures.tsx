@@ -1,12 +1,17 @@
-import { goalPercent, plural, showMoney, type OwnerNumbers } from '@dormer/domain';
-import { useMembership } from '../../hooks/useMembership';
+import { goalPercent, plural, type OwnerNumbers } from '@dormer/domain';
+import { useMoney } from '../../hooks/useMoney';
 import { useGo } from '../../navigation/screen';
-import { ActionTile, FigureTile, Tiles } from '../common/Tiles';
+import { ActionTiles, FigureTile, Tiles } from '../common/Tiles';
+
+const PLACES = [
+  { icon: 'calendar-month-outline', label: 'Schedule', to: 'Schedule' },
+  { icon: 'image-edit-outline', label: 'Edit Queue', to: 'EditQueue' },
+  { icon: 'receipt-text-outline', label: 'Invoices', to: 'Invoices' },
+] as const;
 
 export function OwnerFigures({ numbers }: { numbers: OwnerNumbers }) {
   const go = useGo();
-  const { currency } = useMembership().company;
-  const money = (amount: number) => showMoney(amount, currency);
+  const money = useMoney();
   const { shoots, unassignedShoots, edits, paidYesterday, overdue, goal, neededPerMonth } = numbers;
   return (
     <>
@@ -50,23 +55,9 @@ export function OwnerFigures({ numbers }: { numbers: OwnerNumbers }) {
           <FigureTile label="Needed per month" value={money(neededPerMonth)} />
         )}
       </Tiles>
-      <Tiles>
-        <ActionTile
-          icon="calendar-month-outline"
-          label="Schedule"
-          onPress={() => go.navigate('Schedule')}
-        />
-        <ActionTile
-          icon="image-edit-outline"
-          label="Edit Queue"
-          onPress={() => go.navigate('EditQueue')}
-        />
-        <ActionTile
-          icon="receipt-text-outline"
-          label="Invoices"
-          onPress={() => go.navigate('Invoices')}
-        />
-      </Tiles>
+      <ActionTiles
+        actions={PLACES.map(({ to, ...tile }) => ({ ...tile, onPress: () => go.navigate(to) }))}
+      />
     </>
   );
 }

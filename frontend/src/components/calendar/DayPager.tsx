@@ -1,19 +1,16 @@
 import { addDays, showWeekday } from '@dormer/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useToday } from '../../hooks/useToday';
 import { space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 import { Button, IconButton } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { Inline, Stack } from '../common/Stack';
+import { Swipe } from '../common/Swipe';
 import { MonthGrid } from './MonthGrid';
 import { useArrowKeys } from './useArrowKeys';
 import { WeekStrip, type WeekStripProps } from './WeekStrip';
-
-const SWIPE_STARTS = 20;
-const SWIPE_COUNTS = 40;
 
 /** Shows one day at a time, and changes day by swipe, arrows, keys or a calendar. */
 export function DayPager({ children, ...week }: WeekStripProps & { children: ReactNode }) {
@@ -24,13 +21,6 @@ export function DayPager({ children, ...week }: WeekStripProps & { children: Rea
 
   const step = (days: number) => onChange(addDays(day, days));
   useArrowKeys(step);
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-SWIPE_STARTS, SWIPE_STARTS])
-    .failOffsetY([-SWIPE_STARTS, SWIPE_STARTS])
-    .onEnd(({ translationX }, isWhole) => {
-      if (isWhole && Math.abs(translationX) >= SWIPE_COUNTS) step(-Math.sign(translationX));
-    });
 
   function pick(picked: string) {
     setPicking(false);
@@ -40,7 +30,7 @@ export function DayPager({ children, ...week }: WeekStripProps & { children: Rea
   return (
     <Stack fill gap="none">
       <View style={styles.bar}>
-        <Inline spread gap="none">
+        <Inline spread wrap gap="none">
           <Inline gap="none" aria-live="polite">
             <IconButton icon="chevron-left" label="Previous day" onPress={() => step(-1)} />
             <Button
@@ -60,9 +50,7 @@ export function DayPager({ children, ...week }: WeekStripProps & { children: Rea
         </Inline>
         <WeekStrip {...week} />
       </View>
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View style={styles.page}>{children}</View>
-      </GestureDetector>
+      <Swipe onStep={step}>{children}</Swipe>
       {isPicking && (
         <Sheet title="Go to a day" onClose={() => setPicking(false)}>
           <MonthGrid selected={day} onPick={pick} />
@@ -80,5 +68,4 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.divider,
     backgroundColor: palette.card,
   },
-  page: { flex: 1 },
 }));

@@ -1,5 +1,7 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+import { openLayers, useOpenLayers } from '../../hooks/useLayers';
 import { Button } from './Button';
+import { QuestionContext } from './Layer';
 import { Sheet } from './Sheet';
 import { Txt } from './Txt';
 
@@ -13,11 +15,19 @@ interface Question {
   harmless?: boolean;
 }
 
-/** A question drawn where `sheet` is put. A sheet needs its own, because iOS only stacks nested ones. */
-export function useQuestion() {
-  const [asked, setAsked] = useState<Question & { resolve(yes: boolean): void }>();
+type Asked = Question & { over: string[]; resolve(yes: boolean): void };
+
+const ConfirmContext = createContext((_question: Question) => Promise.resolve(false));
+
+/** Asks before something that cannot be undone, above whatever is open. */
+export const useConfirm = () => use(ConfirmContext);
+
+export function ConfirmProvider({ children }: { children: ReactNode }) {
+  const layers = useOpenLayers();
+  const [asked, setAsked] = useState<Asked>();
   const ask = useCallback(
-    (question: Question) => new Promise<boolean>((resolve) => setAsked({ ...question, resolve })),
+    (question: Question) =>
+      new Promise<boolean>((resolve) => setAsked({ ...question, over: openLayers(), resolve })),
     [],
   );
 
@@ -44,20 +54,13 @@ export function useQuestion() {
       <Txt>{asked.message}</Txt>
     </Sheet>
   );
-  return { ask, sheet };
-}
-
-const ConfirmContext = createContext((_question: Question) => Promise.resolve(false));
-
-/** Asks before something that cannot be undone. */
-export const useConfirm = () => use(ConfirmContext);
-
-export function ConfirmProvider({ children }: { children: ReactNode }) {
-  const { ask, sheet } = useQuestion();
+  const layer = asked?.over.findLast((id) => layers.includes(id));
   return (
     <ConfirmContext value={ask}>
-      {children}
-      {sheet}
+      <QuestionContext value={{ layer, sheet }}>{children}</QuestionContext>
+      {!layer && sheet}
     </ConfirmContext>
   );
 }
+
+export const useQuestion = () => ({ ask: useConfirm(), sheet: null });

@@ -32,7 +32,7 @@ export function ListCard({
   selected,
   onPress,
 }: Props) {
-  const styles = useStyles();
+  const styles = useCardStyles();
   return (
     <View style={[styles.card, selected && styles.selected]}>
       <Touchable onPress={onPress} style={styles.body}>
@@ -67,7 +67,7 @@ export function ListCard({
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+export const useCardStyles = themedStyles((palette) => ({
   card: { borderRadius: radius.card, backgroundColor: palette.card, boxShadow: palette.shadow },
   selected: { boxShadow: `0 0 0 2px ${palette.primary}` },
   body: { padding: space.md, gap: space.sm, borderRadius: radius.card },

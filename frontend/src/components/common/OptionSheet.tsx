@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { usePress } from '../../hooks/usePerform';
 import { radius, space, usePalette } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { SearchBox } from './SearchBox';
@@ -26,10 +27,11 @@ export function OptionRow({
   disabled,
   selected,
   onPress,
-}: Omit<Option<unknown>, 'value'> & { selected?: boolean; onPress(): void }) {
+}: Omit<Option<unknown>, 'value'> & { selected?: boolean; onPress(): unknown }) {
   const palette = usePalette();
+  const { press } = usePress(onPress);
   return (
-    <Touchable onPress={onPress} disabled={disabled} aria-current={selected} style={styles.option}>
+    <Touchable onPress={press} disabled={disabled} aria-current={selected} style={styles.option}>
       {icon && <Icon name={icon} size={24} />}
       <Stack fill gap="none">
         <Txt bold={selected}>{label}</Txt>
@@ -48,7 +50,8 @@ interface Props<T> {
   title: string;
   options: Option<T>[];
   value?: T | null;
-  onPick(value: T): void;
+  /** If it returns a promise, a failure is shown. */
+  onPick(value: T): unknown;
   onClose(): void;
 }
 
@@ -77,7 +80,7 @@ export function OptionSheet<T>({ title, options, value, onPick, onClose }: Props
             selected={option.value === value}
             onPress={() => {
               onClose();
-              onPick(option.value);
+              return onPick(option.value);
             }}
           />
         ))}

@@ -1,10 +1,13 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { radius, space, usePalette } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Inline, Stack } from './Stack';
 import { Txt } from './Txt';
+
+/** Where this is true, a section that holds nothing yet is a line on the page instead of a card. */
+export const QuietContext = createContext(false);
 
 interface Props {
   title?: string;
@@ -19,18 +22,19 @@ interface Props {
 export function Section({ title, icon, action, rows, children }: Props) {
   const styles = useStyles();
   const palette = usePalette();
+  const isQuiet = use(QuietContext);
   return (
     <Stack
-      gap={rows ? 'sm' : 'md'}
-      style={styles.card}
+      gap={rows || isQuiet ? 'sm' : 'md'}
+      style={isQuiet ? styles.quiet : styles.card}
       role={title ? 'group' : undefined}
       aria-label={title}
     >
       {title && (
-        <Inline spread>
-          <Inline fill>
-            {icon && <Icon name={icon} size={22} color={palette.primary} />}
-            <Txt kind="cardTitle" role="heading" aria-level={2}>
+        <Inline spread wrap>
+          <Inline style={styles.heading}>
+            {icon && <Icon name={icon} size={22} color={isQuiet ? undefined : palette.primary} />}
+            <Txt kind={isQuiet ? 'label' : 'cardTitle'} role="heading" aria-level={2}>
               {title}
             </Txt>
           </Inline>
@@ -53,5 +57,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
     boxShadow: palette.shadow,
   },
+  quiet: { paddingHorizontal: space.md, paddingVertical: space.xs },
+  heading: { flexShrink: 1 },
   action: { marginVertical: -10, marginRight: -space.sm },
 }));

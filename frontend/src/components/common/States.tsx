@@ -2,10 +2,11 @@ import type { Problem } from '@dormer/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Reading } from '../../hooks/useRead';
-import { radius, space, usePalette, type Tone } from '../../styles/theme';
+import { radius, space, type Tone } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 import { Button, type Action } from './Button';
-import { Icon, type IconName } from './Icon';
+import { IconDisc } from './Disc';
+import type { IconName } from './Icon';
 import { centred } from './Page';
 import { Stack } from './Stack';
 import { Txt } from './Txt';
@@ -21,12 +22,9 @@ interface EmptyProps {
 
 export function EmptyState({ icon, title, message, action, tone = 'info', children }: EmptyProps) {
   const styles = useStyles();
-  const { text, tint } = usePalette().tones[tone];
   return (
     <Stack style={[centred('narrow'), styles.empty]}>
-      <View style={[styles.disc, { backgroundColor: tint }]}>
-        <Icon name={icon} size={48} color={text} />
-      </View>
+      <IconDisc icon={icon} tone={tone} size={96} />
       <Txt kind="title" role="heading" aria-level={2} style={styles.centre}>
         {title}
       </Txt>
@@ -82,13 +80,6 @@ export function Loaded<T>({ from, children }: { from: Reading<T>; children(data:
 
 const useStyles = themedStyles((palette) => ({
   empty: { alignItems: 'center', paddingHorizontal: space.lg, paddingVertical: space.xl },
-  disc: {
-    width: 96,
-    height: 96,
-    borderRadius: radius.pill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
   centre: { textAlign: 'center' },
   skeleton: { padding: space.md },
   card: {

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { usePress } from '../../hooks/usePerform';
 import { radius, space, usePalette, type Tone } from '../../styles/theme';
@@ -7,7 +9,6 @@ import { Icon, type IconName } from './Icon';
 import { Inline, Stack } from './Stack';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
-import type { ReactNode } from 'react';
 
 /** A wrapping row of `ActionTile`s or `FigureTile`s. */
 export function Tiles({ children }: { children: ReactNode }) {
@@ -19,7 +20,34 @@ export function Tiles({ children }: { children: ReactNode }) {
   );
 }
 
-export function ActionTile({ label, icon, onPress, disabled }: Action & { icon: IconName }) {
+const ACTION_WIDTH = 84;
+const MOST_IN_A_ROW = 6;
+
+type TileAction = Action & { icon: IconName };
+
+/** A detail screen's actions, shared out evenly over as few rows as hold them. */
+export function ActionTiles({ actions }: { actions: (TileAction | false)[] }) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const shown = actions.filter((action) => action !== false);
+  const fitting = Math.min(Math.floor(width / fontScale / ACTION_WIDTH) || 1, MOST_IN_A_ROW);
+  const rows = Math.ceil(shown.length / fitting);
+  const across = Math.ceil(shown.length / rows);
+  if (rows === 0) return null;
+  return (
+    <Stack gap="sm">
+      {Array.from({ length: rows }, (_, row) => (
+        <Inline key={row} style={styles.tiles}>
+          {shown.slice(row * across, (row + 1) * across).map((action) => (
+            <ActionTile key={action.label} {...action} />
+          ))}
+        </Inline>
+      ))}
+    </Stack>
+  );
+}
+
+export function ActionTile({ label, icon, onPress, disabled }: TileAction) {
   const styles = useStyles();
   const palette = usePalette();
   const { press, busy } = usePress(onPress);

@@ -5,9 +5,9 @@ import { DISCARD, useLeaveWarning } from '../../hooks/useLeaveWarning';
 import { usePermissions } from '../../hooks/useMembership';
 import { AboveKeyboard } from '../common/AboveKeyboard';
 import { Button } from '../common/Button';
-import { useQuestion } from '../common/Confirm';
+import { useConfirm } from '../common/Confirm';
 import { Notice } from '../common/Notice';
-import { FootBar, Page } from '../common/Page';
+import { Columns, FootBar, Page } from '../common/Page';
 import { Sheet } from '../common/Sheet';
 import { Inline, Stack } from '../common/Stack';
 
@@ -33,16 +33,23 @@ function SubmitButton({ draft, call, submitLabel, destructive }: Omit<Props, 'ch
   );
 }
 
+interface PageProps extends Props {
+  /** Cards that stand beside the others at a desk, and after them elsewhere. */
+  side?: ReactNode;
+  summary?: ReactNode;
+}
+
 /** A screen of section cards above a bar that saves them. It asks before work is thrown away. */
-export function FormPage({ children, summary, ...form }: Props & { summary?: ReactNode }) {
+export function FormPage({ children, side, summary, ...form }: PageProps) {
   const { isDirty, isSubmitting, hasFieldErrors } = form.draft;
   // The field at fault may have scrolled out of view.
   const problem = form.draft.problem ?? (hasFieldErrors && 'Check the fields marked in red.');
+  const width = side ? 'wide' : 'medium';
   useLeaveWarning(isDirty && !isSubmitting);
   return (
     <AboveKeyboard>
-      <Page>{children}</Page>
-      <FootBar>
+      <Page width={width}>{side ? <Columns main={children} side={side} /> : children}</Page>
+      <FootBar width={width}>
         {problem && <Notice tone="danger">{problem}</Notice>}
         <Inline>
           <Stack fill gap="none">
@@ -63,17 +70,20 @@ export function FormSheet({
   ...form
 }: Props & { title: string; onClose(): void }) {
   const { isDirty, problem } = form.draft;
-  const { ask, sheet } = useQuestion();
+  const confirm = useConfirm();
 
   async function close() {
-    if (!isDirty || (await ask(DISCARD))) onClose();
+    if (!isDirty || (await confirm(DISCARD))) onClose();
   }
 
   return (
-    <Sheet title={title} onClose={() => void close()} footer={<SubmitButton {...form} />}>
+    <Sheet
+      title={title}
+      onClose={() => void close()}
+      problem={problem}
+      footer={<SubmitButton {...form} />}
+    >
       {children}
-      {problem && <Notice tone="danger">{problem}</Notice>}
-      {sheet}
     </Sheet>
   );
 }

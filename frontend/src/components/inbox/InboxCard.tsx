@@ -1,12 +1,10 @@
 import { showWhen, type InboxItem } from '@dormer/domain';
-import { View } from 'react-native';
 import { useMembership } from '../../hooks/useMembership';
-import { radius, space, usePalette, type Tone } from '../../styles/theme';
-import { themedStyles } from '../../styles/themedStyles';
-import { Icon, type IconName } from '../common/Icon';
+import type { Tone } from '../../styles/theme';
+import type { IconName } from '../common/Icon';
+import { IconCard } from '../common/IconCard';
 import { Pill } from '../common/Pill';
-import { Inline, Stack } from '../common/Stack';
-import { Touchable } from '../common/Touchable';
+import { Inline } from '../common/Stack';
 import { Txt } from '../common/Txt';
 
 const LOOKS: Record<string, { icon: IconName; tone: Tone }> = {
@@ -19,46 +17,21 @@ const LOOKS: Record<string, { icon: IconName; tone: Tone }> = {
 };
 
 export function InboxCard({ item, onPress }: { item: InboxItem; onPress(): void }) {
-  const styles = useStyles();
   const { timeZone } = useMembership().company;
-  const { icon, tone } = LOOKS[item.kind] ?? { icon: 'bell-outline', tone: 'neutral' };
-  const { text, tint } = usePalette().tones[tone];
+  const look = LOOKS[item.kind] ?? { icon: 'bell-outline', tone: 'neutral' };
   const isNew = !item.readAt;
   return (
-    <Touchable onPress={onPress} style={styles.card}>
-      <View style={[styles.disc, { backgroundColor: tint }]}>
-        <Icon name={icon} size={22} color={text} />
-      </View>
-      <Stack fill gap="xs">
-        <Txt bold={isNew}>{item.title}</Txt>
-        <Txt kind="small" muted>
-          {item.body}
+    <IconCard {...look} onPress={onPress}>
+      <Txt bold={isNew}>{item.title}</Txt>
+      <Txt kind="small" muted>
+        {item.body}
+      </Txt>
+      <Inline spread>
+        <Txt kind="caption" muted>
+          {showWhen(item.createdAt, timeZone)}
         </Txt>
-        <Inline spread>
-          <Txt kind="caption" muted>
-            {showWhen(item.createdAt, timeZone)}
-          </Txt>
-          {isNew && <Pill label="New" tone="info" />}
-        </Inline>
-      </Stack>
-    </Touchable>
+        {isNew && <Pill label="New" tone="info" />}
+      </Inline>
+    </IconCard>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  card: {
-    flexDirection: 'row',
-    gap: space.md,
-    padding: space.md,
-    borderRadius: radius.card,
-    backgroundColor: palette.card,
-    boxShadow: palette.shadow,
-  },
-  disc: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
-}));

@@ -1,5 +1,6 @@
-import { dayOf, daysBetween, showDay, showMoney, showWhen, type Job } from '@dormer/domain';
+import { dayOf, daysBetween, showDay, showWhen, type Job } from '@dormer/domain';
 import { useMembership } from '../../hooks/useMembership';
+import { useMoney } from '../../hooks/useMoney';
 import { useNow } from '../../hooks/useNow';
 import { useGo } from '../../navigation/screen';
 import type { Action } from '../common/Button';
@@ -17,11 +18,19 @@ export function useShootTime({ startAt }: Job) {
   return isFar ? showDay(dayOf(startAt, zone)) : showWhen(startAt, zone);
 }
 
+export function CrewFact({ job }: { job: Job }) {
+  const needsCrew = !job.photographerId && job.stage === 'pending';
+  return (
+    <Fact icon="camera-outline" tone={needsCrew ? 'warning' : undefined}>
+      {job.photographerName ?? 'No photographer'}
+    </Fact>
+  );
+}
+
 /** Pressing it opens the job, unless `onPress` says otherwise. */
 export function JobCard({ job, menu, onPress }: { job: Job; menu?: Action; onPress?(): void }) {
   const go = useGo();
-  const { currency } = useMembership().company;
-  const needsCrew = !job.photographerId && job.stage === 'pending';
+  const money = useMoney();
   return (
     <ListCard
       title={job.address}
@@ -33,16 +42,14 @@ export function JobCard({ job, menu, onPress }: { job: Job; menu?: Action; onPre
           <StagePill job={job} />
           {job.quoteTotal !== undefined && (
             <Txt kind="small" bold>
-              {showMoney(job.quoteTotal, currency)}
+              {money(job.quoteTotal)}
             </Txt>
           )}
         </>
       }
     >
       <Fact icon="calendar-clock-outline">{useShootTime(job)}</Fact>
-      <Fact icon="camera-outline" tone={needsCrew ? 'warning' : undefined}>
-        {job.photographerName ?? 'No photographer'}
-      </Fact>
+      <CrewFact job={job} />
     </ListCard>
   );
 }

@@ -1,7 +1,7 @@
-import { id, jobDraft, quote, showMoney, type JobDetail } from '@dormer/domain';
+import { id, jobDraft, quote, type JobDetail } from '@dormer/domain';
 import * as z from 'zod';
 import { useDraft } from '../../hooks/useDraft';
-import { useMembership } from '../../hooks/useMembership';
+import { useMoney } from '../../hooks/useMoney';
 import { usePhotographerOptions } from '../../hooks/usePhotographerOptions';
 import { usePriceList } from '../../hooks/usePriceList';
 import { Section } from '../common/Section';
@@ -28,7 +28,7 @@ interface Props {
 }
 
 export function JobForm({ job, initial, onSave }: Props) {
-  const { currency } = useMembership().company;
+  const money = useMoney();
   const priceList = usePriceList();
   const photographers = usePhotographerOptions(job);
   const draft = useDraft(job?.serviceIds.length === 0 ? importedDraft : jobDraft, initial, onSave);
@@ -49,18 +49,42 @@ export function JobForm({ job, initial, onSave }: Props) {
   }
 
   const total = values.serviceIds.length > 0 ? quoteFor(values).total : (job?.quoteTotal ?? 0);
+  const booking = (
+    <>
+      <Section title="Services" icon="tag-outline">
+        <Loaded from={priceList}>
+          {(services) => (
+            <ServicesField
+              services={services}
+              sqft={values.sqft}
+              booked={job}
+              {...field('serviceIds')}
+              onChange={(ids) => requote('serviceIds', ids)}
+            />
+          )}
+        </Loaded>
+      </Section>
+      <Section title="Schedule" icon="calendar-clock-outline">
+        <WhenField label="Start" {...field('startAt')} />
+        <NumberField label="Duration" unit="min" {...field('durationMin')} />
+        <ChoiceField label="Photographer" options={photographers} {...field('photographerId')} />
+        <DriveWarning jobId={job?.id} lat={job?.lat} lng={job?.lng} {...values} />
+      </Section>
+    </>
+  );
   return (
     <FormPage
       draft={draft}
       call={job ? 'updateJob' : 'createJob'}
       submitLabel={job ? 'Save job' : 'Create job'}
+      side={booking}
       summary={
         <>
           <Txt kind="caption" muted>
             Quote, before tax
           </Txt>
           <Txt kind="cardTitle" aria-live="polite">
-            {showMoney(total, currency)}
+            {money(total)}
           </Txt>
         </>
       }
@@ -87,25 +111,6 @@ export function JobForm({ job, initial, onSave }: Props) {
           hint="Lockbox, gate, contact on site. Only owners and the photographer see these."
           {...field('accessNotes')}
         />
-      </Section>
-      <Section title="Services" icon="tag-outline">
-        <Loaded from={priceList}>
-          {(services) => (
-            <ServicesField
-              services={services}
-              sqft={values.sqft}
-              booked={job}
-              {...field('serviceIds')}
-              onChange={(ids) => requote('serviceIds', ids)}
-            />
-          )}
-        </Loaded>
-      </Section>
-      <Section title="Schedule" icon="calendar-clock-outline">
-        <WhenField label="Start" {...field('startAt')} />
-        <NumberField label="Duration" unit="min" {...field('durationMin')} />
-        <ChoiceField label="Photographer" options={photographers} {...field('photographerId')} />
-        <DriveWarning jobId={job?.id} lat={job?.lat} lng={job?.lng} {...values} />
       </Section>
     </FormPage>
   );

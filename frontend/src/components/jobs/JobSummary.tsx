@@ -5,26 +5,19 @@ import { useMoveJob } from '../../hooks/useMoves';
 import { Button } from '../common/Button';
 import { Fact } from '../common/Fact';
 import { Notice } from '../common/Notice';
-import { Section } from '../common/Section';
 import { Inline, Stack } from '../common/Stack';
-import { Txt } from '../common/Txt';
-import { useShootTime } from './JobCard';
+import { SummaryCard } from '../common/SummaryCard';
+import { CrewFact, useShootTime } from './JobCard';
 import { StageMenu } from './StageMenu';
 import { StagePill } from './StagePill';
 
 export function JobSummary({ job }: { job: JobDetail }) {
   return (
-    <Section>
-      <Inline spread top>
-        <Txt kind="headline" role="heading" aria-level={2} selectable>
-          {job.address}
-        </Txt>
-        <StagePill job={job} />
-      </Inline>
+    <SummaryCard title={job.address} pill={<StagePill job={job} />}>
       <Stack gap="xs">
         <Fact icon="calendar-clock-outline">{`${useShootTime(job)} · ${showDuration(job.durationMin)}`}</Fact>
         <Fact icon="account-tie-outline">{job.clientName}</Fact>
-        <Fact icon="camera-outline">{job.photographerName ?? 'No photographer'}</Fact>
+        <CrewFact job={job} />
         {job.lines.length > 0 && (
           <Fact icon="tag-outline">{job.lines.map(({ name }) => name).join(', ')}</Fact>
         )}
@@ -36,7 +29,7 @@ export function JobSummary({ job }: { job: JobDetail }) {
         </Notice>
       )}
       <StageButtons job={job} />
-    </Section>
+    </SummaryCard>
   );
 }
 

@@ -1,5 +1,5 @@
-import { quote, showDuration, showMoney, type Job, type Service } from '@dormer/domain';
-import { useMembership } from '../../hooks/useMembership';
+import { quote, showDuration, type Job, type Service } from '@dormer/domain';
+import { useMoney } from '../../hooks/useMoney';
 import { useGo } from '../../navigation/screen';
 import { Button } from '../common/Button';
 import { Inline, Stack } from '../common/Stack';
@@ -18,7 +18,7 @@ interface Props {
 
 export function ServicesField({ services, sqft, booked, value, onChange, error }: Props) {
   const go = useGo();
-  const { currency } = useMembership().company;
+  const money = useMoney();
   const offered = services.filter(({ id, active }) => active || booked?.serviceIds.includes(id));
   if (offered.length === 0) {
     return (
@@ -55,7 +55,7 @@ export function ServicesField({ services, sqft, booked, value, onChange, error }
             key={service.id}
             label={service.name}
             hint={hint.filter(Boolean).join(' · ')}
-            trailing={showMoney(total, currency)}
+            trailing={money(total)}
             value={value.includes(service.id)}
             onChange={(wanted) =>
               onChange(wanted ? [...value, service.id] : value.filter((id) => id !== service.id))

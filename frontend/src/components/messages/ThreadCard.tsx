@@ -1,17 +1,14 @@
 import { dayOf, GENERAL_THREAD, showTime, type MessageThread } from '@dormer/domain';
+import { StyleSheet } from 'react-native';
 import { useMembership } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
-import { radius, space, usePalette } from '../../styles/theme';
-import { themedStyles } from '../../styles/themedStyles';
-import { Icon } from '../common/Icon';
+import { IconCard } from '../common/IconCard';
 import { Pill } from '../common/Pill';
-import { Inline, Stack } from '../common/Stack';
-import { Touchable } from '../common/Touchable';
+import { Inline } from '../common/Stack';
 import { Txt } from '../common/Txt';
 import { showDayNear } from './Bubbles';
 
 function SentAt({ at }: { at: string }) {
-  const styles = useStyles();
   const zone = useMembership().company.timeZone;
   const [day, today] = [dayOf(at, zone), useToday()];
   return (
@@ -28,43 +25,23 @@ interface Props {
 }
 
 export function ThreadCard({ thread: { id, title, unread, latest }, isOpen, onPress }: Props) {
-  const styles = useStyles();
-  const { primary } = usePalette();
+  const icon = id === GENERAL_THREAD ? 'account-group-outline' : 'home-outline';
   return (
-    <Touchable aria-current={isOpen} onPress={onPress} style={[styles.card, isOpen && styles.open]}>
-      <Icon
-        name={id === GENERAL_THREAD ? 'account-group-outline' : 'home-outline'}
-        size={24}
-        color={primary}
-      />
-      <Stack fill gap="xs">
-        <Inline spread>
-          <Txt kind="label" numberOfLines={1}>
-            {title}
-          </Txt>
-          {latest && <SentAt at={latest.sentAt} />}
-        </Inline>
-        <Inline spread>
-          <Txt kind="small" muted={unread === 0} numberOfLines={1}>
-            {latest ? `${latest.memberName}: ${latest.body}` : 'For the whole team'}
-          </Txt>
-          {unread > 0 && <Pill tone="info" label={`${unread.toLocaleString('en-US')} new`} />}
-        </Inline>
-      </Stack>
-    </Touchable>
+    <IconCard icon={icon} tone="info" selected={isOpen} onPress={onPress}>
+      <Inline spread>
+        <Txt kind="label" numberOfLines={1}>
+          {title}
+        </Txt>
+        {latest && <SentAt at={latest.sentAt} />}
+      </Inline>
+      <Inline spread>
+        <Txt kind="small" muted={unread === 0} numberOfLines={1}>
+          {latest ? `${latest.memberName}: ${latest.body}` : 'For the whole team'}
+        </Txt>
+        {unread > 0 && <Pill tone="info" label={`${unread.toLocaleString('en-US')} new`} />}
+      </Inline>
+    </IconCard>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-    borderRadius: radius.card,
-    backgroundColor: palette.card,
-    boxShadow: palette.shadow,
-  },
-  open: { backgroundColor: palette.tones.info.tint },
-  time: { flexShrink: 0 },
-}));
+const styles = StyleSheet.create({ time: { flexShrink: 0 } });

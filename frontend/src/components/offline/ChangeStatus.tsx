@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { send } from '../../store/outbox';
 import { isRefused, type Change } from '../../store/outbox.slice';
 import { Button } from '../common/Button';
-import { useQuestion } from '../common/Confirm';
+import { useConfirm } from '../common/Confirm';
 import { Fact } from '../common/Fact';
 import { Inline, Stack } from '../common/Stack';
 
@@ -19,7 +19,7 @@ export const DELETE_NOTE = {
 export function ChangeStatus({ change }: { change: Change }) {
   const dispatch = useAppDispatch();
   const isLate = useAppSelector(isHeldUp);
-  const { ask, sheet } = useQuestion();
+  const confirm = useConfirm();
   const drop = () => dispatch(amendOutbox({ drop: [change] }));
 
   if (!change.refusal || !isRefused(change)) {
@@ -44,12 +44,11 @@ export function ChangeStatus({ change }: { change: Change }) {
             <Button
               kind="text"
               label="Delete"
-              onPress={async () => (await ask(DELETE_NOTE)) && drop()}
+              onPress={async () => (await confirm(DELETE_NOTE)) && drop()}
             />
           </>
         )}
       </Inline>
-      {sheet}
     </Stack>
   );
 }

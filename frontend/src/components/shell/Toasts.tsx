@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useOpenLayers } from '../../hooks/useLayers';
 import { useWidth } from '../../hooks/useWidth';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { toastDismissed } from '../../store/toast.slice';
@@ -8,11 +10,14 @@ import { maxWidth, radius } from '../../styles/theme';
 const SHOWN_MS = 6000;
 const ABOVE_TABS_AND_BUTTON = 136;
 
-export function Toasts() {
+/** The app has one and so has each layer. The topmost shows, clear of a sheet's buttons. */
+export function Toasts({ layer }: { layer?: string }) {
   const dispatch = useAppDispatch();
   const { message, serial } = useAppSelector((state) => state.toast);
   const { isDesk } = useWidth();
-  if (!message) return null;
+  const { top } = useSafeAreaInsets();
+  const isOnTop = useOpenLayers().at(-1) === layer;
+  if (!message || !isOnTop) return null;
 
   const dismiss = () => dispatch(toastDismissed());
   return (
@@ -23,7 +28,7 @@ export function Toasts() {
       onDismiss={dismiss}
       onIconPress={dismiss}
       iconAccessibilityLabel="Dismiss"
-      wrapperStyle={[styles.place, !isDesk && styles.raised]}
+      wrapperStyle={[styles.place, layer ? { top, bottom: 'auto' } : !isDesk && styles.raised]}
       style={styles.toast}
     >
       {message}

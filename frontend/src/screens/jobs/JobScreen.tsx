@@ -1,23 +1,20 @@
 import { ConversationCard } from '../../components/booking/ConversationCard';
 import { Columns, Page } from '../../components/common/Page';
 import { Loaded } from '../../components/common/States';
-import { EditTasksCard } from '../../components/edits/EditTasksCard';
-import { InvoiceCard } from '../../components/invoices/InvoiceCard';
 import { JobActions } from '../../components/jobs/JobActions';
-import { ClientCard, ServicesCard, StageHistoryCard } from '../../components/jobs/JobCards';
+import { ClientCard, ServicesCard, StageHistoryCard } from '../../components/jobs/BookingCards';
 import { JobSummary } from '../../components/jobs/JobSummary';
+import { JobWork } from '../../components/jobs/JobWork';
 import { PinCard } from '../../components/map/PinCard';
-import { FinalsCard } from '../../components/media/FinalsCard';
-import { SourcesCard } from '../../components/media/SourcesCard';
-import { ReelScriptsCard } from '../../components/reel/ReelScriptsCard';
-import { VoiceNotesCard } from '../../components/voice/VoiceNotesCard';
 import { useWaitingMoves } from '../../hooks/useMoves';
 import { useRead } from '../../hooks/useRead';
+import { useWidth } from '../../hooks/useWidth';
 import type { ScreenProps } from '../../navigation/screen';
 
 export function JobScreen({ route }: ScreenProps<'Job'>) {
   const reading = useRead('getJob', { id: route.params.id });
   const moved = useWaitingMoves();
+  const { isDesk } = useWidth();
   return (
     <Loaded from={{ ...reading, data: reading.data && moved(reading.data) }}>
       {(job) => (
@@ -27,19 +24,14 @@ export function JobScreen({ route }: ScreenProps<'Job'>) {
               <>
                 <JobSummary job={job} />
                 <JobActions job={job} />
-                <VoiceNotesCard job={job} />
-                <SourcesCard job={job} />
-                <EditTasksCard job={job} />
-                <FinalsCard job={job} />
-                <InvoiceCard job={job} />
+                <JobWork job={job} without={isDesk ? 'pin' : undefined} />
               </>
             }
             side={
               <>
-                <PinCard job={job} />
+                {isDesk && <PinCard job={job} />}
                 <ClientCard job={job} />
                 <ServicesCard job={job} />
-                <ReelScriptsCard job={job} />
                 <ConversationCard job={job} />
                 <StageHistoryCard job={job} />
               </>

@@ -39,8 +39,22 @@ export function CompanyScreen({ navigation }: ScreenProps<'Company'>) {
   });
   const { field, values } = draft;
 
+  const timeAndMoney = (
+    <Section title="Time and money" icon="cash-clock">
+      <TimeZoneField {...field('timeZone')} />
+      <CurrencyField hint="It is fixed from your first invoice on." {...field('currency')} />
+      <NumberField
+        label="Tax"
+        unit="%"
+        decimals={3}
+        hint="Added on invoices."
+        {...field('taxPercent')}
+      />
+      <SwitchField label="Hide prices from the crew" {...field('hidePrices')} />
+    </Section>
+  );
   return (
-    <FormPage draft={draft} call="updateCompany" submitLabel="Save">
+    <FormPage draft={draft} call="updateCompany" submitLabel="Save" side={timeAndMoney}>
       <Section title="Brand" icon="palette-outline">
         <LogoField />
         <TextField label="Company name" kind="name" {...field('name')} />
@@ -79,18 +93,6 @@ export function CompanyScreen({ navigation }: ScreenProps<'Company'>) {
           {...field('contactEmail')}
         />
         <TextField label="Contact phone" kind="phone" {...field('contactPhone')} />
-      </Section>
-      <Section title="Time and money" icon="cash-clock">
-        <TimeZoneField {...field('timeZone')} />
-        <CurrencyField hint="It is fixed from your first invoice on." {...field('currency')} />
-        <NumberField
-          label="Tax"
-          unit="%"
-          decimals={3}
-          hint="Added on invoices."
-          {...field('taxPercent')}
-        />
-        <SwitchField label="Hide prices from the crew" {...field('hidePrices')} />
       </Section>
     </FormPage>
   );

@@ -1,4 +1,4 @@
-import { plural, showDuration, showMoney } from '@dormer/domain';
+import { plural, showDuration } from '@dormer/domain';
 import { CreateButton } from '../../components/common/Button';
 import { Fact } from '../../components/common/Fact';
 import { ListCard } from '../../components/common/ListCard';
@@ -6,12 +6,13 @@ import { Page } from '../../components/common/Page';
 import { Pill } from '../../components/common/Pill';
 import { EmptyState, Loaded } from '../../components/common/States';
 import { Txt } from '../../components/common/Txt';
-import { useMembership, usePermissions } from '../../hooks/useMembership';
+import { usePermissions } from '../../hooks/useMembership';
+import { useMoney } from '../../hooks/useMoney';
 import { usePriceList } from '../../hooks/usePriceList';
 import type { ScreenProps } from '../../navigation/screen';
 
 export function PriceListScreen({ navigation }: ScreenProps<'PriceList'>) {
-  const { currency } = useMembership().company;
+  const money = useMoney();
   const add = {
     label: 'New service',
     disabled: !usePermissions().can('createService'),
@@ -46,7 +47,7 @@ export function PriceListScreen({ navigation }: ScreenProps<'PriceList'>) {
                     ) : (
                       <Pill label="Not offered" tone="neutral" />
                     )}
-                    <Txt bold>{(tiers.length > 0 ? 'From ' : '') + showMoney(price, currency)}</Txt>
+                    <Txt bold>{(tiers.length > 0 ? 'From ' : '') + money(price)}</Txt>
                   </>
                 }
               >

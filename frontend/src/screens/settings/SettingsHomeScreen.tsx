@@ -1,114 +1,21 @@
-import { canShoot, isOwner, ROLE_LABELS } from '@dormer/domain';
-import { useState } from 'react';
-import { Avatar } from '../../components/common/Avatar';
-import { Page } from '../../components/common/Page';
-import { Row } from '../../components/common/Row';
-import { Section } from '../../components/common/Section';
-import { SignOutRow } from '../../components/offline/SignOutRow';
-import { PlanRow } from '../../components/plan/PlanRow';
+import { isOwner } from '@dormer/domain';
+import { Columns, Page } from '../../components/common/Page';
+import { CompanySections } from '../../components/settings/CompanySections';
 import { LeavingSection } from '../../components/settings/LeavingSection';
-import { MemberSheet } from '../../components/settings/MemberSheet';
+import { OwnSection } from '../../components/settings/OwnSection';
 import { useMembership } from '../../hooks/useMembership';
-import { useWidth } from '../../hooks/useWidth';
-import { useGo } from '../../navigation/screen';
 
 export function SettingsHomeScreen() {
-  const go = useGo();
-  const { member } = useMembership();
-  const [isRenaming, setRenaming] = useState(false);
-  return (
-    <Page>
-      {isOwner(member) && <OwnerSections />}
-      <Section title="You" rows>
-        <Row
-          leading={<Avatar name={member.name} />}
-          title={member.name}
-          subtitle={`${ROLE_LABELS[member.role]} · ${member.email}`}
-          onPress={() => setRenaming(true)}
-        />
-        <Row
-          icon="bell-outline"
-          title="Home base and notifications"
-          onPress={() => go.navigate('HomeBase')}
-        />
-        {canShoot(member) && (
-          <Row
-            icon="clock-outline"
-            title="Hours and time off"
-            onPress={() => go.navigate('Availability', { memberId: member.id })}
-          />
-        )}
-        <SignOutRow />
-      </Section>
-      <LeavingSection />
-      {isRenaming && <MemberSheet member={member} onClose={() => setRenaming(false)} />}
-    </Page>
-  );
-}
-
-function OwnerSections() {
-  const go = useGo();
-  const { isDesk } = useWidth();
-  return (
+  const own = (
     <>
-      {!isDesk && (
-        <Section title="Business" rows>
-          <Row
-            icon="receipt-text-outline"
-            title="Invoices"
-            onPress={() => go.navigate('Invoices')}
-          />
-          <Row icon="account-tie-outline" title="Clients" onPress={() => go.navigate('Clients')} />
-          <Row icon="chart-line" title="Goal & Numbers" onPress={() => go.navigate('Numbers')} />
-        </Section>
-      )}
-      <Section title="Company" rows>
-        <Row
-          icon="domain"
-          title="Company and brand"
-          subtitle="Name, logo, voice, time zone, tax and portal address"
-          onPress={() => go.navigate('Company')}
-        />
-        <Row
-          icon="tag-outline"
-          title="Services and prices"
-          subtitle="What you sell, by property size"
-          onPress={() => go.navigate('PriceList')}
-        />
-        <Row
-          icon="account-group-outline"
-          title="Team"
-          subtitle="Invites and roles"
-          onPress={() => go.navigate('Team')}
-        />
-        <Row
-          icon="calendar-check-outline"
-          title="Online booking"
-          subtitle="Colour, notice, cut-off and who takes what"
-          onPress={() => go.navigate('OnlineBooking')}
-        />
-        <Row
-          icon="credit-card-outline"
-          title="Getting paid"
-          subtitle="Payment link, instructions and held downloads"
-          onPress={() => go.navigate('Payments')}
-        />
-        <PlanRow />
-      </Section>
-      <Section title="Your data" rows>
-        <Row
-          icon="file-import-outline"
-          title="Import"
-          subtitle="Clients and orders from a spreadsheet"
-          onPress={() => go.navigate('Import')}
-        />
-        <Row
-          icon="file-export-outline"
-          title="Export"
-          subtitle="Clients, jobs and invoices"
-          onPress={() => go.navigate('Export')}
-        />
-      </Section>
+      <OwnSection />
+      <LeavingSection />
     </>
+  );
+  if (!isOwner(useMembership().member)) return <Page>{own}</Page>;
+  return (
+    <Page width="wide">
+      <Columns main={<CompanySections />} side={own} />
+    </Page>
   );
 }

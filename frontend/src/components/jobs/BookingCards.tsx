@@ -1,13 +1,7 @@
-import {
-  isOwner,
-  showDuration,
-  showMoney,
-  showWhen,
-  STAGE_LABELS,
-  type JobDetail,
-} from '@dormer/domain';
+import { isOwner, showDuration, showWhen, STAGE_LABELS, type JobDetail } from '@dormer/domain';
 import { Divider } from 'react-native-paper';
 import { useMembership } from '../../hooks/useMembership';
+import { useMoney } from '../../hooks/useMoney';
 import { useGo } from '../../navigation/screen';
 import { Avatar } from '../common/Avatar';
 import { Fact } from '../common/Fact';
@@ -37,8 +31,10 @@ export function ClientCard({ job: { client } }: { job: JobDetail }) {
   );
 }
 
+/** The summary names the services, so this is only for those who see prices. */
 export function ServicesCard({ job }: { job: JobDetail }) {
-  const { currency } = useMembership().company;
+  const money = useMoney();
+  if (job.quoteTotal === undefined) return null;
   return (
     <Section title="Services" icon="tag-outline" rows>
       {job.lines.map(({ name, price, durationMin }, index) => (
@@ -46,18 +42,16 @@ export function ServicesCard({ job }: { job: JobDetail }) {
           key={index}
           title={name}
           subtitle={durationMin ? showDuration(durationMin) : null}
-          trailing={price !== undefined && showMoney(price, currency)}
+          trailing={price !== undefined && money(price)}
         />
       ))}
-      {job.quoteTotal !== undefined && (
-        <Stack gap="sm">
-          <Divider />
-          <Inline spread>
-            <Txt bold>Quote, before tax</Txt>
-            <Txt bold>{showMoney(job.quoteTotal, currency)}</Txt>
-          </Inline>
-        </Stack>
-      )}
+      <Stack gap="sm">
+        <Divider />
+        <Inline spread>
+          <Txt bold>Quote, before tax</Txt>
+          <Txt bold>{money(job.quoteTotal)}</Txt>
+        </Inline>
+      </Stack>
     </Section>
   );
 }

@@ -1,0 +1,32 @@
+import { createContext, use, type ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { useOwnLayer } from '../../hooks/useLayers';
+import { Toasts } from '../shell/Toasts';
+
+/** The open question, and the layer to draw it in: iOS shows a second modal only inside the first. */
+export const QuestionContext = createContext<{ layer?: string; sheet?: ReactNode }>({});
+
+interface Props {
+  label: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Covers the app for as long as it is drawn. Toasts and questions still show above it. */
+export function Layer({ label, onClose, children }: Props) {
+  const id = useOwnLayer();
+  const question = use(QuestionContext);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+      <Toasts layer={id} />
+      {question.layer === id && question.sheet}
+    </Modal>
+  );
+}

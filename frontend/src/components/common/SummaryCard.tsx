@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { Section } from './Section';
+import { Inline } from './Stack';
+import { Txt } from './Txt';
+
+interface Props {
+  title: string;
+  pill: ReactNode;
+  children: ReactNode;
+}
+
+/** The first card of a detail screen. A long title takes the width, and the pill goes under it. */
+export function SummaryCard({ title, pill, children }: Props) {
+  return (
+    <Section>
+      <Inline spread wrap>
+        <Txt kind="headline" role="heading" aria-level={2} selectable>
+          {title}
+        </Txt>
+        {pill}
+      </Inline>
+      {children}
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import type { JobDetail, Stage } from '@dormer/domain';
+
+export type WorkPart = 'pin' | 'voice' | 'reels' | 'sources' | 'edits' | 'finals' | 'invoice';
+
+const ON_SITE: WorkPart[] = ['pin', 'voice', 'reels', 'sources', 'edits', 'finals', 'invoice'];
+const EDITING: WorkPart[] = ['edits', 'sources', 'voice', 'finals', 'invoice', 'reels', 'pin'];
+const BILLING: WorkPart[] = ['invoice', 'finals', 'edits', 'sources', 'voice', 'reels', 'pin'];
+const DELIVERY: WorkPart[] = ['finals', 'invoice', 'edits', 'sources', 'voice', 'reels', 'pin'];
+
+const ORDERS: Record<Stage, WorkPart[]> = {
+  pending: ON_SITE,
+  shot: EDITING,
+  edited: BILLING,
+  invoiced: DELIVERY,
+  delivered: DELIVERY,
+  cancelled: BILLING,
+};
+
+/**
+ * The parts of a job's work, with what its stage waits for first. An empty part is quiet and comes
+ * last, unless it is due now, and is left out if it is too early or too late for it.
+ */
+export function workOrder(job: JobDetail, memberId: string, hasSources: boolean) {
+  const { stage } = job;
+  const shoots = job.photographerId === memberId;
+  const standsOut: Record<WorkPart, boolean> = {
+    pin: job.lat !== null,
+    voice: job.voiceNotes.length > 0 || (shoots && stage === 'pending'),
+    reels: job.reelScripts.length > 0,
+    sources: hasSources || (shoots && stage === 'shot'),
+    edits: job.editTasks.length > 0 || stage === 'shot',
+    finals: job.files.length > 0 || stage === 'invoiced',
+    invoice: !!job.invoice || stage === 'edited',
+  };
+  const isUnshot = stage === 'pending' || stage === 'cancelled';
+  const isUntimely: Partial<Record<WorkPart, boolean>> = {
+    pin: stage !== 'pending',
+    sources: isUnshot && !shoots,
+    finals: isUnshot,
+  };
+  const parts = ORDERS[stage].map((part) => ({ part, isQuiet: !standsOut[part] }));
+  return [
+    ...parts.filter(({ isQuiet }) => !isQuiet),
+    ...parts.filter(({ part, isQuiet }) => isQuiet && !isUntimely[part]),
+  ];
+}

@@ -1,0 +1,39 @@
+import { canShoot, ROLE_LABELS } from '@dormer/domain';
+import { useState } from 'react';
+import { useMembership } from '../../hooks/useMembership';
+import { useGo } from '../../navigation/screen';
+import { Avatar } from '../common/Avatar';
+import { Row } from '../common/Row';
+import { Section } from '../common/Section';
+import { MemberSheet } from './MemberSheet';
+import { SignOutRow } from './SignOutRow';
+
+export function OwnSection() {
+  const go = useGo();
+  const { member } = useMembership();
+  const [isRenaming, setRenaming] = useState(false);
+  return (
+    <Section title="You" rows>
+      <Row
+        leading={<Avatar name={member.name} />}
+        title={member.name}
+        subtitle={`${ROLE_LABELS[member.role]} · ${member.email}`}
+        onPress={() => setRenaming(true)}
+      />
+      <Row
+        icon="bell-outline"
+        title={canShoot(member) ? 'Home base and notifications' : 'Notifications'}
+        onPress={() => go.navigate('HomeBase')}
+      />
+      {canShoot(member) && (
+        <Row
+          icon="clock-outline"
+          title="Hours and time off"
+          onPress={() => go.navigate('Availability', { memberId: member.id })}
+        />
+      )}
+      <SignOutRow />
+      {isRenaming && <MemberSheet member={member} onClose={() => setRenaming(false)} />}
+    </Section>
+  );
+}
