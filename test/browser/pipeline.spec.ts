@@ -153,7 +153,13 @@ test('the job form names a clash, keeps what was typed, and asks before discardi
 
   await press(page, 'Edit job');
   await fill(page, { Address: '9 Birch Ct', Duration: '90' });
+  await page.evaluate(() => history.back());
+  await press(sheet(page), 'Keep editing');
+  await expect(page).toHaveURL(/\/edit$/);
   await press(page, 'Save job');
   await expect(page.getByRole('heading', { name: '9 Birch Ct' })).toBeVisible();
   await expect(shown(page, '1:00 PM · 1 h 30 min')).toBeVisible();
+
+  await page.goto(page.url().slice(0, -4));
+  await expect(shown(page, 'This link leads nowhere')).toBeVisible();
 });

@@ -54,16 +54,23 @@ test('an owner sets the brand and tiered prices, and the portal follows', async 
   await inspect(portal, 'portal-sign-in');
 });
 
-test('a change of role and a removal reach the member’s open app', async ({ open, studio }) => {
+test('a change of role and a removal reach the member’s open app, and the last owner can delete it all', async ({
+  open,
+  studio,
+}) => {
   const [owner, crew] = [
     await open(studio.owner, '/app/settings/team'),
     await open(studio.photographer, '/app'),
   ];
   await expect(crew.getByRole('tab', { name: 'Schedule' })).toBeVisible();
   await press(owner, 'Invite someone');
+  await owner.route('**/invites', (route) => route.fulfill({ status: 500 }), { times: 1 });
   await press(sheet(owner), 'Create invite');
+  await expect(sheet(owner).getByRole('alert')).toBeInViewport();
+  await button(sheet(owner), 'Create invite').dblclick();
   await expect(card(owner, 'Open invites')).toContainText('expires in 7 days');
   await inspect(owner, 'team');
+  await expect(button(owner, /^Revoke invite/)).toHaveCount(1);
 
   await press(owner, /^Pavel Reyes/);
   await choose(owner, 'Role', 'Editor');
@@ -73,4 +80,40 @@ test('a change of role and a removal reach the member’s open app', async ({ op
   await press(owner, 'Remove Pavel Reyes');
   await press(sheet(owner), 'Remove');
   await expect(shown(crew, 'Set up your company')).toBeVisible();
+  await press(crew, 'I have an invite code');
+  await inspect(crew, 'join');
+
+  await press(owner, 'Back');
+  await expect(button(owner, /^Delete my account/)).toBeDisabled();
+  await press(owner, 'Delete the company');
+  await fill(owner, { 'Company name': studio.company.name });
+  await press(owner, 'Delete everything');
+  await expect(shown(owner, 'Set up your company')).toBeVisible();
+  await press(owner, 'Delete my account');
+  await press(sheet(owner), 'Delete account');
+  await expect(shown(owner, 'Sign in to Dormer')).toBeVisible();
+  await expect(studio.owner.call('getMe')).rejects.toThrow();
+});
+
+test('a screen that crashes or does not load says so, and the app carries on', async ({
+  open,
+  studio,
+}) => {
+  const job = await studio.book();
+  const page = await open(studio.owner, '/health');
+  const garbled = { success: true, data: { ...job, lines: null } };
+  await page.route(`**/api/v1/jobs/${job.id}`, (route) => route.fulfill({ json: garbled }));
+  await page.route('**/ThemedCalendar*', (route) => route.abort());
+  await page.goto(`/app/jobs/${job.id}`);
+  await expect(shown(page, 'Something went wrong')).toBeVisible();
+  await inspect(page, 'crash');
+  await page.unroute(`**/api/v1/jobs/${job.id}`);
+  await press(page, 'Try again');
+  await expect(page.getByRole('heading', { name: job.address })).toBeVisible();
+
+  await goToTab(page, 'Schedule');
+  await expect(shown(page, 'This screen did not load')).toBeVisible();
+  await page.unrouteAll();
+  await press(page, 'Reload');
+  await expect(button(page, 'Next month')).toBeVisible();
 });

@@ -46,6 +46,7 @@ test('a wrong code shows the reason, a link survives signing in, and signing out
   await fill(page, { '6-digit code': code === '111111' ? '222222' : '111111' });
   await press(page, 'Sign in');
   await expect(page.getByRole('alert')).toHaveText(/That code is not right/);
+  await inspect(page, 'sign-in-code');
 
   await fill(page, { '6-digit code': code });
   await page.keyboard.press('Enter');

@@ -4,9 +4,17 @@ const CHECK_MS = 5000;
 
 const thisMinute = () => `${new Date().toISOString().slice(0, 16)}:00.000Z`;
 
+const listeners = new Set<() => void>();
+let timer: ReturnType<typeof setInterval>;
+
 function subscribe(onTick: () => void) {
-  const timer = setInterval(onTick, CHECK_MS);
-  return () => clearInterval(timer);
+  if (listeners.size === 0)
+    timer = setInterval(() => listeners.forEach((tick) => tick()), CHECK_MS);
+  listeners.add(onTick);
+  return () => {
+    listeners.delete(onTick);
+    if (listeners.size === 0) clearInterval(timer);
+  };
 }
 
 /** The present instant, to the minute. */

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
 interface Props {
-  title: string;
+  title: ReactNode;
   subtitle?: string | null;
   /** `Fact` lines. */
   children?: ReactNode;

@@ -37,19 +37,37 @@ export function EmptyState({ icon, title, message, action, tone = 'info', childr
   );
 }
 
-const FAILURES: Record<string, { icon: IconName; title: string }> = {
-  UNREACHABLE: { icon: 'cloud-off-outline', title: 'No connection' },
+const DEAD_ENDS: Record<string, Omit<EmptyProps, 'message'>> = {
   NOT_FOUND: { icon: 'magnify-close', title: 'Not found' },
   NOT_ALLOWED: { icon: 'lock-outline', title: 'Not available to you' },
 };
 
-export function FailedState({ problem, onRetry }: { problem: Problem; onRetry(): unknown }) {
-  const look = FAILURES[problem.code] ?? {
-    icon: 'alert-circle-outline',
-    title: 'That did not load',
-  };
+export function BrokenLink() {
   return (
-    <EmptyState {...look} tone="danger" message={problem.message}>
+    <EmptyState
+      icon="link-variant-off"
+      tone="neutral"
+      title="This link leads nowhere"
+      message="Check that all of it was copied."
+    />
+  );
+}
+
+export function FailedState({ problem, onRetry }: { problem: Problem; onRetry(): unknown }) {
+  const { code, message, details } = problem;
+  // All that a user can get wrong in a read is the address that its ids come from.
+  if (details?.fields) return <BrokenLink />;
+  const deadEnd = DEAD_ENDS[code];
+  if (deadEnd) return <EmptyState {...deadEnd} tone="neutral" message={message} />;
+
+  const isOffline = code === 'UNREACHABLE';
+  return (
+    <EmptyState
+      icon={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
+      tone="danger"
+      title={isOffline ? 'No connection' : 'That did not load'}
+      message={message}
+    >
       <Button label="Retry" icon="refresh" onPress={onRetry} />
     </EmptyState>
   );

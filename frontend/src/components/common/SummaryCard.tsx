@@ -4,16 +4,16 @@ import { Inline } from './Stack';
 import { Txt } from './Txt';
 
 interface Props {
-  title: string;
+  title: ReactNode;
   pill: ReactNode;
   children: ReactNode;
 }
 
-/** The first card of a detail screen. A long title takes the width, and the pill goes under it. */
+/** The first card of a detail screen. */
 export function SummaryCard({ title, pill, children }: Props) {
   return (
     <Section>
-      <Inline spread wrap>
+      <Inline spread top>
         <Txt kind="headline" role="heading" aria-level={2} selectable>
           {title}
         </Txt>

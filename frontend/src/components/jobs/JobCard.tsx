@@ -3,6 +3,7 @@ import { useMembership } from '../../hooks/useMembership';
 import { useMoney } from '../../hooks/useMoney';
 import { useNow } from '../../hooks/useNow';
 import { useGo } from '../../navigation/screen';
+import { Address } from '../common/Address';
 import type { Action } from '../common/Button';
 import { Fact } from '../common/Fact';
 import { ListCard } from '../common/ListCard';
@@ -33,8 +34,7 @@ export function JobCard({ job, menu, onPress }: { job: Job; menu?: Action; onPre
   const money = useMoney();
   return (
     <ListCard
-      title={job.address}
-      subtitle={job.clientName}
+      title={<Address>{job.address}</Address>}
       menu={menu}
       onPress={onPress ?? (() => go.navigate('Job', { id: job.id }))}
       footer={
@@ -49,6 +49,7 @@ export function JobCard({ job, menu, onPress }: { job: Job; menu?: Action; onPre
       }
     >
       <Fact icon="calendar-clock-outline">{useShootTime(job)}</Fact>
+      <Fact icon="account-tie-outline">{job.clientName}</Fact>
       <CrewFact job={job} />
     </ListCard>
   );

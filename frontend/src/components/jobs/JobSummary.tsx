@@ -2,6 +2,7 @@ import { isOwner, nextStage, showDuration, showSqft, type JobDetail } from '@dor
 import { useState } from 'react';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { useMoveJob } from '../../hooks/useMoves';
+import { Address } from '../common/Address';
 import { Button } from '../common/Button';
 import { Fact } from '../common/Fact';
 import { Notice } from '../common/Notice';
@@ -13,7 +14,7 @@ import { StagePill } from './StagePill';
 
 export function JobSummary({ job }: { job: JobDetail }) {
   return (
-    <SummaryCard title={job.address} pill={<StagePill job={job} />}>
+    <SummaryCard title={<Address>{job.address}</Address>} pill={<StagePill job={job} />}>
       <Stack gap="xs">
         <Fact icon="calendar-clock-outline">{`${useShootTime(job)} · ${showDuration(job.durationMin)}`}</Fact>
         <Fact icon="account-tie-outline">{job.clientName}</Fact>
@@ -63,7 +64,7 @@ function StageButtons({ job }: { job: JobDetail }) {
       )}
       {isOwner(member) && !isCancelled && job.stage !== 'pending' && (
         <Button
-          kind="text"
+          kind={next ? 'text' : 'outlined'}
           label="Change stage"
           disabled={disabled}
           onPress={() => setChoosing(true)}

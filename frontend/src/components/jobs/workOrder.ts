@@ -23,20 +23,21 @@ const ORDERS: Record<Stage, WorkPart[]> = {
 export function workOrder(job: JobDetail, memberId: string, hasSources: boolean) {
   const { stage } = job;
   const shoots = job.photographerId === memberId;
+  const isOnSite = shoots && stage === 'pending';
   const standsOut: Record<WorkPart, boolean> = {
     pin: job.lat !== null,
-    voice: job.voiceNotes.length > 0 || (shoots && stage === 'pending'),
+    voice: job.voiceNotes.length > 0 || isOnSite,
     reels: job.reelScripts.length > 0,
     sources: hasSources || (shoots && stage === 'shot'),
     edits: job.editTasks.length > 0 || stage === 'shot',
     finals: job.files.length > 0 || stage === 'invoiced',
     invoice: !!job.invoice || stage === 'edited',
   };
-  const isUnshot = stage === 'pending' || stage === 'cancelled';
+  const isInEditing = stage === 'shot' || job.editTasks.some(({ state }) => state !== 'done');
   const isUntimely: Partial<Record<WorkPart, boolean>> = {
     pin: stage !== 'pending',
-    sources: isUnshot && !shoots,
-    finals: isUnshot,
+    sources: !isOnSite && !isInEditing,
+    finals: stage === 'pending' || stage === 'cancelled',
   };
   const parts = ORDERS[stage].map((part) => ({ part, isQuiet: !standsOut[part] }));
   return [

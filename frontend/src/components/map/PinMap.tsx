@@ -1,6 +1,7 @@
 import { showPoint, type Point } from '@dormer/domain';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { useAppSelector } from '../../store/hooks';
 import { radius, space, usePalette } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
@@ -56,6 +57,7 @@ export function PinMap({ pin }: { pin: Point }) {
           </View>
         </View>
       )}
+      {page === undefined && <ActivityIndicator aria-label="Loading" style={styles.picture} />}
       {page === null && (
         <View style={styles.missing}>
           <Notice

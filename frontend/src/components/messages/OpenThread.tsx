@@ -1,4 +1,4 @@
-import { GENERAL_THREAD } from '@dormer/domain';
+import { GENERAL_THREAD, isTransient } from '@dormer/domain';
 import { StyleSheet } from 'react-native';
 import { useRead } from '../../hooks/useRead';
 import { useGo } from '../../navigation/screen';
@@ -6,6 +6,7 @@ import { space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 import { Button } from '../common/Button';
 import { Inline, Stack } from '../common/Stack';
+import { FailedState } from '../common/States';
 import { Txt } from '../common/Txt';
 import { Conversation } from './Conversation';
 
@@ -13,7 +14,8 @@ import { Conversation } from './Conversation';
 export function OpenThread({ threadId }: { threadId: string }) {
   const styles = useStyles();
   const go = useGo();
-  const thread = useRead('getThread', { threadId }).data;
+  const { data: thread, error, refetch } = useRead('getThread', { threadId });
+  if (error && !isTransient(error)) return <FailedState problem={error} onRetry={refetch} />;
   return (
     <Stack fill gap="none">
       <Inline spread style={styles.heading}>

@@ -5,6 +5,7 @@ import { useWaitingMoves } from '../../hooks/useMoves';
 import { useGo } from '../../navigation/screen';
 import { radius, space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
+import { Address } from '../common/Address';
 import { Fact } from '../common/Fact';
 import { Inline, Stack } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
@@ -54,7 +55,9 @@ function StopCard({ stop }: { stop: RouteStop }) {
         </Txt>
         <StagePill job={withMoves(stop)} />
       </Inline>
-      <Txt kind="label">{stop.address}</Txt>
+      <Txt kind="label">
+        <Address>{stop.address}</Address>
+      </Txt>
       <Fact icon="account-tie-outline">{stop.clientName}</Fact>
       {!!services && <Fact icon="tag-outline">{services}</Fact>}
       {!!stop.accessNotes && <Fact icon="key-outline">{stop.accessNotes}</Fact>}

@@ -17,7 +17,7 @@ export function OwnSection() {
       <Row
         leading={<Avatar name={member.name} />}
         title={member.name}
-        subtitle={`${ROLE_LABELS[member.role]} · ${member.email}`}
+        subtitle={`${ROLE_LABELS[member.role]}\n${member.email}`}
         onPress={() => setRenaming(true)}
       />
       <Row

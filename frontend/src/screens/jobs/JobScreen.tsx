@@ -1,8 +1,8 @@
 import { ConversationCard } from '../../components/booking/ConversationCard';
 import { Columns, Page } from '../../components/common/Page';
 import { Loaded } from '../../components/common/States';
-import { JobActions } from '../../components/jobs/JobActions';
 import { ClientCard, ServicesCard, StageHistoryCard } from '../../components/jobs/BookingCards';
+import { JobActions } from '../../components/jobs/JobActions';
 import { JobSummary } from '../../components/jobs/JobSummary';
 import { JobWork } from '../../components/jobs/JobWork';
 import { PinCard } from '../../components/map/PinCard';

@@ -1,18 +1,13 @@
-import { plural, showDuration } from '@dormer/domain';
+import type { Service } from '@dormer/domain';
 import { CreateButton } from '../../components/common/Button';
-import { Fact } from '../../components/common/Fact';
-import { ListCard } from '../../components/common/ListCard';
-import { Page } from '../../components/common/Page';
-import { Pill } from '../../components/common/Pill';
+import { Columns, Page } from '../../components/common/Page';
 import { EmptyState, Loaded } from '../../components/common/States';
-import { Txt } from '../../components/common/Txt';
+import { ServiceCard } from '../../components/settings/ServiceCard';
 import { usePermissions } from '../../hooks/useMembership';
-import { useMoney } from '../../hooks/useMoney';
 import { usePriceList } from '../../hooks/usePriceList';
 import type { ScreenProps } from '../../navigation/screen';
 
 export function PriceListScreen({ navigation }: ScreenProps<'PriceList'>) {
-  const money = useMoney();
   const add = {
     label: 'New service',
     disabled: !usePermissions().can('createService'),
@@ -21,48 +16,36 @@ export function PriceListScreen({ navigation }: ScreenProps<'PriceList'>) {
   return (
     <>
       <Loaded from={usePriceList()}>
-        {(services) => (
-          <Page>
-            {services.length === 0 && (
+        {(services) =>
+          services.length > 0 ? (
+            <Services services={services} />
+          ) : (
+            <Page>
               <EmptyState
                 icon="tag-outline"
                 title="No services yet"
                 message="Add what you sell, such as photos, drone or a floor plan."
                 action={{ ...add, label: 'Add a service' }}
               />
-            )}
-            {services.map(({ id, name, description, price, durationMin, tiers, addOn, active }) => (
-              <ListCard
-                key={id}
-                title={name}
-                subtitle={description}
-                onPress={() => navigation.navigate('ServiceForm', { id })}
-                footer={
-                  <>
-                    {active ? (
-                      <Pill
-                        label={addOn ? 'Add-on' : 'Main service'}
-                        tone={addOn ? 'accent' : 'info'}
-                      />
-                    ) : (
-                      <Pill label="Not offered" tone="neutral" />
-                    )}
-                    <Txt bold>{(tiers.length > 0 ? 'From ' : '') + money(price)}</Txt>
-                  </>
-                }
-              >
-                <Fact icon="clock-outline">
-                  {durationMin ? `${showDuration(durationMin)} on site` : 'No time on site'}
-                </Fact>
-                {tiers.length > 0 && (
-                  <Fact icon="floor-plan">{`${plural(tiers.length + 1, 'price')} by size`}</Fact>
-                )}
-              </ListCard>
-            ))}
-          </Page>
-        )}
+            </Page>
+          )
+        }
       </Loaded>
       <CreateButton {...add} />
     </>
+  );
+}
+
+function Services({ services }: { services: Service[] }) {
+  const cardsOf = (addOn: boolean) =>
+    services
+      .filter((service) => service.addOn === addOn)
+      .map((service) => <ServiceCard key={service.id} service={service} />);
+  const [main, addOns] = [cardsOf(false), cardsOf(true)];
+  if (main.length === 0 || addOns.length === 0) return <Page>{[...main, ...addOns]}</Page>;
+  return (
+    <Page width="wide">
+      <Columns main={main} side={addOns} />
+    </Page>
   );
 }
