@@ -1,10 +1,4 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, useTheme } from 'react-native-paper';
 
 export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48, huge: 64 } as const;
 export const radius = { field: 8, section: 12, card: 16, pill: 999 } as const;
@@ -75,16 +69,17 @@ const dark: Palette = {
   },
 };
 
-function themeOf(base: MD3Theme, palette: Palette) {
+function themeOf(palette: Palette, opposite: Palette) {
   const { card, text, primary, onFill, tones } = palette;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: palette === dark,
     palette,
     // Paper rounds a button by five times this.
     roundness: radius.section / 5,
     fonts: configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary,
       onPrimary: onFill,
       primaryContainer: tones.info.tint,
@@ -97,6 +92,9 @@ function themeOf(base: MD3Theme, palette: Palette) {
       onSurface: text,
       surfaceVariant: palette.well,
       onSurfaceVariant: palette.muted,
+      surfaceDisabled: `${text}1F`,
+      onSurfaceDisabled: `${text}61`,
+      inversePrimary: opposite.primary,
       inverseSurface: text,
       inverseOnSurface: card,
       outline: palette.border,
@@ -115,7 +113,7 @@ function themeOf(base: MD3Theme, palette: Palette) {
   };
 }
 
-export const lightTheme = themeOf(MD3LightTheme, light);
-export const darkTheme = themeOf(MD3DarkTheme, dark);
+export const lightTheme = themeOf(light, dark);
+export const darkTheme = themeOf(dark, light);
 
 export const usePalette = () => useTheme<typeof lightTheme>().palette;

@@ -1,4 +1,5 @@
-import { CURRENCIES, isTimeZone, showWhen } from '@dormer/domain';
+import { CURRENCIES, showWhen } from '@dormer/domain';
+import { isTimeZone } from '@dormer/domain/zones';
 import { getCalendars, getLocales } from 'expo-localization';
 
 export function deviceTimeZone() {

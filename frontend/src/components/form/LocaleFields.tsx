@@ -1,4 +1,5 @@
-import { CURRENCIES, timeZoneNames } from '@dormer/domain';
+import { CURRENCIES } from '@dormer/domain';
+import { timeZoneNames } from '@dormer/domain/zones';
 import { useMemo } from 'react';
 import type { FieldProps } from './field';
 import { ChoiceField } from './PickerField';

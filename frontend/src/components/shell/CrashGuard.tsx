@@ -1,8 +1,10 @@
 import { Component, type ContextType, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { ServicesContext } from '../../services/services';
-import { Page } from '../common/Page';
-import { Section } from '../common/Section';
+import { outdateAll } from '../../store/cache';
+import { useAppDispatch } from '../../store/hooks';
+import { themedStyles } from '../../styles/themedStyles';
+import { Stack } from '../common/Stack';
 import { EmptyState } from '../common/States';
 
 /** Keeps a crash to the part that crashed. The store, with any waiting changes, lives on. */
@@ -21,29 +23,39 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crash?: Err
   render() {
     const { crash } = this.state;
     if (!crash) return this.props.children;
-
-    // React never asks again for a screen whose script failed to load, as after an upgrade.
-    const needsReload = Platform.OS === 'web' && crash.name === 'AsyncRequireError';
-    return (
-      <Page width="narrow">
-        <Section>
-          <EmptyState
-            icon="emoticon-sad-outline"
-            tone="danger"
-            title={needsReload ? 'This screen did not load' : 'Something went wrong'}
-            message={
-              needsReload
-                ? 'Reload once you have a connection. Nothing is lost.'
-                : 'What you saved is safe, and so are changes that are still waiting.'
-            }
-            action={
-              needsReload
-                ? { label: 'Reload', onPress: () => window.location.reload() }
-                : { label: 'Try again', onPress: () => this.setState({ crash: undefined }) }
-            }
-          />
-        </Section>
-      </Page>
-    );
+    return <Crashed crash={crash} onRetry={() => this.setState({ crash: undefined })} />;
   }
 }
+
+function Crashed({ crash, onRetry }: { crash: Error; onRetry(): void }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+
+  function retryWithFreshData() {
+    dispatch(outdateAll());
+    onRetry();
+  }
+
+  // React never asks again for a screen whose script failed to load, as after an upgrade.
+  const needsReload = Platform.OS === 'web' && crash.name === 'AsyncRequireError';
+  const advice = needsReload
+    ? {
+        title: 'This screen did not load',
+        message: 'Reload once you have a connection. Nothing is lost.',
+        action: { label: 'Reload', onPress: () => window.location.reload() },
+      }
+    : {
+        title: 'Something went wrong',
+        message: 'What you saved is safe, and so are changes that are still waiting.',
+        action: { label: 'Try again', onPress: retryWithFreshData },
+      };
+  return (
+    <Stack fill style={styles.screen}>
+      <EmptyState icon="emoticon-sad-outline" tone="danger" {...advice} />
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  screen: { justifyContent: 'center', backgroundColor: palette.page },
+}));
