@@ -1,4 +1,4 @@
-import { instantAt, type JobDetail } from '@dormer/domain';
+import { day as plainDay, instantAt, type JobDetail } from '@dormer/domain';
 import { useState } from 'react';
 import { Loaded } from '../../components/common/States';
 import { JobForm, type JobValues } from '../../components/jobs/JobForm';
@@ -11,7 +11,7 @@ export function NewJobScreen({ navigation, route }: ScreenProps<'NewJob'>) {
   const { timeZone } = useMembership().company;
   const perform = usePerform();
   const { clientId = '', photographerId = null, day } = route.params ?? {};
-  const startAt = (day && instantAt(day, '09:00', timeZone)) || '';
+  const startAt = day && plainDay.safeParse(day).success ? instantAt(day, '09:00', timeZone) : '';
   return (
     <JobForm
       initial={{

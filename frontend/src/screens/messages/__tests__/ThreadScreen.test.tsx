@@ -15,6 +15,7 @@ function openGeneral(earlier = 0) {
 
   const app = openApp('/messages/general', {
     getMe: () => me,
+    getThread: () => ({ id: 'general', title: 'General', unread: 0, latest: null }),
     sendMessage: post,
     listMessages({ cursor = 'Infinity' }) {
       const items = messages.filter(({ number }) => number < Number(cursor)).slice(0, 3);
