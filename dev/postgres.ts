@@ -40,5 +40,15 @@ export async function createDevDatabase() {
 export async function createScratchDatabase() {
   const name = `dormer_scratch_${randomBytes(6).toString('hex')}`;
   await administer(`CREATE DATABASE ${name}`);
-  return { url: urlOf(name), drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`) };
+  return {
+    url: urlOf(name),
+    // Not WITH (FORCE), which fails for an ordinary user if autovacuum happens to be at work.
+    async drop() {
+      await administer(
+        'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
+        [name],
+      );
+      await administer(`DROP DATABASE ${name}`);
+    },
+  };
 }

@@ -14,7 +14,9 @@ export async function startProductionServer(env: Record<string, string>) {
     env: { ...env, LOG_LEVEL: 'info' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(child, 'exit');
+  const kill = () => child.kill('SIGKILL');
+  process.once('exit', kill);
+  const exited = once(child, 'exit').finally(() => process.off('exit', kill));
   const log: { level: string; message: string }[] = [];
   await new Promise((resolve, reject) => {
     void exited.then(() =>
