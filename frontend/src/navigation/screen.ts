@@ -14,13 +14,13 @@ export type ParamList = {
   Inbox: undefined;
   Schedule: { day?: string } | undefined;
   CalendarFeed: undefined;
-  EditQueue: undefined;
-  EditorDay: undefined;
+  EditQueue: { open?: string } | undefined;
+  EditorDay: { day?: string; open?: string } | undefined;
   Edit: { id: string };
-  Invoices: undefined;
+  Invoices: { open?: string } | undefined;
   Invoice: { id: string };
   InvoiceForm: { id: string };
-  Clients: undefined;
+  Clients: { open?: string } | undefined;
   Client: { id: string };
   Numbers: undefined;
   Threads: { open?: string } | undefined;

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { usePages, type PagedReading } from '../../hooks/useRead';
+import { useGo } from '../../navigation/screen';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chips';
 import { Inline } from '../common/Stack';
@@ -13,6 +14,7 @@ const PAGE_SIZE = 20;
 
 /** A client's jobs, imported ones included, or their invoices. The latest come first. */
 export function ClientHistory({ clientId }: { clientId: string }) {
+  const go = useGo();
   const [shown, show] = useState<(typeof LISTS)[number]>('Jobs');
   const filter = { clientId, limit: PAGE_SIZE };
   const jobs = usePages('listJobs', filter);
@@ -30,7 +32,13 @@ export function ClientHistory({ clientId }: { clientId: string }) {
         </Cards>
       ) : (
         <Cards from={invoices} none="No invoices yet. An invoice is created on its job.">
-          {(invoice) => <InvoiceListCard key={invoice.id} invoice={invoice} />}
+          {(invoice) => (
+            <InvoiceListCard
+              key={invoice.id}
+              invoice={invoice}
+              onPress={() => go.navigate('Invoice', { id: invoice.id })}
+            />
+          )}
         </Cards>
       )}
     </>

@@ -34,7 +34,11 @@ export function EditTasksCard({ job }: { job: JobDetail }) {
         }
       }
     >
-      {job.editTasks.length === 0 && <Txt muted>No editor has been given this job yet.</Txt>}
+      {job.editTasks.length === 0 && (
+        <Txt kind="small" muted>
+          No editor has been given this job yet.
+        </Txt>
+      )}
       {job.editTasks.map((task) => (
         <Row
           key={task.id}

@@ -1,4 +1,4 @@
-import { showWhen, showZone, type EditTask } from '@dormer/domain';
+import { isOwner, showWhen, showZone, type EditTask } from '@dormer/domain';
 import { useMembership } from '../../hooks/useMembership';
 import { useNow } from '../../hooks/useNow';
 import { deviceTimeNote } from '../../utils/device';
@@ -17,6 +17,7 @@ export function TaskFacts({ task }: { task: EditTask }) {
   const { member } = useMembership();
   const show = useBothZones();
   const { deadline, committedAt, completedAt, editorName, revisionFileName } = task;
+  const isMine = task.editorId === member.id;
   const isLate = deadline <= useNow() && !completedAt;
   return (
     <>
@@ -30,8 +31,8 @@ export function TaskFacts({ task }: { task: EditTask }) {
         <Fact icon="handshake-outline">{`Promised for ${show(committedAt)}`}</Fact>
       )}
       {completedAt && <Fact icon="check-circle-outline">{`Finished ${show(completedAt)}`}</Fact>}
-      {editorName && (
-        <Fact icon="account-edit-outline">{task.editorId === member.id ? 'You' : editorName}</Fact>
+      {editorName && (isOwner(member) || !isMine) && (
+        <Fact icon="account-edit-outline">{isMine ? 'You' : editorName}</Fact>
       )}
       {task.state === 'declined' && (
         <Fact icon="account-cancel-outline" tone="warning">

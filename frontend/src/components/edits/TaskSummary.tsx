@@ -1,13 +1,8 @@
 import type { EditTask, JobDetail } from '@dormer/domain';
-import { usePermissions } from '../../hooks/useMembership';
-import { usePerform } from '../../hooks/usePerform';
-import { useGo } from '../../navigation/screen';
-import { useConfirm } from '../common/Confirm';
 import { Fact } from '../common/Fact';
 import { Notice } from '../common/Notice';
 import { Section } from '../common/Section';
 import { Inline, Stack } from '../common/Stack';
-import { ActionTile, Tiles } from '../common/Tiles';
 import { Txt } from '../common/Txt';
 import { TaskActions } from './TaskActions';
 import { TaskFacts } from './TaskFacts';
@@ -39,44 +34,5 @@ export function TaskSummary({ task, job }: { task: EditTask; job: JobDetail }) {
         </Inline>
       )}
     </Section>
-  );
-}
-
-export function TaskTiles({ task, onRemoved }: { task: EditTask; onRemoved(): void }) {
-  const go = useGo();
-  const perform = usePerform();
-  const confirm = useConfirm();
-  const { may, can } = usePermissions();
-
-  async function remove() {
-    const question = {
-      title: 'Remove this edit?',
-      message: 'Its notes and deadline are deleted. Any finals stay on the job.',
-      action: 'Remove',
-    };
-    if (await confirm(question)) await perform('removeTask', { id: task.id }).then(onRemoved);
-  }
-
-  return (
-    <Tiles>
-      <ActionTile
-        icon="home-outline"
-        label="Open job"
-        onPress={() => go.navigate('Job', { id: task.jobId })}
-      />
-      <ActionTile
-        icon="message-text-outline"
-        label="Job chat"
-        onPress={() => go.navigate('Thread', { threadId: task.jobId })}
-      />
-      {may('removeTask') && (
-        <ActionTile
-          icon="delete-outline"
-          label="Remove edit"
-          disabled={!can('removeTask')}
-          onPress={remove}
-        />
-      )}
-    </Tiles>
   );
 }

@@ -1,27 +1,16 @@
 import type { EditTask } from '@dormer/domain';
-import { useState } from 'react';
+import { useOpenItem } from '../../hooks/useOpenItem';
 import type { Reading } from '../../hooks/useRead';
-import { useWidth } from '../../hooks/useWidth';
-import { useGo } from '../../navigation/screen';
 import { EmptyState } from '../common/States';
 import { TaskCard } from './TaskCard';
-import { TaskDetail } from './TaskDetail';
+import { TaskView } from './TaskView';
 
-/**
- * A list's cards, and the task that is open beside them at a desk. That starts as the first, and
- * stays put when live changes reorder the list. `view` names the list, so another starts afresh.
- */
-export function useOpenTask({ data: tasks = [] }: Reading<EditTask[]>, view: string) {
-  const go = useGo();
-  const { isDesk } = useWidth();
-  const [chosen, choose] = useState<{ view: string; id?: string }>();
-  const id = chosen?.view === view ? chosen.id : undefined;
-  if (chosen?.view !== view && tasks[0]) choose({ view, id: tasks[0].id });
-
-  const openNext = () => choose({ view, id: tasks.find((task) => task.id !== id)?.id });
+/** A list's cards, and the task that is open beside them at a desk. */
+export function useOpenTask(tasks: Reading<EditTask[]>, filter: string) {
+  const { openId, open, openAnother } = useOpenItem('Edit', tasks, filter);
   return {
-    detail: id ? (
-      <TaskDetail id={id} onRemoved={openNext} />
+    detail: openId ? (
+      <TaskView key={openId} id={openId} onRemoved={openAnother} />
     ) : (
       <EmptyState
         icon="image-edit-outline"
@@ -34,10 +23,8 @@ export function useOpenTask({ data: tasks = [] }: Reading<EditTask[]>, view: str
       <TaskCard
         key={task.id}
         task={task}
-        selected={isDesk && task.id === id}
-        onOpen={() =>
-          isDesk ? choose({ view, id: task.id }) : go.navigate('Edit', { id: task.id })
-        }
+        selected={task.id === openId}
+        onOpen={() => open(task.id)}
       />
     ),
   };

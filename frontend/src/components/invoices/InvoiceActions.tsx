@@ -1,9 +1,9 @@
 import { invoiceCanBe, isUnpaid, type InvoiceDetail } from '@dormer/domain';
-import { Linking } from 'react-native';
 import { useCopy } from '../../hooks/useCopy';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { usePerform, useToast } from '../../hooks/usePerform';
 import { useGo } from '../../navigation/screen';
+import { saveFile } from '../../services/files/saveFile';
 import { useConfirm } from '../common/Confirm';
 import { ActionTile, Tiles } from '../common/Tiles';
 
@@ -48,7 +48,7 @@ export function InvoiceActions({ invoice }: { invoice: InvoiceDetail }) {
       <ActionTile
         icon="file-download-outline"
         label="PDF"
-        onPress={() => Linking.openURL(invoice.pdfUrl)}
+        onPress={() => saveFile(invoice.pdfUrl)}
       />
       {isUnpaid(invoice) && (
         <ActionTile

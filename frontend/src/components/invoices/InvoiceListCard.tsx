@@ -1,6 +1,5 @@
 import type { Invoice } from '@dormer/domain';
 import { useMoney } from '../../hooks/useMoney';
-import { useGo } from '../../navigation/screen';
 import { Fact } from '../common/Fact';
 import { ListCard } from '../common/ListCard';
 import { Txt } from '../common/Txt';
@@ -10,19 +9,17 @@ import { InvoicePill } from './InvoicePill';
 interface Props {
   invoice: Invoice;
   selected?: boolean;
-  onPress?(): void;
+  onPress(): void;
 }
 
-/** Pressing it opens the invoice, unless `onPress` says otherwise. */
 export function InvoiceListCard({ invoice, selected, onPress }: Props) {
-  const go = useGo();
   const money = useMoney();
   return (
     <ListCard
       title={invoice.billedTo.name}
       subtitle={invoice.number ?? 'Not sent'}
       selected={selected}
-      onPress={onPress ?? (() => go.navigate('Invoice', { id: invoice.id }))}
+      onPress={onPress}
       footer={
         <>
           <InvoicePill invoice={invoice} />

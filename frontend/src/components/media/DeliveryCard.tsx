@@ -27,7 +27,7 @@ export function DeliveryCard({ job, gallery }: { job: JobDetail; gallery: JobGal
     };
     if (!(await confirm(question))) return;
     await perform('mailGallery', { id: job.id });
-    toast(`E-mailed ${job.clientName}.`);
+    toast(`E-mailed ${job.clientName}`);
   }
 
   return (

@@ -2,7 +2,7 @@ import { useState, type ComponentProps } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { usePermissions } from '../../hooks/useMembership';
-import { useWidth } from '../../hooks/useWidth';
+import { holdsToDrag } from './dragging';
 import { FinalTile } from './FinalTile';
 
 const HOLD_MS = 300;
@@ -16,9 +16,7 @@ interface Props extends ComponentProps<typeof FinalTile> {
   onDrop(places: number): void;
 }
 
-/** A tile that is dragged at a desk, and held and dragged elsewhere. */
 export function DraggableTile({ grid, onCarry, onDrop, onPress, ...tile }: Props) {
-  const { isDesk } = useWidth();
   const canMove = usePermissions().can('arrangeGallery');
   const [droppedAt, setDroppedAt] = useState(0);
 
@@ -37,7 +35,7 @@ export function DraggableTile({ grid, onCarry, onDrop, onPress, ...tile }: Props
 
   return (
     <GestureDetector
-      gesture={isDesk ? pan : pan.activateAfterLongPress(HOLD_MS)}
+      gesture={holdsToDrag() ? pan.activateAfterLongPress(HOLD_MS) : pan}
       touchAction="pan-y"
     >
       <View collapsable={false}>

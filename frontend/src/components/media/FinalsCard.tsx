@@ -17,7 +17,9 @@ export function FinalsCard({ job }: { job: JobDetail }) {
       {job.files.length > 0 ? (
         <Publishing job={job} />
       ) : (
-        <Txt muted>Finished photos, videos and floor plans appear here as they are uploaded.</Txt>
+        <Txt kind="small" muted>
+          Finished photos, videos and floor plans appear here as they are uploaded.
+        </Txt>
       )}
     </Section>
   );

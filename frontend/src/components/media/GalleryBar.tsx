@@ -1,12 +1,12 @@
 import { canBeCover, plural } from '@dormer/domain';
 import { usePermissions } from '../../hooks/useMembership';
-import { useWidth } from '../../hooks/useWidth';
 import { space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 import { Button, type Action } from '../common/Button';
 import { useConfirm } from '../common/Confirm';
 import { Inline } from '../common/Stack';
 import { Txt } from '../common/Txt';
+import { holdsToDrag } from './dragging';
 import { awaitsPublishing } from './Publishing';
 import type { Arranging } from './useArranging';
 import { useFinalActions } from './useFinalActions';
@@ -21,7 +21,6 @@ const SORT = {
 /** An owner's tools above the grid: selecting, and what can be done with the selection. */
 export function GalleryBar({ jobId, arranging }: { jobId: string; arranging: Arranging }) {
   const styles = useStyles();
-  const { isDesk } = useWidth();
   const { can } = usePermissions();
   const confirm = useConfirm();
   const actions = useFinalActions(jobId);
@@ -35,7 +34,7 @@ export function GalleryBar({ jobId, arranging }: { jobId: string; arranging: Arr
 
   const bars: Record<typeof mode, { text: string; buttons: Action[] }> = {
     viewing: {
-      text: isDesk ? 'Drag a file to reorder' : 'Hold to reorder',
+      text: holdsToDrag() ? 'Hold to reorder' : 'Drag to reorder',
       buttons: [
         {
           label: 'Sort by name',

@@ -6,6 +6,7 @@ import { radius, space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 import { Stack } from '../common/Stack';
 import { DraggableTile } from './DraggableTile';
+import { useStillWhile } from './dragging';
 import type { Arranging } from './useArranging';
 import { useViewer } from './useViewer';
 
@@ -28,6 +29,7 @@ export function GalleryGrid({ arranging, coverId, header, footer, empty }: Props
   const { view, viewer } = useViewer(files);
   const [width, setWidth] = useState(0);
   const [drag, setDrag] = useState<{ id: string; overId: string }>();
+  useStillWhile(!!drag);
   const columns = Math.max(Math.floor(width / TILE_WIDTH), 3);
   const isPartlyPublished = files.some(({ published }) => published);
 

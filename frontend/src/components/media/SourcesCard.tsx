@@ -34,7 +34,11 @@ export function SourcesCard({ job, downloadOnly }: Props) {
           onPress={() => go.navigate('Sources', { id: job.id })}
         />
       )}
-      {data && !sources && !uploads && <Txt muted>The photographer has not uploaded any yet.</Txt>}
+      {data && !sources && !uploads && (
+        <Txt kind="small" muted>
+          The photographer has not uploaded any yet.
+        </Txt>
+      )}
       {error && !data && (
         <Notice tone="neutral" action={{ label: 'Reload', onPress: refetch }}>
           The source files did not load.

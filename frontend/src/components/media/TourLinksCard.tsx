@@ -45,7 +45,11 @@ export function TourLinksCard({ jobId, links }: { jobId: string; links: TourLink
         }
       }
     >
-      {links.length === 0 && <Txt muted>Link a tour, and the client finds it in the gallery.</Txt>}
+      {links.length === 0 && (
+        <Txt kind="small" muted>
+          Link a tour, and the client finds it in the gallery.
+        </Txt>
+      )}
       {links.map((link, index) => (
         <Row
           key={index}

@@ -26,17 +26,17 @@ export function useFinalActions(jobId: string) {
       };
       if (!gallery?.mailedAt && !(await ask(question))) return;
       const { published, mailed } = await perform('publishFiles', these(files));
-      toast(`Published ${plural(published, 'file')}${mailed ? ' and e-mailed the client' : ''}.`);
+      toast(`Published ${plural(published, 'file')}${mailed ? ' and e-mailed the client' : ''}`);
     },
 
     async unpublish(files: MediaFile[]) {
       await perform('unpublishFiles', these(files));
-      toast(`The client can no longer see ${named(files)}.`);
+      toast(`The client can no longer see ${named(files)}`);
     },
 
     async makeCover({ id, name }: MediaFile) {
       await perform('arrangeGallery', { id: jobId, coverId: id });
-      toast(`${name} is the cover.`);
+      toast(`${name} is the cover`);
     },
 
     async remove(files: MediaFile[]) {

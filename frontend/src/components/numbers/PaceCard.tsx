@@ -4,9 +4,11 @@ import Svg, { Line } from 'react-native-svg';
 import { usePermissions } from '../../hooks/useMembership';
 import { useMoney } from '../../hooks/useMoney';
 import { usePalette } from '../../styles/theme';
+import type { Action } from '../common/Button';
 import { Chip } from '../common/Chips';
 import { Section } from '../common/Section';
 import { Inline } from '../common/Stack';
+import { EmptyState } from '../common/States';
 import { Txt } from '../common/Txt';
 import { GoalSheet } from './GoalSheet';
 import { GOAL_DASHES, PaceChart } from './PaceChart';
@@ -19,6 +21,30 @@ export function PaceCard({ figures }: { figures: Output<'getGoal'> }) {
   const [isSetting, setSetting] = useState(false);
   const { goal, paid, today } = figures;
 
+  const setGoal: Action = {
+    label: goal ? 'Change goal' : 'Set a goal',
+    icon: 'flag-outline',
+    disabled: !can('updateCompany'),
+    onPress: () => setSetting(true),
+  };
+  const sheet = isSetting && (
+    <GoalSheet key="goal" year={yearOf(today)} goal={goal} onClose={() => setSetting(false)} />
+  );
+
+  if (!goal && paid === 0) {
+    return (
+      <Section>
+        <EmptyState
+          icon="chart-line"
+          title={`What is your goal for ${yearOf(today)}?`}
+          message="Each paid invoice counts toward it, and a chart shows whether you are on pace."
+          action={setGoal}
+        />
+        {sheet}
+      </Section>
+    );
+  }
+
   const inWords = [
     `By ${showDay(today)}, clients have paid ${money(paid)} this year.`,
     goal
@@ -27,16 +53,7 @@ export function PaceCard({ figures }: { figures: Output<'getGoal'> }) {
   ].join(' ');
 
   return (
-    <Section
-      title="Pace"
-      icon="chart-line"
-      action={{
-        label: goal ? 'Change goal' : 'Set a goal',
-        icon: 'flag-outline',
-        disabled: !can('updateCompany'),
-        onPress: () => setSetting(true),
-      }}
-    >
+    <Section title="Pace" icon="chart-line" action={setGoal}>
       <Inline spread wrap>
         <Inline>
           <Chip label="So far" selected={until === 'month'} onPress={() => setUntil('month')} />
@@ -55,9 +72,7 @@ export function PaceCard({ figures }: { figures: Output<'getGoal'> }) {
       <Txt kind="small" muted>
         {inWords}
       </Txt>
-      {isSetting && (
-        <GoalSheet year={yearOf(today)} goal={goal} onClose={() => setSetting(false)} />
-      )}
+      {sheet}
     </Section>
   );
 }

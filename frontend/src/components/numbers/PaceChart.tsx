@@ -9,7 +9,12 @@ import { paceLayout, type ChartPoint } from './paceLayout';
 const HEIGHT = 260;
 const INSET = { top: 30, right: 12, bottom: 26, left: 44 };
 const LABEL_WIDTH = 46;
-const FONT = { fontSize: 12, fontFamily: Platform.select({ web: 'system-ui, sans-serif' }) };
+const FONT = {
+  fontSize: 12,
+  fontFamily: Platform.select({
+    web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif',
+  }),
+};
 
 export const GOAL_DASHES = '6 5';
 

@@ -36,7 +36,9 @@ export function ReelScriptsCard({ job }: { job: JobDetail }) {
       }
     >
       {job.reelScripts.length === 0 && (
-        <Txt muted>Answer four questions to get a hook and a shot list.</Txt>
+        <Txt kind="small" muted>
+          Answer four questions to get a hook and a shot list.
+        </Txt>
       )}
       {job.reelScripts.map((script) => (
         <SavedScript key={script.id} script={script} mayWrite={mayWrite} />

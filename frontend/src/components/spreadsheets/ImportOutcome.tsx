@@ -1,7 +1,7 @@
 import { plural, type ImportResult } from '@dormer/domain';
-import { Linking } from 'react-native';
 import { usePermissions } from '../../hooks/useMembership';
 import { useGo } from '../../navigation/screen';
+import { saveFile } from '../../services/files/saveFile';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Page } from '../common/Page';
@@ -66,7 +66,7 @@ export function ImportOutcome({ result, onRestart }: { result: ImportResult; onR
               icon="download"
               label="Download rejected rows"
               disabled={!can('downloadRejectedRows')}
-              onPress={() => Linking.openURL(rejectedUrl)}
+              onPress={() => saveFile(rejectedUrl)}
             />
           </Inline>
         </RejectedRows>

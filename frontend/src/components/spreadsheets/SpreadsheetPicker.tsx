@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { usePermissions } from '../../hooks/useMembership';
 import { usePerform } from '../../hooks/usePerform';
+import type { LocalFile } from '../../services/files/localFile';
 import { pickDocuments } from '../../services/files/pickFiles';
 import { uploadFile } from '../../services/files/uploadFile';
 import { useServices } from '../../services/services';
@@ -15,6 +16,7 @@ import { Row } from '../common/Row';
 import { Section } from '../common/Section';
 import { Touchable } from '../common/Touchable';
 import { Txt } from '../common/Txt';
+import { WindowDrop } from '../uploads/WindowDrop';
 
 export function SpreadsheetPicker({ onRead }: { onRead(file: Output<'startImport'>): void }) {
   const styles = useStyles();
@@ -24,10 +26,13 @@ export function SpreadsheetPicker({ onRead }: { onRead(file: Output<'startImport
   const perform = usePerform();
   const [{ reading, problem }, setStatus] = useState<{ reading?: string; problem?: string }>({});
 
-  async function choose() {
+  const disabled = !!reading || !can('startImport');
+
+  async function take(chosen: Promise<LocalFile[]>) {
     try {
-      const [file] = await pickDocuments({ multiple: false });
+      const [file, another] = await chosen;
       if (!file) return;
+      if (another) return setStatus({ problem: 'Import one file at a time.' });
       checkImportSize(file.bytes);
       setStatus({ reading: file.name });
       onRead(await perform('startImport', { fileKey: await uploadFile(api, file) }));
@@ -40,8 +45,8 @@ export function SpreadsheetPicker({ onRead }: { onRead(file: Output<'startImport
     <Page>
       <Section title="Bring in your clients and orders" icon="file-table-outline">
         <Touchable
-          disabled={!!reading || !can('startImport')}
-          onPress={() => void choose()}
+          disabled={disabled}
+          onPress={() => void take(pickDocuments({ multiple: false }))}
           style={styles.picker}
         >
           {reading ? (
@@ -56,6 +61,7 @@ export function SpreadsheetPicker({ onRead }: { onRead(file: Output<'startImport
             CSV, TSV or Excel (.xlsx), up to {plural(MAX_IMPORT_ROWS, 'row')}
           </Txt>
         </Touchable>
+        {!disabled && <WindowDrop label="Drop to preview" onDrop={(files) => void take(files)} />}
         {problem && <Notice tone="danger">{problem}</Notice>}
       </Section>
       <Section title="Good to know" icon="lightbulb-outline" rows>

@@ -1,11 +1,9 @@
 import { inNameOrder, problemOf, Refusal, type Problem } from '@dormer/domain';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { usePermissions } from '../../hooks/useMembership';
 import { useWidth } from '../../hooks/useWidth';
 import { useUploads } from '../../hooks/useUploads';
-import { receiveDrops } from '../../services/files/fileDrop';
 import type { LocalFile } from '../../services/files/localFile';
 import { pickDocuments, pickFromLibrary } from '../../services/files/pickFiles';
 import { useAppDispatch } from '../../store/hooks';
@@ -17,8 +15,8 @@ import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Inline, Stack } from '../common/Stack';
 import { Txt } from '../common/Txt';
-import { DropCurtain } from './DropCurtain';
 import { UploadRows } from './UploadRows';
+import { WindowDrop } from './WindowDrop';
 
 const ROWS_SHOWN = 5;
 
@@ -39,9 +37,7 @@ export function UploadZone({ target, noun, hint }: Props) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const disabled = !usePermissions().can(target.call, { offline: true });
-  const takesDrops = useIsFocused() && !disabled;
   const uploads = useUploads().filter((upload) => goesTo(upload, target));
-  const [isHovered, setHovered] = useState(false);
   const [problem, setProblem] = useState<Problem>();
   const { isPhone } = useWidth();
   const inBrowser = Platform.OS === 'web';
@@ -54,14 +50,9 @@ export function UploadZone({ target, noun, hint }: Props) {
     );
   }
 
-  const onDrop = useEffectEvent((files: Promise<LocalFile[]>) => take(files.then(inNameOrder)));
-  useEffect(() => {
-    if (takesDrops) return receiveDrops({ onHover: setHovered, onDrop });
-  }, [takesDrops]);
-
   return (
     <Stack gap="sm">
-      <Stack gap="sm" style={[styles.zone, isHovered && styles.hovered]}>
+      <Stack gap="sm" style={styles.zone}>
         <Inline wrap style={styles.buttons}>
           <Button
             kind="outlined"
@@ -105,7 +96,12 @@ export function UploadZone({ target, noun, hint }: Props) {
         </Notice>
       )}
       <UploadRows uploads={uploads} max={ROWS_SHOWN} />
-      {isHovered && <DropCurtain label={`Drop to upload as ${noun}`} />}
+      {!disabled && (
+        <WindowDrop
+          label={`Drop to upload as ${noun}`}
+          onDrop={(files) => void take(files.then(inNameOrder))}
+        />
+      )}
     </Stack>
   );
 }
@@ -118,7 +114,6 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.border,
     borderRadius: radius.section,
   },
-  hovered: { borderColor: palette.primary, backgroundColor: palette.tones.info.tint },
   buttons: { justifyContent: 'center' },
   hint: { textAlign: 'center' },
 }));

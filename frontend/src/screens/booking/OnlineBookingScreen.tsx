@@ -16,7 +16,7 @@ const schema = companySettings.pick({
   defaultDriveMin: true,
 });
 
-export default function OnlineBookingScreen({ navigation }: ScreenProps<'OnlineBooking'>) {
+export function OnlineBookingScreen({ navigation }: ScreenProps<'OnlineBooking'>) {
   const perform = usePerform();
   const toast = useToast();
   const draft = useDraft(schema, useMembership().company, async (values) => {

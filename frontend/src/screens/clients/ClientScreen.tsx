@@ -1,6 +1,6 @@
-import { ClientPage } from '../../components/clients/ClientPage';
+import { ClientView } from '../../components/clients/ClientView';
 import type { ScreenProps } from '../../navigation/screen';
 
-export default function ClientScreen({ route }: ScreenProps<'Client'>) {
-  return <ClientPage id={route.params.id} />;
+export function ClientScreen({ route }: ScreenProps<'Client'>) {
+  return <ClientView id={route.params.id} />;
 }

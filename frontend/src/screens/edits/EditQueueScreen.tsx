@@ -16,10 +16,11 @@ import { Txt } from '../../components/common/Txt';
 import { EditorLoads } from '../../components/edits/EditorLoads';
 import { useOpenTask } from '../../components/edits/useOpenTask';
 import { usePages, useRead } from '../../hooks/useRead';
+import type { ScreenProps } from '../../navigation/screen';
 
 const groupOf = (task?: EditTask) => task && taskGroupOf(task.state);
 
-export default function EditQueueScreen() {
+export function EditQueueScreen({ navigation }: ScreenProps<'EditQueue'>) {
   const [group, setGroup] = useState<TaskGroup>();
   const [editor, setEditor] = useState<EditorLoad>();
   const queue = useRead('getEditQueue', {}).data;
@@ -47,12 +48,13 @@ export default function EditQueueScreen() {
       )}
       empty={
         isFiltered ? (
-          <EmptyState icon="filter-outline" title="No edits here" message="Try another filter." />
+          <EmptyState icon="filter-outline" title="No edits match" message="Try another filter." />
         ) : (
           <EmptyState
             icon="image-check-outline"
             title="The queue is clear"
             message="To give an editor work, open a job and add an edit task."
+            action={{ label: 'Choose a job', onPress: () => navigation.navigate('Pipeline') }}
           />
         )
       }

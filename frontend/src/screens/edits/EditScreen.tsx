@@ -1,6 +1,6 @@
-import { TaskDetail } from '../../components/edits/TaskDetail';
+import { TaskView } from '../../components/edits/TaskView';
 import type { ScreenProps } from '../../navigation/screen';
 
-export default function EditScreen({ navigation, route }: ScreenProps<'Edit'>) {
-  return <TaskDetail id={route.params.id} onRemoved={navigation.goBack} />;
+export function EditScreen({ navigation, route }: ScreenProps<'Edit'>) {
+  return <TaskView id={route.params.id} onRemoved={navigation.goBack} />;
 }

@@ -1,5 +1,4 @@
-import { dayOf, showWeekday } from '@dormer/domain';
-import { useState } from 'react';
+import { day as plainDay, dayOf, showWeekday } from '@dormer/domain';
 import { DayPager } from '../../components/calendar/DayPager';
 import { Button } from '../../components/common/Button';
 import { ListBeside } from '../../components/common/Page';
@@ -9,12 +8,13 @@ import { useOpenTask } from '../../components/edits/useOpenTask';
 import { useMembership } from '../../hooks/useMembership';
 import { usePages, useRead } from '../../hooks/useRead';
 import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/screen';
 
-export default function EditorDayScreen() {
+export function EditorDayScreen({ navigation, route }: ScreenProps<'EditorDay'>) {
   const { member, company } = useMembership();
   const today = useToday();
-  const [picked, setDay] = useState<string>();
-  const day = picked ?? today;
+  const day = plainDay.catch(today).parse(route.params?.day);
+  const setDay = (picked: string) => navigation.setParams({ day: picked });
   const tasks = usePages('listTasks', { editorId: member.id, day });
   const { cardFor, detail } = useOpenTask(tasks, day);
 

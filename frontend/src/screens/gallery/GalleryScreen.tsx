@@ -2,7 +2,7 @@ import { isOwner, type JobDetail, type JobGallery } from '@dormer/domain';
 import { StyleSheet, View } from 'react-native';
 import { Page } from '../../components/common/Page';
 import { Section } from '../../components/common/Section';
-import { Inline, Stack } from '../../components/common/Stack';
+import { Inline } from '../../components/common/Stack';
 import { EmptyState, Loaded } from '../../components/common/States';
 import { DeliveryCard } from '../../components/media/DeliveryCard';
 import { GalleryBar } from '../../components/media/GalleryBar';
@@ -17,7 +17,7 @@ import { useRead } from '../../hooks/useRead';
 import { useWidth } from '../../hooks/useWidth';
 import type { ScreenProps } from '../../navigation/screen';
 
-export default function GalleryScreen({ route }: ScreenProps<'Gallery'>) {
+export function GalleryScreen({ route }: ScreenProps<'Gallery'>) {
   const { id } = route.params;
   const jobReading = useRead('getJob', { id });
   const galleryReading = useRead('getJobGallery', { id });
@@ -51,9 +51,9 @@ function Gallery({ job, gallery }: { job: JobDetail; gallery: JobGallery }) {
     </>
   );
   return (
-    <Inline fill gap="none" style={styles.panes}>
-      <Stack fill gap="none">
-        {owns && job.files.length > 0 && <GalleryBar jobId={job.id} arranging={arranging} />}
+    <>
+      {owns && job.files.length > 0 && <GalleryBar jobId={job.id} arranging={arranging} />}
+      <Inline fill gap="none" style={styles.panes}>
         <GalleryGrid
           arranging={arranging}
           coverId={gallery.coverId}
@@ -67,16 +67,16 @@ function Gallery({ job, gallery }: { job: JobDetail; gallery: JobGallery }) {
             />
           }
         />
-      </Stack>
-      {isDesk && (
-        <View style={styles.side}>
-          <Page>
-            {above}
-            {below}
-          </Page>
-        </View>
-      )}
-    </Inline>
+        {isDesk && (
+          <View style={styles.side}>
+            <Page>
+              {above}
+              {below}
+            </Page>
+          </View>
+        )}
+      </Inline>
+    </>
   );
 }
 

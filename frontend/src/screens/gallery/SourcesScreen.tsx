@@ -1,9 +1,10 @@
-import { runsShoot, showBytes, showWhen, type SourceFile } from '@dormer/domain';
-import { IconButton } from '../../components/common/Button';
+import { plural, runsShoot, showBytes, showWhen, type SourceFile } from '@dormer/domain';
+import { Button, IconButton } from '../../components/common/Button';
 import { useConfirm } from '../../components/common/Confirm';
 import { PagedList } from '../../components/common/PagedList';
 import { Row } from '../../components/common/Row';
 import { Section } from '../../components/common/Section';
+import { Inline } from '../../components/common/Stack';
 import { EmptyState } from '../../components/common/States';
 import { Txt } from '../../components/common/Txt';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
@@ -12,13 +13,14 @@ import { usePages, useRead } from '../../hooks/useRead';
 import type { ScreenProps } from '../../navigation/screen';
 import { saveFile } from '../../services/files/saveFile';
 
-export default function SourcesScreen({ route, navigation }: ScreenProps<'Sources'>) {
+export function SourcesScreen({ route, navigation }: ScreenProps<'Sources'>) {
   const { id } = route.params;
   const { member, company } = useMembership();
   const { can } = usePermissions();
   const perform = usePerform();
   const confirm = useConfirm();
   const job = useRead('getJob', { id }).data;
+  const all = useRead('getSourceSummary', { id }).data;
 
   async function remove({ id, name }: SourceFile) {
     const question = {
@@ -34,9 +36,18 @@ export default function SourcesScreen({ route, navigation }: ScreenProps<'Source
       from={usePages('listSources', { id })}
       header={
         job && (
-          <Txt kind="cardTitle" role="heading" aria-level={2}>
-            {job.address}
-          </Txt>
+          <Section title={job.address}>
+            {!!all?.count && (
+              <Inline wrap spread>
+                <Txt muted>{`${plural(all.count, 'file')} · ${showBytes(all.bytes)}`}</Txt>
+                <Button
+                  icon="download"
+                  label="Download all"
+                  onPress={() => saveFile(all.archiveUrl)}
+                />
+              </Inline>
+            )}
+          </Section>
         )
       }
       empty={

@@ -13,7 +13,7 @@ import { usePerform } from '../../hooks/usePerform';
 import { useRead } from '../../hooks/useRead';
 import { useGo, type ScreenProps } from '../../navigation/screen';
 
-export default function InvoiceFormScreen({ route }: ScreenProps<'InvoiceForm'>) {
+export function InvoiceFormScreen({ route }: ScreenProps<'InvoiceForm'>) {
   return (
     <Loaded from={useRead('getInvoice', { id: route.params.id })}>
       {(invoice) => <InvoiceForm invoice={invoice} />}

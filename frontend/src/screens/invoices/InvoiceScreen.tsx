@@ -1,6 +1,6 @@
 import { InvoiceView } from '../../components/invoices/InvoiceView';
 import type { ScreenProps } from '../../navigation/screen';
 
-export default function InvoiceScreen({ route }: ScreenProps<'Invoice'>) {
+export function InvoiceScreen({ route }: ScreenProps<'Invoice'>) {
   return <InvoiceView id={route.params.id} />;
 }

@@ -1,36 +1,39 @@
 import { INVOICE_STATE_LABELS, invoiceState, type InvoiceState } from '@dormer/domain';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Chip, ChipBar } from '../../components/common/Chips';
 import { ListBeside } from '../../components/common/Page';
 import { PagedList } from '../../components/common/PagedList';
-import { SearchBox } from '../../components/common/SearchBox';
-import { Stack } from '../../components/common/Stack';
 import { EmptyState } from '../../components/common/States';
+import { useListSearch } from '../../components/common/useListSearch';
 import { InvoiceListCard } from '../../components/invoices/InvoiceListCard';
 import { InvoiceView } from '../../components/invoices/InvoiceView';
 import { UnpaidTiles } from '../../components/invoices/UnpaidTiles';
-import { useDebounced } from '../../hooks/useDebounced';
+import { useOpenItem } from '../../hooks/useOpenItem';
 import { usePages } from '../../hooks/useRead';
-import { useWidth } from '../../hooks/useWidth';
 import type { ScreenProps } from '../../navigation/screen';
-import { space } from '../../styles/theme';
 
-export default function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>) {
-  const { isDesk } = useWidth();
-  const [search, setSearch] = useState('');
+const NONE_OPEN = (
+  <EmptyState
+    icon="receipt-text-outline"
+    tone="neutral"
+    title="No invoice is open"
+    message="An invoice’s lines, payment and reminders show here."
+  />
+);
+
+export function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>) {
+  const { q, searchBox } = useListSearch('Search number, client or address');
   const [state, setState] = useState<InvoiceState>();
-  const [openId, setOpenId] = useState<string>();
-  const q = useDebounced(search.trim()) || undefined;
   const invoices = usePages('listInvoices', { state, q }, { keepPrevious: true });
-
-  // Chosen once, so that a change in the list never swaps the invoice under the owner's hand.
-  const [newest] = invoices.data ?? [];
-  if (newest && !openId) setOpenId(newest.id);
+  const { openId, open } = useOpenItem('Invoice', invoices, `${state} ${q}`);
 
   const empty =
     state || q ? (
-      <EmptyState icon="magnify" title="No invoices match" message="Try another search or state." />
+      <EmptyState
+        icon="magnify"
+        title="No invoices match"
+        message="Try another search or filter."
+      />
     ) : (
       <EmptyState
         icon="receipt-text-outline"
@@ -41,10 +44,8 @@ export default function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>) 
     );
 
   const list = (
-    <Stack fill gap="xs">
-      <View style={styles.search}>
-        <SearchBox label="Search number, client or address" value={search} onChange={setSearch} />
-      </View>
+    <>
+      {searchBox}
       <ChipBar>
         {[undefined, ...invoiceState.options].map((option) => (
           <Chip
@@ -57,21 +58,22 @@ export default function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>) 
       </ChipBar>
       <PagedList
         from={invoices}
-        header={newest && <UnpaidTiles />}
+        header={invoices.data?.[0] && <UnpaidTiles />}
         empty={empty}
         renderItem={(invoice) => (
           <InvoiceListCard
             invoice={invoice}
-            selected={isDesk && invoice.id === openId}
-            onPress={isDesk ? () => setOpenId(invoice.id) : undefined}
+            selected={invoice.id === openId}
+            onPress={() => open(invoice.id)}
           />
         )}
       />
-    </Stack>
+    </>
   );
-  return <ListBeside list={list} detail={openId && <InvoiceView key={openId} id={openId} />} />;
+  return (
+    <ListBeside
+      list={list}
+      detail={openId ? <InvoiceView key={openId} id={openId} /> : NONE_OPEN}
+    />
+  );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.md, paddingTop: space.sm },
-});

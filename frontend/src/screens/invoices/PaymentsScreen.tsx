@@ -11,7 +11,7 @@ import type { ScreenProps } from '../../navigation/screen';
 
 const schema = paymentDetails.extend({ holdDownloads: companySettings.shape.holdDownloads });
 
-export default function PaymentsScreen({ navigation }: ScreenProps<'Payments'>) {
+export function PaymentsScreen({ navigation }: ScreenProps<'Payments'>) {
   const { company } = useMembership();
   const perform = usePerform();
   const toast = useToast();

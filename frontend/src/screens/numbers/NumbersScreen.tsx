@@ -10,7 +10,7 @@ import {
 import { PaceCard } from '../../components/numbers/PaceCard';
 import { useRead } from '../../hooks/useRead';
 
-export default function NumbersScreen() {
+export function NumbersScreen() {
   const progress = useRead('getGoal', {});
   const unpaid = useRead('getUnpaid', {});
   const year = useRead('getYearNumbers', {});

@@ -15,7 +15,7 @@ import type { Billing } from '../../services/billing';
 import { useServices } from '../../services/services';
 import { writeTo } from '../../utils/contact';
 
-export default function PlanScreen() {
+export function PlanScreen() {
   const { billing } = useServices();
   const { name, trialEndsAt, timeZone } = useMembership().company;
   const { plan, label } = usePlan();

@@ -10,7 +10,7 @@ import { useReelWriter } from '../../components/reel/useReelWriter';
 import { useRead } from '../../hooks/useRead';
 import type { ScreenProps } from '../../navigation/screen';
 
-export default function ReelWriterScreen({ route }: ScreenProps<'ReelWriter'>) {
+export function ReelWriterScreen({ route }: ScreenProps<'ReelWriter'>) {
   const { id, scriptId } = route.params;
   return (
     <Loaded from={useRead('getJob', { id })}>

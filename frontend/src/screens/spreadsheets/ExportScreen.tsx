@@ -1,5 +1,4 @@
 import { plural, type ExportKind } from '@dormer/domain';
-import { Linking } from 'react-native';
 import { Button } from '../../components/common/Button';
 import type { IconName } from '../../components/common/Icon';
 import { Page } from '../../components/common/Page';
@@ -9,6 +8,7 @@ import { Loaded } from '../../components/common/States';
 import { Txt } from '../../components/common/Txt';
 import { usePermissions } from '../../hooks/useMembership';
 import { useRead } from '../../hooks/useRead';
+import { saveFile } from '../../services/files/saveFile';
 
 const FILES: Record<ExportKind, { title: string; one: string; icon: IconName; holds: string }> = {
   clients: {
@@ -32,7 +32,7 @@ const FILES: Record<ExportKind, { title: string; one: string; icon: IconName; ho
   },
 };
 
-export default function ExportScreen() {
+export function ExportScreen() {
   const { can } = usePermissions();
   return (
     <Loaded from={useRead('listExports', {})}>
@@ -44,7 +44,9 @@ export default function ExportScreen() {
           </Txt>
           {items.map(({ kind, count, url }) => (
             <Section key={kind} title={FILES[kind].title} icon={FILES[kind].icon}>
-              <Txt muted>{FILES[kind].holds}</Txt>
+              <Txt kind="small" muted>
+                {FILES[kind].holds}
+              </Txt>
               <Inline spread wrap>
                 <Txt bold>{count > 0 ? plural(count, FILES[kind].one) : `No ${kind} yet`}</Txt>
                 <Button
@@ -52,7 +54,7 @@ export default function ExportScreen() {
                   label="Download"
                   description={`Download ${kind}`}
                   disabled={count === 0 || !can('downloadExport')}
-                  onPress={() => Linking.openURL(url)}
+                  onPress={() => saveFile(url)}
                 />
               </Inline>
             </Section>

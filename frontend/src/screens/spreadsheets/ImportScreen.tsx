@@ -4,7 +4,7 @@ import { ImportOutcome } from '../../components/spreadsheets/ImportOutcome';
 import { ImportReview } from '../../components/spreadsheets/ImportReview';
 import { SpreadsheetPicker } from '../../components/spreadsheets/SpreadsheetPicker';
 
-export default function ImportScreen() {
+export function ImportScreen() {
   const [{ file, result }, setStep] = useState<{
     file?: Output<'startImport'>;
     result?: ImportResult;

@@ -7,10 +7,11 @@ import { FinalsGrid } from '../media/FinalsGrid';
 import { SourcesCard } from '../media/SourcesCard';
 import { VoiceNoteList } from '../voice/VoiceNoteList';
 import { TaskFinalsCard } from './TaskFinalsCard';
-import { TaskSummary, TaskTiles } from './TaskSummary';
+import { TaskSummary } from './TaskSummary';
+import { TaskTiles } from './TaskTiles';
 
 /** A task with all that its editor needs: on a screen of its own, or beside a list. */
-export function TaskDetail({ id, onRemoved }: { id: string; onRemoved(): void }) {
+export function TaskView({ id, onRemoved }: { id: string; onRemoved(): void }) {
   const reading = useRead('getTask', { id });
   if (reading.error?.code === 'NOT_FOUND') {
     return (
@@ -22,9 +23,7 @@ export function TaskDetail({ id, onRemoved }: { id: string; onRemoved(): void })
     );
   }
   return (
-    <Loaded from={reading}>
-      {(task) => <TaskCards key={id} task={task} onRemoved={onRemoved} />}
-    </Loaded>
+    <Loaded from={reading}>{(task) => <TaskCards task={task} onRemoved={onRemoved} />}</Loaded>
   );
 }
 
@@ -34,6 +33,7 @@ function TaskCards({ task, onRemoved }: { task: EditTask; onRemoved(): void }) {
       {(job) => (
         <Page>
           <TaskSummary task={task} job={job} />
+          <TaskTiles task={task} onRemoved={onRemoved} />
           {task.revisionFileId && (
             <Section title="Photo to change" icon="image-refresh-outline">
               <FinalsGrid files={job.files.filter(({ id }) => id === task.revisionFileId)} />
@@ -46,7 +46,6 @@ function TaskCards({ task, onRemoved }: { task: EditTask; onRemoved(): void }) {
           )}
           <SourcesCard job={job} downloadOnly />
           <TaskFinalsCard task={task} job={job} />
-          <TaskTiles task={task} onRemoved={onRemoved} />
         </Page>
       )}
     </Loaded>

@@ -1,11 +1,11 @@
-import { plural, showMoney, type ClientDetail } from '@dormer/domain';
+import { plural, type ClientDetail } from '@dormer/domain';
 import { useState } from 'react';
-import { useMembership, usePermissions } from '../../hooks/useMembership';
+import { usePermissions } from '../../hooks/useMembership';
+import { useMoney } from '../../hooks/useMoney';
 import { useRead } from '../../hooks/useRead';
 import { useGo } from '../../navigation/screen';
 import { dial, writeTo } from '../../utils/contact';
 import { Avatar } from '../common/Avatar';
-import { IconButton } from '../common/Button';
 import { Fact } from '../common/Fact';
 import { Page } from '../common/Page';
 import { Section } from '../common/Section';
@@ -17,11 +17,11 @@ import { ClientContact } from './ClientContact';
 import { ClientHistory } from './ClientHistory';
 import { ClientSheet } from './ClientSheet';
 
-export function ClientPage({ id }: { id: string }) {
+export function ClientView({ id }: { id: string }) {
   return (
     <Loaded from={useRead('getClient', { id })}>
       {(client) => (
-        <Page key={id}>
+        <Page>
           <Summary client={client} />
           <Actions client={client} />
           <Figures client={client} />
@@ -33,24 +33,16 @@ export function ClientPage({ id }: { id: string }) {
 }
 
 function Summary({ client }: { client: ClientDetail }) {
-  const { can } = usePermissions();
-  const [isEditing, setEditing] = useState(false);
   const { name, brokerage, importedFrom, jobCount } = client;
   return (
     <Section>
       <Inline gap="md">
         <Avatar name={name} />
         <Stack fill>
-          <Txt kind="title" role="heading" aria-level={2} selectable>
+          <Txt kind="headline" role="heading" aria-level={2} selectable>
             {name}
           </Txt>
         </Stack>
-        <IconButton
-          icon="pencil-outline"
-          label="Edit client"
-          disabled={!can('updateClient')}
-          onPress={() => setEditing(true)}
-        />
       </Inline>
       <Stack gap="xs">
         {!!brokerage && <Fact icon="office-building-outline">{brokerage}</Fact>}
@@ -58,7 +50,6 @@ function Summary({ client }: { client: ClientDetail }) {
         <Fact icon="camera-outline">{plural(jobCount, 'shoot')}</Fact>
         {!!importedFrom && <Fact icon="file-table-outline">{`Imported from ${importedFrom}`}</Fact>}
       </Stack>
-      {isEditing && <ClientSheet client={client} onClose={() => setEditing(false)} />}
     </Section>
   );
 }
@@ -66,6 +57,7 @@ function Summary({ client }: { client: ClientDetail }) {
 function Actions({ client }: { client: ClientDetail }) {
   const go = useGo();
   const { can } = usePermissions();
+  const [isEditing, setEditing] = useState(false);
   const { id, email, phone } = client;
   return (
     <Tiles>
@@ -76,26 +68,32 @@ function Actions({ client }: { client: ClientDetail }) {
         onPress={() => go.navigate('NewJob', { clientId: id })}
       />
       {!!phone && <ActionTile icon="phone-outline" label="Call" onPress={() => dial(phone)} />}
-      <ActionTile icon="email-outline" label="Write" onPress={() => writeTo(email)} />
+      <ActionTile icon="email-outline" label="E-mail" onPress={() => writeTo(email)} />
+      <ActionTile
+        icon="pencil-outline"
+        label="Edit client"
+        disabled={!can('updateClient')}
+        onPress={() => setEditing(true)}
+      />
+      {isEditing && <ClientSheet client={client} onClose={() => setEditing(false)} />}
     </Tiles>
   );
 }
 
 function Figures({ client }: { client: ClientDetail }) {
-  const { currency } = useMembership().company;
+  const money = useMoney();
   const { lifetimeRevenue, importedRevenue, unpaid } = client;
-  const imported =
-    importedRevenue > 0 ? `, and ${showMoney(importedRevenue, currency)} of imported history` : '';
+  const imported = importedRevenue > 0 ? `, and ${money(importedRevenue)} of imported history` : '';
   return (
     <Tiles>
       <FigureTile
         label="Lifetime revenue"
-        value={showMoney(lifetimeRevenue, currency)}
+        value={money(lifetimeRevenue)}
         note={`Paid invoices${imported}`}
       />
       <FigureTile
-        label="Unpaid"
-        value={showMoney(unpaid, currency)}
+        label="Outstanding"
+        value={money(unpaid)}
         note="Sent and overdue invoices"
         tone={unpaid > 0 ? 'warning' : undefined}
       />

@@ -1,0 +1,39 @@
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useGo, type ParamList } from '../navigation/screen';
+import type { Reading } from './useRead';
+import { useWidth } from './useWidth';
+
+type ListRoute = RouteProp<ParamList, 'EditQueue' | 'EditorDay' | 'Invoices' | 'Clients'>;
+
+/**
+ * Opens a list's items: beside it at a desk, and on `screen` elsewhere. The first starts open, and
+ * stays so when live changes reorder the list. Another `filter` starts afresh.
+ */
+export function useOpenItem(
+  screen: 'Edit' | 'Invoice' | 'Client',
+  { data: items, isFetching }: Reading<{ id: string }[]>,
+  filter: string,
+) {
+  const go = useGo();
+  const { isDesk } = useWidth();
+  const inAddress = useRoute<ListRoute>().params?.open;
+  const [chosen, choose] = useState<{ filter: string; id?: string } | undefined>(
+    inAddress ? { filter, id: inAddress } : undefined,
+  );
+
+  const first = items?.[0];
+  if (chosen ? chosen.filter !== filter && items && !isFetching : first)
+    choose(first && { filter, id: first.id });
+
+  const openId = isDesk ? chosen?.id : undefined;
+  useEffect(() => {
+    if (openId !== inAddress) go.setParams({ open: openId });
+  }, [go, openId, inAddress]);
+
+  return {
+    openId,
+    open: (id: string) => (isDesk ? choose({ filter, id }) : go.navigate(screen, { id })),
+    openAnother: () => choose({ filter, id: items?.find(({ id }) => id !== openId)?.id }),
+  };
+}
