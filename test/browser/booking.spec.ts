@@ -82,6 +82,8 @@ test('a new client books by form on a phone, through a reload, then moves and ca
   await expect(column(page, 'Upcoming')).toContainText('Booked');
   await inspect(page, 'my-jobs');
   await page.getByRole('link', { name: '12 Oak St' }).click();
+  await expect(page.locator('[aria-current=step]')).toContainText('The shoot');
+  await inspect(page, 'portal-job');
   await press(page, 'Reschedule');
   await pickSlot(page, 6, '2:30');
   await inspect(page, 'reschedule');
@@ -167,7 +169,7 @@ test('an owner sets who flies the drone, the notice and the colour', async ({ op
   await page.getByRole('radio', { name: 'Teal' }).click();
   await inspect(page, 'booking-settings');
   await press(page, 'Save');
-  await expect(shown(page, 'Booking settings saved')).toBeVisible();
+  await expect(shown(page, 'Settings saved')).toBeVisible();
   expect(await studio.owner.call('getCompany')).toMatchObject({
     bookingNoticeHours: 12,
     brandColor: '#0F766E',

@@ -4,6 +4,7 @@ import { sentInvoice } from '../support/invoices';
 import { plainPhoto } from '../support/media';
 import { expect, inspect, PHONE, test } from './support/fixtures';
 import { button, card, fill, press, sheet, shown } from './support/steps';
+import { slideFinger } from './support/touch';
 
 async function publish(studio) {
   const photo = await plainPhoto({ width: 2400, height: 1600 });
@@ -27,7 +28,10 @@ test('a client downloads a photo at 1024 px and a selection, and asks for a chan
   studio,
 }) => {
   const { id } = await publish(studio);
-  const page = await open(studio.client, `/p/${studio.company.portalSlug}/jobs/${id}`);
+  const page = await open(studio.client, `/p/${studio.company.portalSlug}/jobs`);
+  const cover = page.getByRole('link', { name: '12 Oak St' }).locator('img');
+  await expect(cover).toHaveJSProperty('naturalWidth', 1024);
+  await cover.click();
   await press(page, /^Photo 1,/);
   await page.keyboard.press('ArrowRight');
   await expect(shown(page, '2 of 3')).toBeVisible();
@@ -74,16 +78,12 @@ test('an unbranded link names nobody, is watermarked until paid, and ends when r
   for (const name of ['Create link', 'Copy']) await press(card(client, 'Unbranded link'), name);
   await expect(shown(client, 'Link copied')).toBeVisible();
 
-  const visitor = await open(
-    null,
-    await client.evaluate(() => navigator.clipboard.readText()),
-    PHONE,
-  );
+  const visitor = await open(null, await client.evaluate(() => navigator.clipboard.readText()), {
+    ...PHONE,
+    hasTouch: true,
+  });
   await press(visitor, /^Photo 1,/);
-  await visitor.mouse.move(280, 280);
-  await visitor.mouse.down();
-  await visitor.mouse.move(120, 280, { steps: 5 });
-  await visitor.mouse.up();
+  await slideFinger(visitor, { x: 280, y: 280 }, { x: 120, y: 280 });
   await expect(shown(visitor, '2 of 3')).toBeVisible();
   const address = await sheet(visitor).getByRole('img').getAttribute('src');
   expect(await isWatermarked(await (await visitor.request.get(address)).body())).toBe(true);
@@ -104,9 +104,20 @@ test('an unbranded link names nobody, is watermarked until paid, and ends when r
   await expect(shown(visitor, /This gallery is not available/)).toBeVisible();
 });
 
-test('an owner makes a branded link, and revokes it', async ({ open, studio }) => {
+test('on a phone, an owner drags a photo, then makes a branded link and revokes it', async ({
+  open,
+  studio,
+}) => {
   const { id } = await publish(studio);
-  const page = await open(studio.owner, `/app/jobs/${id}/gallery`, PHONE);
+  const page = await open(studio.owner, `/app/jobs/${id}/gallery`, { ...PHONE, hasTouch: true });
+  await button(page, 'yard.jpg').tap({ trial: true });
+  const { x, y } = await button(page, 'yard.jpg').boundingBox();
+  // More up than across, which a browser would take for scrolling.
+  await slideFinger(page, { x: x + 10, y: y + 95 }, { x: x - 25, y: y + 10 }, { holdMs: 400 });
+  await expect
+    .poll(async () => (await studio.owner.call('getJob', { id })).files[1].name)
+    .toBe('yard.jpg');
+
   for (const verb of ['Create', 'Copy']) await press(page, `${verb} branded link`);
   await expect(shown(page, 'Branded link copied')).toBeVisible();
   await inspect(page, 'share-links');

@@ -15,6 +15,7 @@ import {
   sheet,
   shown,
 } from './support/steps';
+import { slideFinger } from './support/touch';
 
 const fivePmIn = (days: number) => instantAt(inDays(days), '17:00', 'America/New_York');
 
@@ -65,16 +66,18 @@ test('an editor in another zone moves through the days, commits, uploads and com
 }) => {
   const task = await assignEdit(studio, server, { deadline: fivePmIn(3), notes: 'Blue skies' });
   await addSource(studio.photographer, task.jobId);
-  const page = await open(studio.editor, '/app/my-edits', { ...PHONE, timezoneId: 'Asia/Manila' });
+  const page = await open(studio.editor, '/app/my-edits', {
+    ...PHONE,
+    hasTouch: true,
+    timezoneId: 'Asia/Manila',
+  });
   await expect(shown(page, 'Nothing due today')).toBeVisible();
 
-  await page.mouse.move(320, 600);
-  await page.mouse.down();
-  await page.mouse.move(60, 600, { steps: 20 });
-  await page.mouse.up();
+  await slideFinger(page, { x: 320, y: 600 }, { x: 60, y: 600 });
   await expect(shown(page, 'Nothing due this day')).toBeVisible();
   await page.keyboard.press('ArrowRight');
   await press(page, 'Next day');
+  await expect(page).toHaveURL(`/app/my-edits?day=${inDays(3)}`);
   await expect(shown(page, /5:00 PM E[SD]T\s+.* AM your time/)).toBeVisible();
   await inspect(page, 'editor-day');
 

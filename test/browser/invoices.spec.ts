@@ -65,7 +65,7 @@ test('a job is invoiced, the client says it is paid, and the owner marks it', as
 });
 
 test('a due date survives three saves on a device in Los Angeles', async ({ open, studio }) => {
-  await sentInvoice(studio, { dueAt: '2020-01-10' });
+  const late = await sentInvoice(studio, { dueAt: '2020-01-10' });
   const { id } = await draftInvoice(studio, { dueAt: '2027-06-15' });
   const page = await open(studio.owner, '/app/invoices', { timezoneId: 'America/Los_Angeles' });
   for (let saves = 0; saves < 3; saves++) {
@@ -77,6 +77,10 @@ test('a due date survives three saves on a device in Los Angeles', async ({ open
   }
 
   await press(page, /INV-0001/);
+  await expect(page).toHaveURL(`/app/invoices?open=${late.id}`);
+  await page.reload();
+  const [pdf] = await Promise.all([page.waitForEvent('download'), press(page, 'PDF')]);
+  expect(pdf.suggestedFilename()).toBe('Invoice INV-0001.pdf');
   await expect(card(page, 'Outstanding')).toContainText('$200.00');
   await inspect(page, 'invoices');
   await press(page, 'Overdue');
@@ -133,6 +137,9 @@ test('after the trial a new job is blocked under the read-only banner, until a p
   await expect(button(page, 'Subscribe')).toBeHidden();
   await inspect(page, 'plan');
   await press(page, 'Back');
+  const portal = await open(null, `/p/${portalSlug}`, PHONE);
+  await expect(shown(portal, 'Online booking is closed')).toBeVisible();
+  await inspect(portal, 'booking-closed');
 
   expect(await operate(server.env, 'plan', portalSlug, 'active')).toContain('now active');
   await expect(banner).toBeHidden();

@@ -8,11 +8,10 @@ import { dial, writeTo } from '../../utils/contact';
 import { Avatar } from '../common/Avatar';
 import { Fact } from '../common/Fact';
 import { Page } from '../common/Page';
-import { Section } from '../common/Section';
-import { Inline, Stack } from '../common/Stack';
+import { Stack } from '../common/Stack';
 import { Loaded } from '../common/States';
-import { ActionTile, FigureTile, Tiles } from '../common/Tiles';
-import { Txt } from '../common/Txt';
+import { SummaryCard } from '../common/SummaryCard';
+import { ActionTiles, FigureTile, Tiles } from '../common/Tiles';
 import { ClientContact } from './ClientContact';
 import { ClientHistory } from './ClientHistory';
 import { ClientSheet } from './ClientSheet';
@@ -35,22 +34,14 @@ export function ClientView({ id }: { id: string }) {
 function Summary({ client }: { client: ClientDetail }) {
   const { name, brokerage, importedFrom, jobCount } = client;
   return (
-    <Section>
-      <Inline gap="md">
-        <Avatar name={name} />
-        <Stack fill>
-          <Txt kind="headline" role="heading" aria-level={2} selectable>
-            {name}
-          </Txt>
-        </Stack>
-      </Inline>
+    <SummaryCard title={name} pill={<Avatar name={name} />}>
       <Stack gap="xs">
         {!!brokerage && <Fact icon="office-building-outline">{brokerage}</Fact>}
         <ClientContact client={client} />
         <Fact icon="camera-outline">{plural(jobCount, 'shoot')}</Fact>
         {!!importedFrom && <Fact icon="file-table-outline">{`Imported from ${importedFrom}`}</Fact>}
       </Stack>
-    </Section>
+    </SummaryCard>
   );
 }
 
@@ -60,23 +51,27 @@ function Actions({ client }: { client: ClientDetail }) {
   const [isEditing, setEditing] = useState(false);
   const { id, email, phone } = client;
   return (
-    <Tiles>
-      <ActionTile
-        icon="calendar-plus"
-        label="New job"
-        disabled={!can('createJob')}
-        onPress={() => go.navigate('NewJob', { clientId: id })}
-      />
-      {!!phone && <ActionTile icon="phone-outline" label="Call" onPress={() => dial(phone)} />}
-      <ActionTile icon="email-outline" label="E-mail" onPress={() => writeTo(email)} />
-      <ActionTile
-        icon="pencil-outline"
-        label="Edit client"
-        disabled={!can('updateClient')}
-        onPress={() => setEditing(true)}
+    <>
+      <ActionTiles
+        actions={[
+          {
+            icon: 'calendar-plus',
+            label: 'New job',
+            disabled: !can('createJob'),
+            onPress: () => go.navigate('NewJob', { clientId: id }),
+          },
+          !!phone && { icon: 'phone-outline', label: 'Call', onPress: () => dial(phone) },
+          { icon: 'email-outline', label: 'E-mail', onPress: () => writeTo(email) },
+          {
+            icon: 'pencil-outline',
+            label: 'Edit client',
+            disabled: !can('updateClient'),
+            onPress: () => setEditing(true),
+          },
+        ]}
       />
       {isEditing && <ClientSheet client={client} onClose={() => setEditing(false)} />}
-    </Tiles>
+    </>
   );
 }
 

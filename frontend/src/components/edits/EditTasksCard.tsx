@@ -1,12 +1,11 @@
-import { type EditTask, type JobDetail } from '@dormer/domain';
+import { showWhen, type EditTask, type JobDetail } from '@dormer/domain';
 import { useState } from 'react';
-import { usePermissions } from '../../hooks/useMembership';
+import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { useGo } from '../../navigation/screen';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
 import { Txt } from '../common/Txt';
 import { NewTaskSheet } from './AssignSheets';
-import { useBothZones } from './TaskFacts';
 import { TaskPill } from './TaskPill';
 
 const titleOf = ({ editorName, revisionFileName }: EditTask) =>
@@ -14,7 +13,7 @@ const titleOf = ({ editorName, revisionFileName }: EditTask) =>
 
 export function EditTasksCard({ job }: { job: JobDetail }) {
   const go = useGo();
-  const show = useBothZones();
+  const { timeZone } = useMembership().company;
   const { may, can } = usePermissions();
   const [isAdding, setAdding] = useState(false);
   const mayAdd = may('createTask') && job.stage !== 'cancelled';
@@ -43,7 +42,7 @@ export function EditTasksCard({ job }: { job: JobDetail }) {
         <Row
           key={task.id}
           title={titleOf(task)}
-          subtitle={`Due ${show(task.deadline)}`}
+          subtitle={`Due ${showWhen(task.deadline, timeZone)}`}
           trailing={<TaskPill task={task} />}
           onPress={() => go.navigate('Edit', { id: task.id })}
         />

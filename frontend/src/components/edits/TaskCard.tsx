@@ -1,5 +1,6 @@
 import { plural, type EditTask } from '@dormer/domain';
 import { useWidth } from '../../hooks/useWidth';
+import { Address } from '../common/Address';
 import { ListCard } from '../common/ListCard';
 import { Txt } from '../common/Txt';
 import { TaskActions } from './TaskActions';
@@ -17,8 +18,7 @@ export function TaskCard({ task, selected, onOpen }: Props) {
   const { isDesk } = useWidth();
   return (
     <ListCard
-      title={task.address}
-      subtitle={task.notes}
+      title={<Address>{task.address}</Address>}
       selected={selected}
       onPress={onOpen}
       actions={!isDesk && task.state !== 'done' && <TaskActions task={task} onUpload={onOpen} />}
@@ -33,6 +33,11 @@ export function TaskCard({ task, selected, onOpen }: Props) {
         </>
       }
     >
+      {!!task.notes && (
+        <Txt kind="small" numberOfLines={2}>
+          {task.notes}
+        </Txt>
+      )}
       <TaskFacts task={task} />
     </ListCard>
   );

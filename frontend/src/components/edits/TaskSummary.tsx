@@ -1,8 +1,9 @@
 import type { EditTask, JobDetail } from '@dormer/domain';
+import { Address } from '../common/Address';
 import { Fact } from '../common/Fact';
 import { Notice } from '../common/Notice';
-import { Section } from '../common/Section';
 import { Inline, Stack } from '../common/Stack';
+import { SummaryCard } from '../common/SummaryCard';
 import { Txt } from '../common/Txt';
 import { TaskActions } from './TaskActions';
 import { TaskFacts } from './TaskFacts';
@@ -11,13 +12,7 @@ import { TaskPill } from './TaskPill';
 export function TaskSummary({ task, job }: { task: EditTask; job: JobDetail }) {
   const isCancelled = job.stage === 'cancelled';
   return (
-    <Section>
-      <Inline spread top>
-        <Txt kind="headline" role="heading" aria-level={2} selectable>
-          {task.address}
-        </Txt>
-        <TaskPill task={task} />
-      </Inline>
+    <SummaryCard title={<Address>{task.address}</Address>} pill={<TaskPill task={task} />}>
       <Stack gap="xs">
         <TaskFacts task={task} />
         {job.lines.length > 0 && (
@@ -33,6 +28,6 @@ export function TaskSummary({ task, job }: { task: EditTask; job: JobDetail }) {
           <TaskActions task={task} />
         </Inline>
       )}
-    </Section>
+    </SummaryCard>
   );
 }

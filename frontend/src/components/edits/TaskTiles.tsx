@@ -3,7 +3,7 @@ import { usePermissions } from '../../hooks/useMembership';
 import { usePerform } from '../../hooks/usePerform';
 import { useGo } from '../../navigation/screen';
 import { useConfirm } from '../common/Confirm';
-import { ActionTile, Tiles } from '../common/Tiles';
+import { ActionTiles } from '../common/Tiles';
 
 export function TaskTiles({ task, onRemoved }: { task: EditTask; onRemoved(): void }) {
   const go = useGo();
@@ -21,25 +21,25 @@ export function TaskTiles({ task, onRemoved }: { task: EditTask; onRemoved(): vo
   }
 
   return (
-    <Tiles>
-      <ActionTile
-        icon="home-outline"
-        label="Open job"
-        onPress={() => go.navigate('Job', { id: task.jobId })}
-      />
-      <ActionTile
-        icon="message-text-outline"
-        label="Job chat"
-        onPress={() => go.navigate('Thread', { threadId: task.jobId })}
-      />
-      {may('removeTask') && (
-        <ActionTile
-          icon="delete-outline"
-          label="Remove edit"
-          disabled={!can('removeTask')}
-          onPress={remove}
-        />
-      )}
-    </Tiles>
+    <ActionTiles
+      actions={[
+        {
+          icon: 'home-outline',
+          label: 'Open job',
+          onPress: () => go.navigate('Job', { id: task.jobId }),
+        },
+        {
+          icon: 'message-text-outline',
+          label: 'Job chat',
+          onPress: () => go.navigate('Thread', { threadId: task.jobId }),
+        },
+        may('removeTask') && {
+          icon: 'delete-outline',
+          label: 'Remove edit',
+          disabled: !can('removeTask'),
+          onPress: remove,
+        },
+      ]}
+    />
   );
 }

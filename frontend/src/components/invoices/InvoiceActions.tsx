@@ -5,7 +5,7 @@ import { usePerform, useToast } from '../../hooks/usePerform';
 import { useGo } from '../../navigation/screen';
 import { saveFile } from '../../services/files/saveFile';
 import { useConfirm } from '../common/Confirm';
-import { ActionTile, Tiles } from '../common/Tiles';
+import { ActionTiles } from '../common/Tiles';
 
 const VOID = {
   title: 'Void this invoice?',
@@ -31,56 +31,51 @@ export function InvoiceActions({ invoice }: { invoice: InvoiceDetail }) {
   const { id } = invoice;
 
   async function resend() {
+    const question = {
+      title: `E-mail ${invoice.billedTo.name} again?`,
+      message: `The invoice and its PDF go to ${invoice.clientEmail}.`,
+      action: 'Send',
+      harmless: true,
+    };
+    if (!(await confirm(question))) return;
     await perform('resendInvoice', { id });
     toast(`On its way to ${invoice.clientEmail}`);
   }
 
   return (
-    <Tiles>
-      {invoiceCanBe('changed', invoice) && (
-        <ActionTile
-          icon="pencil-outline"
-          label="Edit draft"
-          disabled={!can('updateInvoice')}
-          onPress={() => go.navigate('InvoiceForm', { id })}
-        />
-      )}
-      <ActionTile
-        icon="file-download-outline"
-        label="PDF"
-        onPress={() => saveFile(invoice.pdfUrl)}
-      />
-      {isUnpaid(invoice) && (
-        <ActionTile
-          icon="link-variant"
-          label="Copy pay link"
-          onPress={() => copy(`${portalUrl}/invoices/${id}`, 'Pay link')}
-        />
-      )}
-      {invoiceCanBe('sent again', invoice) && (
-        <ActionTile
-          icon="email-sync-outline"
-          label="Send again"
-          disabled={!can('resendInvoice')}
-          onPress={resend}
-        />
-      )}
-      {invoiceCanBe('marked unpaid', invoice) && (
-        <ActionTile
-          icon="undo"
-          label="Undo payment"
-          disabled={!can('markInvoiceUnpaid')}
-          onPress={async () => (await confirm(UNDO)) && perform('markInvoiceUnpaid', { id })}
-        />
-      )}
-      {invoiceCanBe('voided', invoice) && (
-        <ActionTile
-          icon="cancel"
-          label="Void"
-          disabled={!can('voidInvoice')}
-          onPress={async () => (await confirm(VOID)) && perform('voidInvoice', { id })}
-        />
-      )}
-    </Tiles>
+    <ActionTiles
+      actions={[
+        invoiceCanBe('changed', invoice) && {
+          icon: 'pencil-outline',
+          label: 'Edit draft',
+          disabled: !can('updateInvoice'),
+          onPress: () => go.navigate('InvoiceForm', { id }),
+        },
+        { icon: 'file-download-outline', label: 'PDF', onPress: () => saveFile(invoice.pdfUrl) },
+        isUnpaid(invoice) && {
+          icon: 'link-variant',
+          label: 'Copy pay link',
+          onPress: () => copy(`${portalUrl}/invoices/${id}`, 'Pay link'),
+        },
+        invoiceCanBe('sent again', invoice) && {
+          icon: 'email-sync-outline',
+          label: 'E-mail again',
+          disabled: !can('resendInvoice'),
+          onPress: resend,
+        },
+        invoiceCanBe('marked unpaid', invoice) && {
+          icon: 'undo',
+          label: 'Undo payment',
+          disabled: !can('markInvoiceUnpaid'),
+          onPress: async () => (await confirm(UNDO)) && perform('markInvoiceUnpaid', { id }),
+        },
+        invoiceCanBe('voided', invoice) && {
+          icon: 'cancel',
+          label: 'Void',
+          disabled: !can('voidInvoice'),
+          onPress: async () => (await confirm(VOID)) && perform('voidInvoice', { id }),
+        },
+      ]}
+    />
   );
 }

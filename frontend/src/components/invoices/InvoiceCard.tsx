@@ -1,7 +1,7 @@
-import { invoiceTitle, problemOf, type JobDetail } from '@dormer/domain';
+import { invoiceTitle, type JobDetail } from '@dormer/domain';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { useMoney } from '../../hooks/useMoney';
-import { usePerform, useToast } from '../../hooks/usePerform';
+import { usePerform } from '../../hooks/usePerform';
 import { useGo } from '../../navigation/screen';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
@@ -19,6 +19,7 @@ export function InvoiceCard({ job }: { job: JobDetail }) {
   const { invoice } = job;
   if (!may('createInvoice')) return null;
 
+  const mayBeHeld = invoice ? invoice.state !== 'paid' : job.files.length > 0;
   const create = {
     label: 'Create invoice',
     icon: 'plus' as const,
@@ -45,7 +46,7 @@ export function InvoiceCard({ job }: { job: JobDetail }) {
           No invoice yet. It starts as a draft of this job’s services.
         </Txt>
       )}
-      <DownloadsField job={job} />
+      {mayBeHeld && <DownloadsField job={job} />}
     </Section>
   );
 }
@@ -54,7 +55,6 @@ function DownloadsField({ job: { id, updatedAt, holdDownloads } }: { job: JobDet
   const { company } = useMembership();
   const { can } = usePermissions();
   const perform = usePerform();
-  const toast = useToast();
   const labelOf = (isHeld: boolean) => (isHeld ? 'Held until paid' : 'Open before payment');
   return (
     <ChoiceField<boolean | null>
@@ -66,11 +66,7 @@ function DownloadsField({ job: { id, updatedAt, holdDownloads } }: { job: JobDet
       ]}
       value={holdDownloads}
       disabled={!can('updateJob')}
-      onChange={(picked) =>
-        perform('updateJob', { id, updatedAt, holdDownloads: picked }).catch((error: unknown) =>
-          toast(problemOf(error).message),
-        )
-      }
+      onChange={(picked) => perform('updateJob', { id, updatedAt, holdDownloads: picked })}
     />
   );
 }

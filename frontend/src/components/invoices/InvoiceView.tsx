@@ -15,6 +15,7 @@ import { Row } from '../common/Row';
 import { Section } from '../common/Section';
 import { Inline, Stack } from '../common/Stack';
 import { Loaded } from '../common/States';
+import { SummaryCard } from '../common/SummaryCard';
 import { Txt } from '../common/Txt';
 import { InvoiceActions } from './InvoiceActions';
 import { InvoiceFacts } from './InvoiceFacts';
@@ -43,24 +44,18 @@ export function InvoiceView({ id }: { id: string }) {
 function Summary({ invoice }: { invoice: InvoiceDetail }) {
   const money = useMoney();
   return (
-    <Section>
-      <Inline spread top>
-        <Stack fill gap="xs">
-          <Txt kind="cardTitle" role="heading" aria-level={2} selectable>
-            {invoiceTitle(invoice)}
-          </Txt>
-          <Txt kind="display">{money(invoice.total)}</Txt>
-        </Stack>
-        <InvoicePill invoice={invoice} />
-      </Inline>
+    <SummaryCard title={invoiceTitle(invoice)} pill={<InvoicePill invoice={invoice} />}>
       <Stack gap="xs">
         <Fact icon="account-tie-outline">{invoice.billedTo.name}</Fact>
         <InvoiceFacts invoice={invoice} />
         {invoice.paymentRef && <Fact icon="pound">{invoice.paymentRef}</Fact>}
       </Stack>
-      <SendInvoiceButton invoice={invoice} />
-      <MarkPaidButton invoice={invoice} />
-    </Section>
+      <Inline wrap spread>
+        <Txt kind="display">{money(invoice.total)}</Txt>
+        <SendInvoiceButton invoice={invoice} />
+        <MarkPaidButton invoice={invoice} />
+      </Inline>
+    </SummaryCard>
   );
 }
 

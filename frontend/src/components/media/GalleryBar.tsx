@@ -94,7 +94,6 @@ export function GalleryBar({ jobId, arranging }: { jobId: string; arranging: Arr
           {tools.map(draw)}
         </Inline>
       )}
-      {actions.question}
     </Inline>
   );
 }

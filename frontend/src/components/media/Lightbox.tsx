@@ -1,17 +1,16 @@
 import { showBytes, type MediaFile } from '@dormer/domain';
 import { Image } from 'expo-image';
 import { useEffect } from 'react';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { darkTheme, space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 import { IconButton } from '../common/Button';
+import { Layer } from '../common/Layer';
 import { Inline, Stack } from '../common/Stack';
 import { Swipe } from '../common/Swipe';
 import { Txt } from '../common/Txt';
-import { Toasts } from '../shell/Toasts';
 import { showClock } from '../voice/showClock';
 import { LightboxActions } from './LightboxActions';
 import { LightboxStage } from './LightboxStage';
@@ -57,7 +56,7 @@ export function Lightbox({ files, file, onView }: Props) {
   } as const;
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label="Viewer" onRequestClose={close}>
+    <Layer label="Viewer" onClose={close}>
       <ThemeProvider theme={darkTheme}>
         <GestureHandlerRootView
           style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
@@ -84,10 +83,9 @@ export function Lightbox({ files, file, onView }: Props) {
               <LightboxActions file={file} />
             </Inline>
           </Stack>
-          <Toasts />
         </GestureHandlerRootView>
       </ThemeProvider>
-    </Modal>
+    </Layer>
   );
 }
 

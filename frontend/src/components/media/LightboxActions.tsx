@@ -33,7 +33,6 @@ export function LightboxActions({ file }: { file: MediaFile }) {
           onPress={() => actions.remove([file])}
         />
       )}
-      {actions.question}
     </>
   );
 }

@@ -43,7 +43,6 @@ export function Publishing({ job }: { job: JobDetail }) {
           onPress={() => actions.publish(waiting)}
         />
       )}
-      {actions.question}
     </Inline>
   );
 }

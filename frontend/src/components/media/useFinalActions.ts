@@ -1,22 +1,20 @@
 import { plural, type MediaFile } from '@dormer/domain';
 import { usePerform, useToast } from '../../hooks/usePerform';
 import { useRead } from '../../hooks/useRead';
-import { useQuestion } from '../common/Confirm';
+import { useConfirm } from '../common/Confirm';
 
 const named = ([first, ...rest]: MediaFile[]) =>
   first && rest.length === 0 ? first.name : plural(rest.length + 1, 'file');
 
-/** What can be done to a job's finals, with the questions that go first. Draw `question`. */
+/** What can be done to a job's finals, with the questions that go first. */
 export function useFinalActions(jobId: string) {
   const perform = usePerform();
   const toast = useToast();
   const gallery = useRead('getJobGallery', { id: jobId }).data;
-  const { ask, sheet } = useQuestion();
+  const confirm = useConfirm();
   const these = (files: MediaFile[]) => ({ id: jobId, fileIds: files.map(({ id }) => id) });
 
   return {
-    question: sheet,
-
     async publish(files: MediaFile[]) {
       const question = {
         title: `Publish ${named(files)}?`,
@@ -24,7 +22,7 @@ export function useFinalActions(jobId: string) {
         action: 'Publish and e-mail',
         harmless: true,
       };
-      if (!gallery?.mailedAt && !(await ask(question))) return;
+      if (!gallery?.mailedAt && !(await confirm(question))) return;
       const { published, mailed } = await perform('publishFiles', these(files));
       toast(`Published ${plural(published, 'file')}${mailed ? ' and e-mailed the client' : ''}`);
     },
@@ -47,7 +45,7 @@ export function useFinalActions(jobId: string) {
           : 'This cannot be undone.',
         action: 'Delete',
       };
-      if (await ask(question)) await perform('removeFinals', these(files));
+      if (await confirm(question)) await perform('removeFinals', these(files));
     },
   };
 }

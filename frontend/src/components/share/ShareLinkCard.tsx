@@ -11,7 +11,7 @@ import { usePermissions } from '../../hooks/useMembership';
 import { usePerform } from '../../hooks/usePerform';
 import { useRead } from '../../hooks/useRead';
 import { Button } from '../common/Button';
-import { useQuestion } from '../common/Confirm';
+import { useConfirm } from '../common/Confirm';
 import { Section } from '../common/Section';
 import { Inline, Stack } from '../common/Stack';
 import { Loaded } from '../common/States';
@@ -49,12 +49,18 @@ function LinkOfForm({ jobId, form, link }: { jobId: string; form: ShareForm; lin
   const { can } = usePermissions();
   const perform = usePerform();
   const copy = useCopy();
-  const { ask, sheet } = useQuestion();
+  const confirm = useConfirm();
   const name = form.label.toLowerCase();
   const named = (verb: string) => ({ label: verb, description: `${verb} ${name}` });
 
   async function revoke(linkId: string) {
-    if (await ask({ title: `Revoke the ${name}?`, message: REVOKE_LINK_WARNING, action: 'Revoke' }))
+    if (
+      await confirm({
+        title: `Revoke the ${name}?`,
+        message: REVOKE_LINK_WARNING,
+        action: 'Revoke',
+      })
+    )
       await perform('revokeShareLink', { id: jobId, linkId });
   }
 
@@ -93,7 +99,6 @@ function LinkOfForm({ jobId, form, link }: { jobId: string; form: ShareForm; lin
           />
         </Inline>
       )}
-      {sheet}
     </Stack>
   );
 }

@@ -5,7 +5,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { cancelUploads, retryUploads } from '../../store/uploadQueue';
 import { hasFailed, isPaused, needsFile, type QueuedUpload } from '../../store/uploads.slice';
 import { Button } from '../common/Button';
-import { useQuestion } from '../common/Confirm';
+import { useConfirm } from '../common/Confirm';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
 import { UploadRows } from './UploadRows';
@@ -33,7 +33,7 @@ export function UploadTray() {
 
 function Tray({ uploads }: { uploads: QueuedUpload[] }) {
   const dispatch = useAppDispatch();
-  const { ask, sheet } = useQuestion();
+  const confirm = useConfirm();
   const [isOpen, setOpen] = useState(false);
   const stuck = uploads.filter(({ problem }) => problem);
 
@@ -44,7 +44,7 @@ function Tray({ uploads }: { uploads: QueuedUpload[] }) {
       action: 'Cancel uploads',
       dismiss: 'Keep them',
     };
-    if (await ask(question)) dispatch(cancelUploads(uploads));
+    if (await confirm(question)) dispatch(cancelUploads(uploads));
   }
 
   return (
@@ -71,7 +71,6 @@ function Tray({ uploads }: { uploads: QueuedUpload[] }) {
           }
         >
           <UploadRows uploads={uploads} max={ROWS_SHOWN} />
-          {sheet}
         </Sheet>
       )}
     </>

@@ -21,12 +21,25 @@ export function OnlineBookingScreen({ navigation }: ScreenProps<'OnlineBooking'>
   const toast = useToast();
   const draft = useDraft(schema, useMembership().company, async (values) => {
     await perform('updateCompany', values);
-    toast('Booking settings saved');
+    toast('Settings saved');
     navigation.goBack();
   });
 
   return (
-    <FormPage draft={draft} call="updateCompany" submitLabel="Save">
+    <FormPage
+      draft={draft}
+      call="updateCompany"
+      submitLabel="Save"
+      side={
+        <Section title="Your colour" icon="palette-outline">
+          <BrandColorField
+            label="Colour"
+            hint="For your portal and e-mails. It is darkened or lightened where text needs that."
+            {...draft.field('brandColor')}
+          />
+        </Section>
+      }
+    >
       <BookableCrew />
       <Section title="Times" icon="clock-outline">
         <NumberField
@@ -46,13 +59,6 @@ export function OnlineBookingScreen({ navigation }: ScreenProps<'OnlineBooking'>
           unit="min"
           hint="Left between two shoots when the distance is not known."
           {...draft.field('defaultDriveMin')}
-        />
-      </Section>
-      <Section title="Your colour" icon="palette-outline">
-        <BrandColorField
-          label="Colour"
-          hint="For your portal and e-mails. It is darkened or lightened where text needs that."
-          {...draft.field('brandColor')}
         />
       </Section>
     </FormPage>

@@ -42,19 +42,21 @@ function InvoiceForm({ invoice }: { invoice: Invoice }) {
       draft={draft}
       call="updateInvoice"
       submitLabel="Save draft"
+      side={
+        <Section title="Payment term" icon="calendar-clock-outline">
+          <SwitchField
+            label={`Due ${PAYMENT_TERM_DAYS} days after it is sent`}
+            value={dueAt === null}
+            onChange={(isUsual) => draft.set('dueAt', isUsual ? null : invoice.dueAt)}
+          />
+          {dueAt !== null && <DayField label="Due date" {...draft.field('dueAt')} />}
+        </Section>
+      }
       summary={<Txt bold>Total {money(totals.total)}</Txt>}
     >
       <Section title="Lines" icon="format-list-bulleted">
         <InvoiceLineFields draft={draft} />
         <TotalRows totals={totals} />
-      </Section>
-      <Section title="Payment term" icon="calendar-clock-outline">
-        <SwitchField
-          label={`Due ${PAYMENT_TERM_DAYS} days after it is sent`}
-          value={dueAt === null}
-          onChange={(isUsual) => draft.set('dueAt', isUsual ? null : invoice.dueAt)}
-        />
-        {dueAt !== null && <DayField label="Due date" {...draft.field('dueAt')} />}
       </Section>
     </FormPage>
   );
