@@ -1,5 +1,5 @@
 import { lazy, Suspense } from 'react';
-import { Route, Router, Switch } from 'wouter';
+import { Route, Router, Switch, type AroundNavHandler } from 'wouter';
 import { Frame } from './components/Frame';
 import { Loaded, Skeleton } from './components/States';
 import { useRead } from './hooks/useRead';
@@ -9,6 +9,12 @@ import { slug } from './services/api';
 
 const ClientPages = lazy(() => import('./pages/ClientPages'));
 const SharedGalleryPage = lazy(() => import('./pages/gallery/SharedGalleryPage'));
+
+// Only for links, so that Back returns to the same place in a list.
+const fromTheTop: AroundNavHandler = (navigate, to, options) => {
+  navigate(to, options);
+  window.scrollTo(0, 0);
+};
 
 export function Portal() {
   return (
@@ -27,7 +33,7 @@ function CompanySite() {
     <Loaded from={useRead('getStorefront', {})}>
       {(storefront) => (
         <StorefrontContext value={storefront}>
-          <Router base={`/p/${slug}`}>
+          <Router base={`/p/${slug}`} aroundNav={fromTheTop}>
             <Frame>
               <Switch>
                 <Route path="/" component={BookingPage} />

@@ -14,6 +14,7 @@
     justify-content: center;
     gap: 8px 24px;
     padding: 24px 16px;
+    text-align: center;
   }
 }
 
@@ -26,6 +27,7 @@
   padding: 0 16px;
   & nav {
     display: flex;
+    flex-wrap: wrap;
     @media (width < 768px) {
       order: 1;
       width: 100%;
@@ -62,6 +64,13 @@
   font-size: 1.125rem;
   font-weight: 700;
   text-decoration: none;
+  & span {
+    display: -webkit-box;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
+    overflow: hidden;
+    line-height: 1.2;
+  }
   /* Most logos are drawn for a white ground. */
   & img {
     max-width: 120px;

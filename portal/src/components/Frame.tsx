@@ -1,5 +1,5 @@
 import { mdiLogout } from '@mdi/js';
-import { Suspense, useEffect, type ReactNode } from 'react';
+import { Suspense, type ReactNode } from 'react';
 import { Link, useLocation } from 'wouter';
 import { useBrand } from '../hooks/useBrand';
 import { useClient } from '../hooks/useRead';
@@ -21,7 +21,6 @@ export function Frame({ children }: { children: ReactNode }) {
   const client = useClient().data;
   const [location] = useLocation();
   useBrand(brandColor);
-  useEffect(() => void window.scrollTo(0, 0), [location]);
 
   return (
     <div className={styles.frame}>
@@ -30,7 +29,7 @@ export function Frame({ children }: { children: ReactNode }) {
         <div className={styles.bar}>
           <Link href="/" className={`inline ${styles.brand}`}>
             {logoUrl && <img src={logoUrl} alt="" />}
-            {name}
+            <span>{name}</span>
           </Link>
           <nav>
             {PLACES.map(({ href, label }) => (
@@ -61,6 +60,7 @@ export function Frame({ children }: { children: ReactNode }) {
         <span>{name}</span>
         {contactEmail && <a href={`mailto:${contactEmail}`}>{contactEmail}</a>}
         {contactPhone && <a href={`tel:${contactPhone}`}>{contactPhone}</a>}
+        {client && <span>Signed in as {client.email}</span>}
       </footer>
     </div>
   );

@@ -19,7 +19,6 @@ export function Sheet({
     <dialog
       ref={showModal}
       aria-label={title}
-      closedby="any"
       className={styles.sheet}
       onClose={(event) => event.target === event.currentTarget && onClose()}
     >

@@ -7,6 +7,7 @@ import {
   type TaskGroup,
 } from '@dormer/domain';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Chip, ChipBar } from '../../components/common/Chips';
 import { ListBeside } from '../../components/common/Page';
 import { PagedList } from '../../components/common/PagedList';
@@ -17,6 +18,7 @@ import { EditorLoads } from '../../components/edits/EditorLoads';
 import { useOpenTask } from '../../components/edits/useOpenTask';
 import { usePages, useRead } from '../../hooks/useRead';
 import type { ScreenProps } from '../../navigation/screen';
+import { space } from '../../styles/theme';
 
 const groupOf = (task?: EditTask) => task && taskGroupOf(task.state);
 
@@ -62,7 +64,7 @@ export function EditQueueScreen({ navigation }: ScreenProps<'EditQueue'>) {
   );
 
   return (
-    <Stack fill gap="none">
+    <Stack fill gap="none" style={styles.screen}>
       <ChipBar>
         {editor && (
           <Chip selected icon="close" label={editor.name} onPress={() => setEditor(undefined)} />
@@ -82,3 +84,5 @@ export function EditQueueScreen({ navigation }: ScreenProps<'EditQueue'>) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ screen: { paddingTop: space.sm } });

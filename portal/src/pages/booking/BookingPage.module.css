@@ -53,9 +53,6 @@
   .quote .itemized {
     display: none;
   }
-  .total button {
-    flex: none;
-  }
 }
 
 @media (width >= 1024px) {

@@ -21,7 +21,7 @@ export function RunningQuote({ booking: { draft, filled, priced } }: { booking: 
         )}
       </div>
       {draft.problem && <Notice tone="danger">{draft.problem}</Notice>}
-      <div className={`inline spread ${styles.total}`}>
+      <div className={`inline wrap spread ${styles.total}`}>
         <p aria-live="polite">
           <strong>{showMoney(priced.quoteTotal, currency)}</strong>
           <span className="small muted">

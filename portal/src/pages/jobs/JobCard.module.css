@@ -18,6 +18,7 @@
 
 .leaf {
   flex: none;
+  align-self: start;
   width: 3rem;
   margin-right: 4px;
   padding: 6px 0;

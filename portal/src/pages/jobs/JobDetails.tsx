@@ -48,7 +48,7 @@ function Changes({ job }: { job: PortalJob }) {
 export function JobDetails({ job }: { job: PortalJob }) {
   return (
     <Section>
-      <div className="inline spread">
+      <div className="inline wrap spread">
         <h2>Your shoot</h2>
         <JobStatus status={job.status} />
       </div>
