@@ -4,7 +4,7 @@ import { sentInvoice } from '../support/invoices';
 import { plainPhoto } from '../support/media';
 import { expect, inspect, PHONE, test } from './support/fixtures';
 import { button, card, fill, press, sheet, shown } from './support/steps';
-import { slideFinger } from './support/touch';
+import { slideFinger } from './support/gestures';
 
 async function publish(studio) {
   const photo = await plainPhoto({ width: 2400, height: 1600 });

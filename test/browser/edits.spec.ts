@@ -15,7 +15,7 @@ import {
   sheet,
   shown,
 } from './support/steps';
-import { slideFinger } from './support/touch';
+import { slideFinger } from './support/gestures';
 
 const fivePmIn = (days: number) => instantAt(inDays(days), '17:00', 'America/New_York');
 

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { dropOnWindow } from './support/gestures';
 import { expect, inspect, PHONE, test } from './support/fixtures';
 import { button, card, choose, chooseFiles, fill, press, sheet, shown } from './support/steps';
 
@@ -53,11 +54,13 @@ test('an owner brings in order history, looks up the client, and takes it all ou
   studio,
 }) => {
   const page = await open(studio.owner, '/app/import');
-  await pick(page, 'orders.csv', [
+  await expect(button(page, /^Choose a spreadsheet/)).toBeEnabled();
+  const orders = [
     'Agent;Email;Property;Date;Charged',
     'Ida Brackwater;ida@example.com;12 Sample Lane;03/04/2020;$1,250.00',
     'Ida Brackwater;ida@example.com;7 Specimen Court;05/06/2020;$289.90',
-  ]);
+  ];
+  await dropOnWindow(page, 'orders.csv', Buffer.from(orders.join('\n')));
   await expect(button(page, 'Import')).toBeDisabled();
   await press(page, 'Day first: Apr 3, 2020');
   await choose(page, 'Charged', 'Amount');

@@ -1,4 +1,4 @@
-import { showMoney, type PortalJob, type PortalJobCard } from '@dormer/domain';
+import { showMoney, type PortalJobCard } from '@dormer/domain';
 import { mdiCalendarOutline, mdiCameraOutline, mdiHomeOutline, mdiImageEditOutline } from '@mdi/js';
 import { Address } from '../../components/Address';
 import { Icon } from '../../components/Icon';
@@ -8,42 +8,39 @@ import { dayOfMonthText, monthText, whenText } from '../../utils/dates';
 import styles from './JobCard.module.css';
 import { JobStatus } from './JobStatus';
 
-export function UpcomingJobCard({ job }: { job: PortalJob }) {
+/** A coming shoot leads with its day, and any other with its cover. */
+function Heading({ job: { address, status, startAt, coverUrl } }: { job: PortalJobCard }) {
   const { timeZone } = useStorefront();
-  return (
-    <>
+  if (status === 'booked') {
+    return (
       <div className="inline">
         <p aria-hidden className={styles.leaf}>
-          {monthText(job.startAt, timeZone)}
-          <strong>{dayOfMonthText(job.startAt, timeZone)}</strong>
+          {monthText(startAt, timeZone)}
+          <strong>{dayOfMonthText(startAt, timeZone)}</strong>
         </p>
-        <Address as="h3">{job.address}</Address>
+        <Address as="h3">{address}</Address>
       </div>
-      <JobFacts job={job} />
-    </>
-  );
-}
-
-export function PastJobCard({ job }: { job: PortalJobCard }) {
+    );
+  }
   return (
     <>
-      {job.coverUrl ? (
-        <img alt="" loading="lazy" src={job.coverUrl} className={styles.picture} />
+      {coverUrl ? (
+        <img alt="" loading="lazy" src={coverUrl} className={styles.picture} />
       ) : (
         <div className={styles.picture}>
-          <Icon path={job.status === 'editing' ? mdiImageEditOutline : mdiHomeOutline} size={48} />
+          <Icon path={status === 'editing' ? mdiImageEditOutline : mdiHomeOutline} size={48} />
         </div>
       )}
-      <Address as="h3">{job.address}</Address>
-      <JobFacts job={job} />
+      <Address as="h3">{address}</Address>
     </>
   );
 }
 
-function JobFacts({ job }: { job: PortalJob }) {
+export function JobCard({ job }: { job: PortalJobCard }) {
   const { timeZone, currency } = useStorefront();
   return (
     <>
+      <Heading job={job} />
       <Fact icon={mdiCalendarOutline}>{whenText(job.startAt, timeZone)}</Fact>
       {job.lines.length > 0 && (
         <Fact icon={mdiCameraOutline}>{job.lines.map(({ name }) => name).join(', ')}</Fact>

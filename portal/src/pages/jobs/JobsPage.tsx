@@ -6,7 +6,7 @@ import { EmptyState, Loaded } from '../../components/States';
 import { Page } from '../../components/Surfaces';
 import { usePages } from '../../hooks/useRead';
 import { useStorefront } from '../../hooks/useStorefront';
-import { PastJobCard, UpcomingJobCard } from './JobCard';
+import { JobCard } from './JobCard';
 
 const linkOf = ({ id }: PortalJobCard) => `/jobs/${id}`;
 
@@ -27,11 +27,11 @@ export function JobsPage() {
       {!hasNone && book}
     </div>
   );
-  const list = (title: string, from: typeof past, Card: typeof PastJobCard, empty: string) => (
+  const list = (title: string, from: typeof past, empty: string) => (
     <section aria-label={title} className="stack">
       <h2 className="muted">{title}</h2>
       <CardList from={from} linkOf={linkOf} empty={<p className="muted">{empty}</p>}>
-        {(job) => <Card job={job} />}
+        {(job) => <JobCard job={job} />}
       </CardList>
     </section>
   );
@@ -50,8 +50,8 @@ export function JobsPage() {
             </EmptyState>
           ) : (
             <>
-              {list('Upcoming', upcoming, UpcomingJobCard, 'You have no shoots coming up.')}
-              {list('Past', past, PastJobCard, 'Finished shoots and their photos will be here.')}
+              {list('Upcoming', upcoming, 'You have no shoots coming up.')}
+              {list('Past', past, 'Finished shoots and their photos will be here.')}
             </>
           )
         }

@@ -1,4 +1,5 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import { shown } from './steps';
 
 type Point = { x: number; y: number };
 
@@ -17,4 +18,18 @@ export async function slideFinger(page: Page, from: Point, to: Point, { holdMs =
     await touch('touchMove', { x: along('x'), y: along('y') });
   }
   await touch('touchEnd');
+}
+
+export async function dropOnWindow(page: Page, name: string, content: Buffer) {
+  const dataTransfer = await page.evaluateHandle(
+    ({ name, bytes }) => {
+      const transfer = new DataTransfer();
+      transfer.items.add(new File([Uint8Array.from(bytes, (byte) => byte.charCodeAt(0))], name));
+      return transfer;
+    },
+    { name, bytes: content.toString('latin1') },
+  );
+  await page.dispatchEvent('body', 'dragover', { dataTransfer });
+  await expect(shown(page, /^Drop to /)).toBeVisible();
+  await page.dispatchEvent('body', 'drop', { dataTransfer });
 }
