@@ -139,6 +139,7 @@ test('a device that was offline shows the move and each message once, in order',
   await expect(desk.getByRole('tab', { name: 'Messages, 1 unread' })).toBeVisible();
   await inspect(desk, 'threads');
   await press(desk, /^12 Oak St/);
+  await expect(desk).toHaveURL(`/app/messages?open=${job.id}`);
   await expect(desk.getByRole('article')).toHaveText([/The side gate was locked/]);
   await expect(desk.getByRole('tab', { name: 'Messages', exact: true })).toBeVisible();
 });

@@ -150,6 +150,10 @@ test('the job form names a clash, keeps what was typed, and asks before discardi
   await press(page, 'Create job');
   await expect(shown(page, 'Lockbox 4417')).toBeVisible();
   await inspect(page, 'job');
+  await press(page, 'Copy address');
+  await press(page, 'Assign crew');
+  await expect(shown(sheet(page), 'Address copied')).toBeVisible();
+  await press(sheet(page), 'Close');
 
   await press(page, 'Edit job');
   await fill(page, { Address: '9 Birch Ct', Duration: '90' });

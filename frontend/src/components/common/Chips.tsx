@@ -52,6 +52,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.pill,
   },
   chip: {
+    justifyContent: 'center',
     paddingHorizontal: 14,
     paddingVertical: 7,
     borderRadius: radius.pill,

@@ -1,7 +1,7 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
 import { openLayers, useOpenLayers } from '../../hooks/useLayers';
 import { Button } from './Button';
-import { QuestionContext } from './Layer';
+import { QuestionContext, untilLayerIsGone } from './Layer';
 import { Sheet } from './Sheet';
 import { Txt } from './Txt';
 
@@ -31,15 +31,16 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
     [],
   );
 
-  function answer(yes: boolean) {
+  async function answer(yes: boolean) {
     setAsked(undefined);
+    await untilLayerIsGone();
     asked?.resolve(yes);
   }
 
   const sheet = asked && (
     <Sheet
       title={asked.title}
-      onClose={() => answer(false)}
+      onClose={() => void answer(false)}
       footer={
         <>
           <Button kind="text" label={asked.dismiss ?? 'Not now'} onPress={() => answer(false)} />

@@ -1,10 +1,17 @@
 import { createContext, use, type ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { useOwnLayer } from '../../hooks/useLayers';
 import { Toasts } from '../shell/Toasts';
 
 /** The open question, and the layer to draw it in: iOS shows a second modal only inside the first. */
 export const QuestionContext = createContext<{ layer?: string; sheet?: ReactNode }>({});
+
+const CLOSING_MS = 150;
+
+/** While iOS takes one modal down, it ignores a request to open or close another. */
+export async function untilLayerIsGone() {
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, CLOSING_MS));
+}
 
 interface Props {
   label: string;

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { usePress } from '../../hooks/usePerform';
 import { radius, space, usePalette } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
+import { untilLayerIsGone } from './Layer';
 import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
 import { Stack } from './Stack';
@@ -78,8 +79,9 @@ export function OptionSheet<T>({ title, options, value, onPick, onClose }: Props
             key={index}
             {...option}
             selected={option.value === value}
-            onPress={() => {
+            onPress={async () => {
               onClose();
+              await untilLayerIsGone();
               return onPick(option.value);
             }}
           />

@@ -5,7 +5,7 @@ import { maxWidth, space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 import { Inline, Stack } from './Stack';
 
-export type PageWidth = keyof typeof maxWidth;
+type PageWidth = keyof typeof maxWidth;
 
 export const centred = (width: PageWidth) =>
   ({ width: '100%', maxWidth: maxWidth[width], alignSelf: 'center' }) as const;

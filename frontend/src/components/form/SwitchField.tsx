@@ -1,4 +1,4 @@
-import { StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 import { radius, space, usePalette } from '../../styles/theme';
 import { Icon } from '../common/Icon';
 import { Inline, Stack } from '../common/Stack';
@@ -12,10 +12,16 @@ export function SwitchField({ label, value, onChange, disabled, ...note }: Field
   const thumb = { thumbColor: palette.onHeader, activeThumbColor: palette.onHeader };
   return (
     <Inline gap="md" style={styles.row}>
-      <Stack fill gap="none">
+      {/* The switch alone is too small for a thumb. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => disabled || onChange(!value)}
+        style={styles.words}
+      >
         <Txt>{label}</Txt>
         <FieldNote {...note} />
-      </Stack>
+      </Pressable>
       <Switch
         {...thumb}
         aria-label={label}
@@ -63,5 +69,6 @@ export function CheckField({
 
 const styles = StyleSheet.create({
   row: { minHeight: space.xxl, paddingVertical: space.xs },
+  words: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   check: { borderRadius: radius.field },
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../common/Button';
 import { Chip } from '../common/Chips';
 import { Sheet } from '../common/Sheet';
@@ -30,8 +31,8 @@ export function TimeSheet({ title, value, onPick, onClose }: Props) {
   const [hour, setHour] = useState(value.slice(0, 2));
   const [minute, setMinute] = useState(value.slice(3));
   const parts = [
-    { name: 'Hour', options: HOURS, chosen: hour, choose: setHour },
-    { name: 'Minute', options: MINUTES, chosen: minute, choose: setMinute },
+    { name: 'Hour', options: HOURS, chosen: hour, choose: setHour, across: 4 },
+    { name: 'Minute', options: MINUTES, chosen: minute, choose: setMinute, across: 6 },
   ];
 
   function done() {
@@ -41,19 +42,23 @@ export function TimeSheet({ title, value, onPick, onClose }: Props) {
 
   return (
     <Sheet title={title} onClose={onClose} footer={<Button label="Set time" onPress={done} />}>
-      {parts.map(({ name, options, chosen, choose }) => (
+      {parts.map(({ name, options, chosen, choose, across }) => (
         <Stack key={name} gap="xs" role="group" aria-label={name}>
           <Txt kind="small" muted>
             {name}
           </Txt>
-          <Inline wrap gap="xs">
+          <Inline wrap gap="none">
             {options.map((option) => (
-              <Chip
+              <View
                 key={option.value}
-                label={option.label}
-                selected={option.value === chosen}
-                onPress={() => choose(option.value)}
-              />
+                style={[styles.cell, { minWidth: `${Math.floor(100 / across) - 1}%` }]}
+              >
+                <Chip
+                  label={option.label}
+                  selected={option.value === chosen}
+                  onPress={() => choose(option.value)}
+                />
+              </View>
             ))}
           </Inline>
         </Stack>
@@ -61,3 +66,5 @@ export function TimeSheet({ title, value, onPick, onClose }: Props) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ cell: { flexGrow: 1, paddingHorizontal: 2 } });

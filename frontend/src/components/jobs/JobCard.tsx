@@ -3,7 +3,7 @@ import { useMembership } from '../../hooks/useMembership';
 import { useMoney } from '../../hooks/useMoney';
 import { useNow } from '../../hooks/useNow';
 import { useGo } from '../../navigation/screen';
-import { Address } from '../common/Address';
+import { addressTitles } from '../../utils/addressTitles';
 import type { Action } from '../common/Button';
 import { Fact } from '../common/Fact';
 import { ListCard } from '../common/ListCard';
@@ -34,7 +34,7 @@ export function JobCard({ job, menu, onPress }: { job: Job; menu?: Action; onPre
   const money = useMoney();
   return (
     <ListCard
-      title={<Address>{job.address}</Address>}
+      {...addressTitles(job.address)}
       menu={menu}
       onPress={onPress ?? (() => go.navigate('Job', { id: job.id }))}
       footer={

@@ -2,7 +2,7 @@ import { isOwner, nextStage, showDuration, showSqft, type JobDetail } from '@dor
 import { useState } from 'react';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { useMoveJob } from '../../hooks/useMoves';
-import { Address } from '../common/Address';
+import { addressTitles } from '../../utils/addressTitles';
 import { Button } from '../common/Button';
 import { Fact } from '../common/Fact';
 import { Notice } from '../common/Notice';
@@ -14,7 +14,7 @@ import { StagePill } from './StagePill';
 
 export function JobSummary({ job }: { job: JobDetail }) {
   return (
-    <SummaryCard title={<Address>{job.address}</Address>} pill={<StagePill job={job} />}>
+    <SummaryCard {...addressTitles(job.address)} pill={<StagePill job={job} />}>
       <Stack gap="xs">
         <Fact icon="calendar-clock-outline">{`${useShootTime(job)} · ${showDuration(job.durationMin)}`}</Fact>
         <Fact icon="account-tie-outline">{job.clientName}</Fact>

@@ -2,7 +2,7 @@ import type { JobDetail, Stage } from '@dormer/domain';
 
 export type WorkPart = 'pin' | 'voice' | 'reels' | 'sources' | 'edits' | 'finals' | 'invoice';
 
-const ON_SITE: WorkPart[] = ['pin', 'voice', 'reels', 'sources', 'edits', 'finals', 'invoice'];
+const ON_SITE: WorkPart[] = ['voice', 'pin', 'reels', 'sources', 'edits', 'finals', 'invoice'];
 const EDITING: WorkPart[] = ['edits', 'sources', 'voice', 'finals', 'invoice', 'reels', 'pin'];
 const BILLING: WorkPart[] = ['invoice', 'finals', 'edits', 'sources', 'voice', 'reels', 'pin'];
 const DELIVERY: WorkPart[] = ['finals', 'invoice', 'edits', 'sources', 'voice', 'reels', 'pin'];

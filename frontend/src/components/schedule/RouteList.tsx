@@ -5,7 +5,6 @@ import { useWaitingMoves } from '../../hooks/useMoves';
 import { useGo } from '../../navigation/screen';
 import { radius, space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
-import { Address } from '../common/Address';
 import { Fact } from '../common/Fact';
 import { Inline, Stack } from '../common/Stack';
 import { Touchable } from '../common/Touchable';
@@ -55,9 +54,7 @@ function StopCard({ stop }: { stop: RouteStop }) {
         </Txt>
         <StagePill job={withMoves(stop)} />
       </Inline>
-      <Txt kind="label">
-        <Address>{stop.address}</Address>
-      </Txt>
+      <Txt kind="label">{stop.address}</Txt>
       <Fact icon="account-tie-outline">{stop.clientName}</Fact>
       {!!services && <Fact icon="tag-outline">{services}</Fact>}
       {!!stop.accessNotes && <Fact icon="key-outline">{stop.accessNotes}</Fact>}

@@ -20,23 +20,24 @@ export function LeavingSection() {
   const isLastOwner = isOwner(member) && owners?.length === 1;
   return (
     <Section title="Leaving Dormer" rows>
-      {isLastOwner && (
+      {isLastOwner ? (
         <Row
           icon="domain-remove"
           tone="danger"
           title="Delete the company"
+          subtitle="To delete your account, first do this or make someone else an owner"
           disabled={!can('deleteCompany')}
           onPress={() => setDeleting(true)}
         />
+      ) : (
+        <Row
+          icon="account-remove-outline"
+          tone="danger"
+          title="Delete my account"
+          disabled={!can('deleteAccount')}
+          onPress={deleteAccount}
+        />
       )}
-      <Row
-        icon="account-remove-outline"
-        tone="danger"
-        title="Delete my account"
-        subtitle={isLastOwner ? 'First delete the company, or make someone else an owner' : null}
-        disabled={isLastOwner || !can('deleteAccount')}
-        onPress={deleteAccount}
-      />
       {isDeleting && <DeleteCompanySheet onClose={() => setDeleting(false)} />}
     </Section>
   );

@@ -1,8 +1,10 @@
 import { canShoot, ROLE_LABELS, type Member } from '@dormer/domain';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { usePerform } from '../../hooks/usePerform';
 import { useGo } from '../../navigation/screen';
+import { TOUCH_TARGET } from '../../styles/theme';
 import { Avatar } from '../common/Avatar';
 import { IconButton } from '../common/Button';
 import { useConfirm } from '../common/Confirm';
@@ -34,7 +36,7 @@ export function MemberRow({ member }: { member: Member }) {
         subtitle={ROLE_LABELS[member.role]}
         onPress={() => setOpen(true)}
         control={
-          <Inline gap="none">
+          <Inline gap="none" style={isMe && styles.inLine}>
             {canShoot(member) && (
               <IconButton
                 icon="clock-outline"
@@ -57,3 +59,5 @@ export function MemberRow({ member }: { member: Member }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ inLine: { marginRight: TOUCH_TARGET } });

@@ -1,5 +1,4 @@
 import { GENERAL_THREAD } from '@dormer/domain';
-import { useState } from 'react';
 import { ListBeside } from '../../components/common/Page';
 import { PagedList } from '../../components/common/PagedList';
 import { OpenThread } from '../../components/messages/OpenThread';
@@ -8,12 +7,12 @@ import { usePages } from '../../hooks/useRead';
 import { useWidth } from '../../hooks/useWidth';
 import type { ScreenProps } from '../../navigation/screen';
 
-export function ThreadsScreen({ navigation }: ScreenProps<'Threads'>) {
+export function ThreadsScreen({ navigation, route }: ScreenProps<'Threads'>) {
   const { isDesk } = useWidth();
   const threads = usePages('listThreads', {});
-  const [openId, setOpenId] = useState(GENERAL_THREAD);
+  const openId = route.params?.open ?? GENERAL_THREAD;
   const open = (threadId: string) =>
-    isDesk ? setOpenId(threadId) : navigation.navigate('Thread', { threadId });
+    isDesk ? navigation.setParams({ open: threadId }) : navigation.navigate('Thread', { threadId });
 
   return (
     <ListBeside
