@@ -76,7 +76,6 @@ export * from './rules/tasks';
 export * from './rules/trial';
 export * from './rules/words';
 export * from './rules/workingHours';
-export * from './rules/zipZones';
 export * from './schemas/booking.schema';
 export * from './schemas/briefing.schema';
 export * from './schemas/client.schema';

@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { isTimeZone, Refusal, trialEndFor, type Parsed } from '@dormer/domain';
+import { Refusal, trialEndFor, type Parsed } from '@dormer/domain';
+import { isTimeZone } from '@dormer/domain/zones';
 import type { AccountContext, MemberContext } from '../context';
 import * as companyModel from '../models/company.model';
 import type { Tenant } from '../models/query';

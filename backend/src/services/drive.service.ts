@@ -1,12 +1,12 @@
 import {
   estimateDrive,
-  mayHaveZipCodes,
   MIN_ZIP_LEG_MINUTES,
   zipCodeOf,
   type DriveTime,
   type Point,
   type Stop,
 } from '@dormer/domain';
+import { mayHaveZipCodes } from '@dormer/domain/zones';
 import type { CompanyContext, Context } from '../context';
 
 const keyOf = ({ lat, lng }: Point) => `${lat},${lng}`;

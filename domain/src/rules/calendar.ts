@@ -1,8 +1,6 @@
 import { zoneAbbreviation, zoneOffset } from '../../zones/clock';
 import { addDays, DAY_MINUTES } from './instants';
 
-export { isTimeZone, timeZoneNames } from '../../zones';
-
 const DAY_MS = DAY_MINUTES * 60_000;
 
 function wallClockAt(at: string, zone: string) {

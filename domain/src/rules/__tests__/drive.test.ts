@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { estimateDrive, zipCodeOf } from '../drive';
 import { addMinutes } from '../instants';
 import { planRoute, showLeg } from '../route';
-import { mayHaveZipCodes } from '../zipZones';
+import { mayHaveZipCodes } from '../../../zones';
 
 const degrees = (max: number) => fc.double({ min: -max, max, noNaN: true });
 const point = fc.record({ lat: degrees(90), lng: degrees(180) });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { briefingDayAt } from '../briefing';
-import { instantAt, timeZoneNames } from '../calendar';
+import { instantAt } from '../calendar';
+import { timeZoneNames } from '../../../zones';
 import { addDays, addMinutes } from '../instants';
 import { workingSpan } from '../workingHours';
 

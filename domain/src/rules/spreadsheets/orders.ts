@@ -1,4 +1,3 @@
-import moment from 'moment-timezone';
 import {
   IMPORT_ORDER_FIELDS,
   type DateOrder,
@@ -7,7 +6,7 @@ import {
 } from '../../schemas/import.schema';
 import { jobDraft } from '../../schemas/job.schema';
 import { text } from '../../schemas/common.schema';
-import { dayOf } from '../calendar';
+import { dayOf, fromWallClock } from '../calendar';
 import { CURRENCIES } from '../money';
 import { amountReader } from './amounts';
 import { readSheetDate } from './dates';
@@ -45,8 +44,6 @@ export function orderReader(
 ) {
   const readAmount = amountReader(currency, decimalMark);
   const today = Date.parse(dayOf(now, timeZone));
-  // Asking the zone for its offset is many times quicker than `instantAt`, which parses text.
-  const zone = moment.tz.zone(timeZone);
 
   function readStart(dateCell: string, timeCell: string) {
     const date = readSheetDate(dateCell, dateOrder);
@@ -57,8 +54,11 @@ export function orderReader(
     // Spreadsheets write midnight for a date that has no time.
     const isTimed = time && (time.minutes > 0 || time.offset !== undefined);
     const wallClock = date.midnight + (isTimed ? time.minutes : NOON) * MINUTE_MS;
-    const offset = time?.offset ?? -(zone?.parse(wallClock) ?? 0);
-    const startAt = new Date(wallClock - offset * MINUTE_MS).toISOString();
+    const startAt = new Date(
+      time?.offset === undefined
+        ? fromWallClock(wallClock, timeZone)
+        : wallClock - time.offset * MINUTE_MS,
+    ).toISOString();
     return { startAt, historical: isTimed ? startAt < now : date.midnight < today };
   }
 
