@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -9,6 +8,7 @@ import { paperIcons } from './components/common/Icon';
 import { OfflineKeeper } from './components/offline/OfflineKeeper';
 import { Toasts } from './components/shell/Toasts';
 import { Gate } from './navigation/Gate';
+import { GestureRoot } from './navigation/GestureRoot';
 import { ServicesContext, type Services } from './services/services';
 import { createStore } from './store/store';
 import { darkTheme, lightTheme } from './styles/theme';
@@ -22,7 +22,7 @@ export function buildApp(services: Services) {
     return (
       <ServicesContext value={services}>
         <Provider store={store}>
-          <GestureHandlerRootView>
+          <GestureRoot>
             <SafeAreaProvider>
               <PaperProvider theme={theme} settings={paperIcons}>
                 <StatusBar style="light" />
@@ -33,7 +33,7 @@ export function buildApp(services: Services) {
                 <Toasts />
               </PaperProvider>
             </SafeAreaProvider>
-          </GestureHandlerRootView>
+          </GestureRoot>
         </Provider>
       </ServicesContext>
     );

@@ -7,13 +7,16 @@ import { useMembership } from '../hooks/useMembership';
 import { useWidth } from '../hooks/useWidth';
 import { useServices } from '../services/services';
 import { usePalette } from '../styles/theme';
-import { usePrefetchedScreens } from './later';
+import { usePrefetch } from './later';
 import { linkingFor } from './linking';
 import { TabBar } from './TabBar';
 import { tabName, tabsFor } from './tabs';
 import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator();
+
+// The first card that is drawn asks sooner.
+const PREFETCH_BY_MS = 3000;
 
 /** Everything behind the sign-in gate: the role's tabs, each with a stack. */
 export function Workspace() {
@@ -28,7 +31,7 @@ export function Workspace() {
   );
   useLiveUpdates();
   useDevicePush();
-  usePrefetchedScreens();
+  usePrefetch(PREFETCH_BY_MS);
 
   return (
     <NavigationContainer

@@ -2,7 +2,7 @@
 // Only navigation/later.tsx may import this.
 export { OnlineBookingScreen as OnlineBooking } from './booking/OnlineBookingScreen';
 export { BriefingScreen as Briefing } from './briefing/BriefingScreen';
-export { default as Inbox } from './briefing/InboxScreen';
+export { InboxScreen as Inbox } from './briefing/InboxScreen';
 export { ClientScreen as Client } from './clients/ClientScreen';
 export { ClientsScreen as Clients } from './clients/ClientsScreen';
 export { EditQueueScreen as EditQueue } from './edits/EditQueueScreen';
@@ -14,6 +14,7 @@ export { InvoiceFormScreen as InvoiceForm } from './invoices/InvoiceFormScreen';
 export { InvoiceScreen as Invoice } from './invoices/InvoiceScreen';
 export { InvoicesScreen as Invoices } from './invoices/InvoicesScreen';
 export { PaymentsScreen as Payments } from './invoices/PaymentsScreen';
+// Only navigation/later.ts may import this.
 export { JobFormScreen as JobForm, NewJobScreen as NewJob } from './jobs/JobFormScreen';
 export { JobScreen as Job } from './jobs/JobScreen';
 export { ThreadScreen as Thread } from './messages/ThreadScreen';
@@ -21,9 +22,9 @@ export { ThreadsScreen as Threads } from './messages/ThreadsScreen';
 export { NumbersScreen as Numbers } from './numbers/NumbersScreen';
 export { PlanScreen as Plan } from './plan/PlanScreen';
 export { ReelWriterScreen as ReelWriter } from './reels/ReelWriterScreen';
-export { default as Availability } from './schedule/AvailabilityScreen';
-export { default as CalendarFeed } from './schedule/CalendarFeedScreen';
-export { default as HomeBase } from './schedule/HomeBaseScreen';
+export { AvailabilityScreen as Availability } from './schedule/AvailabilityScreen';
+export { CalendarFeedScreen as CalendarFeed } from './schedule/CalendarFeedScreen';
+export { HomeBaseScreen as HomeBase } from './schedule/HomeBaseScreen';
 export { ScheduleScreen as Schedule } from './schedule/ScheduleScreen';
 export { CompanyScreen as Company } from './settings/CompanyScreen';
 export { PriceListScreen as PriceList } from './settings/PriceListScreen';
@@ -34,3 +35,7 @@ export { ExportScreen as Export } from './spreadsheets/ExportScreen';
 export { ImportScreen as Import } from './spreadsheets/ImportScreen';
 export { SignInScreen as SignIn } from './welcome/SignInScreen';
 export { StartOrJoinScreen as StartOrJoin } from './welcome/StartOrJoinScreen';
+
+export { PagedList } from '../components/common/PagedList';
+export { CardGrip } from '../components/pipeline/CardGrip';
+export { DatesSheet } from '../components/pipeline/DatesSheet';

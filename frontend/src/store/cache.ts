@@ -23,6 +23,7 @@ const baseQuery: BaseQueryFn<Call, unknown, Problem> = ({ name, input }, { dispa
 
 const ANY_JOB = 'any';
 const tag = (...parts: string[]) => ({ type: 'topic' as const, id: parts.join(':') });
+const ownTag = (call: Call) => tag(JSON.stringify(call));
 
 /** What a call's contract says it is about. Under /jobs/:id, that is one job only. */
 export function subjectOf({ name, input }: Call) {
@@ -32,7 +33,7 @@ export function subjectOf({ name, input }: Call) {
 
 function providesTags(_data: unknown, _error: unknown, call: Call) {
   const { topics, jobId = ANY_JOB } = subjectOf(call);
-  return ['topic' as const, ...topics.flatMap((topic) => [tag(topic), tag(topic, jobId)])];
+  return [ownTag(call), ...topics.flatMap((topic) => [tag(topic), tag(topic, jobId)])];
 }
 
 /** Everything read from the server. Two endpoints serve the whole contract table. */
@@ -60,4 +61,10 @@ export const outdate = ({ topics, jobId }: ReturnType<typeof subjectOf>) =>
     topics.flatMap((topic) => (jobId ? [tag(topic, jobId), tag(topic, ANY_JOB)] : tag(topic))),
   );
 
-export const outdateAll = () => cache.util.invalidateTags(['topic']);
+/** The cache puts refetching off while any read is under way. Reads begun meanwhile are spared. */
+export const outdateAll = (state: Parameters<typeof cache.util.selectCachedArgsForQuery>[0]) =>
+  cache.util.invalidateTags(
+    (['read', 'pages'] as const).flatMap((each) =>
+      cache.util.selectCachedArgsForQuery(state, each).map(ownTag),
+    ),
+  );

@@ -25,12 +25,27 @@ const patchEvery =
     dispatch(cache.util.upsertQueryEntries(entries, options));
   };
 
+const patchPagedJobs =
+  (patch: (job: Job) => Job): Thunk =>
+  (dispatch, getState) => {
+    for (const call of cache.util.selectCachedArgsForQuery(getState(), 'pages')) {
+      const { data } = cache.endpoints.pages.select(call)(getState());
+      if (call.name !== 'listJobs' || !data) continue;
+      const pages = data.pages.map((page) => ({
+        ...page,
+        items: (page.items as Job[]).map(patch),
+      }));
+      dispatch(cache.util.updateQueryData('pages', call, () => ({ ...data, pages })));
+    }
+  };
+
 export const patchStage =
   ({ jobId, stage, updatedAt }: EventData['job.stage_changed']): Thunk =>
   (dispatch) => {
     const moved = <J extends Job>(job: J) =>
       job.id === jobId && job.updatedAt < updatedAt ? { ...job, stage, updatedAt } : job;
     dispatch(patchEvery('getJob', moved));
+    dispatch(patchPagedJobs(moved));
     dispatch(
       patchEvery('getPipeline', (pipeline) => {
         const columns = withMoves(pipeline.columns, moved);

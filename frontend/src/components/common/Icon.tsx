@@ -14,7 +14,17 @@ export function Icon({
   color?: string;
 }) {
   const palette = usePalette();
-  return <MaterialDesignIcons aria-hidden name={name} size={size} color={color ?? palette.muted} />;
+  // It holds its place until the font arrives, so that nothing shifts then.
+  const box = { width: size, height: size, lineHeight: size };
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      style={box}
+      name={name}
+      size={size}
+      color={color ?? palette.muted}
+    />
+  );
 }
 
 /** Paper's own icons are announced to screen readers as pictures with no name. */

@@ -18,6 +18,8 @@ interface Props {
   menu?: Action | false;
   /** Buttons under the card's text. */
   actions?: ReactNode;
+  /** Laid over the part that is pressed. */
+  overlay?: ReactNode;
   selected?: boolean;
   onPress(): void;
 }
@@ -29,6 +31,7 @@ export function ListCard({
   footer,
   menu,
   actions,
+  overlay,
   selected,
   onPress,
 }: Props) {
@@ -52,6 +55,7 @@ export function ListCard({
             {footer}
           </Inline>
         )}
+        {overlay}
       </Touchable>
       {menu && (
         <View style={styles.menu}>

@@ -1,4 +1,5 @@
 import { dayOf, daysBetween, showDay, showWhen, type Job } from '@dormer/domain';
+import type { ReactNode } from 'react';
 import { useMembership } from '../../hooks/useMembership';
 import { useMoney } from '../../hooks/useMoney';
 import { useNow } from '../../hooks/useNow';
@@ -28,14 +29,22 @@ export function CrewFact({ job }: { job: Job }) {
   );
 }
 
+interface Props {
+  job: Job;
+  menu?: Action;
+  overlay?: ReactNode;
+  onPress?(): void;
+}
+
 /** Pressing it opens the job, unless `onPress` says otherwise. */
-export function JobCard({ job, menu, onPress }: { job: Job; menu?: Action; onPress?(): void }) {
+export function JobCard({ job, menu, overlay, onPress }: Props) {
   const go = useGo();
   const money = useMoney();
   return (
     <ListCard
       {...addressTitles(job.address)}
       menu={menu}
+      overlay={overlay}
       onPress={onPress ?? (() => go.navigate('Job', { id: job.id }))}
       footer={
         <>

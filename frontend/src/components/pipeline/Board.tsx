@@ -10,6 +10,7 @@ import { CarriedCard } from './CarriedCard';
 import { StageColumn } from './StageColumn';
 import { StageTabs } from './StageTabs';
 import { useCardDrag } from './useCardDrag';
+import { useLongColumns } from './useLongColumns';
 
 const TABLET_COLUMN_WIDTH = 300;
 
@@ -17,7 +18,8 @@ const TABLET_COLUMN_WIDTH = 300;
 export function Board({ columns: confirmed, filter }: { columns: Column[]; filter: JobFilter }) {
   const { isPhone, isDesk } = useWidth();
   const moved = useWaitingMoves();
-  const columns = useMemo(() => withMoves(confirmed, moved), [confirmed, moved]);
+  const long = useLongColumns(confirmed, filter);
+  const columns = useMemo(() => withMoves(long, moved), [long, moved]);
   const [width, setWidth] = useState(0);
   const [page, setPage] = useState(0);
   const [menuFor, setMenuFor] = useState<Job>();

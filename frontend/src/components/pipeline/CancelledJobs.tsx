@@ -1,8 +1,10 @@
-import type { JobFilter } from '@dormer/domain';
+import type { Job, JobFilter } from '@dormer/domain';
 import { usePages } from '../../hooks/useRead';
-import { PagedList } from '../common/PagedList';
+import { later } from '../../navigation/later';
 import { EmptyState } from '../common/States';
 import { JobCard } from '../jobs/JobCard';
+
+const PagedList = later((rest) => rest.PagedList<Job>);
 
 export function CancelledJobs({ filter }: { filter: JobFilter }) {
   const jobs = usePages(

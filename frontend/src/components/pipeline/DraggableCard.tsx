@@ -1,49 +1,35 @@
 import type { Job } from '@dormer/domain';
-import { memo, useMemo } from 'react';
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { memo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { usePermissions } from '../../hooks/useMembership';
+import { whenHere } from '../../navigation/later';
 import { useGo } from '../../navigation/screen';
 import { JobCard } from '../jobs/JobCard';
 import type { CardDrag } from './useCardDrag';
 
-const HOLD_MS = 300;
-const SLACK = 10;
+const CardGrip = whenHere((rest) => rest.CardGrip);
 
-export const DraggableCard = memo(function DraggableCard({
-  job,
-  drag,
-  onMenu,
-}: {
+interface Props {
   job: Job;
   drag: CardDrag;
   onMenu(job: Job): void;
-}) {
-  const go = useGo();
-  const canMove = usePermissions().can('moveJob', { offline: true });
+}
 
-  const pan = useMemo(() => {
-    const gesture = Gesture.Pan()
-      .runOnJS(true)
-      .enabled(canMove)
-      .onBegin(drag.touch)
-      .onStart((pointer) => drag.carry(job, pointer))
-      .onUpdate((pointer) => drag.carry(job, pointer))
-      .onEnd((pointer, wasDropped) => drag.release(job, pointer, wasDropped));
-    return drag.needsHold
-      ? gesture.activateAfterLongPress(HOLD_MS)
-      : gesture.activeOffsetX([-SLACK, SLACK]);
-  }, [job, drag, canMove]);
+// A refetch gives a new object for every job that has shifted in its column.
+const byValue = (props: Props) => ({ ...props, job: JSON.stringify(props.job) });
 
-  return (
-    <GestureDetector gesture={pan} touchAction={drag.needsHold ? 'manipulation' : 'pan-y'}>
-      <View collapsable={false}>
-        <JobCard
-          job={job}
-          onPress={() => !drag.justMoved() && go.navigate('Job', { id: job.id })}
-          menu={{ label: `Move ${job.address}`, disabled: !canMove, onPress: () => onMenu(job) }}
-        />
-      </View>
-    </GestureDetector>
-  );
-});
+export const DraggableCard = memo(
+  function DraggableCard({ job, drag, onMenu }: Props) {
+    const go = useGo();
+    const canMove = usePermissions().can('moveJob', { offline: true });
+    return (
+      <JobCard
+        job={job}
+        overlay={canMove && <CardGrip job={job} drag={drag} />}
+        onPress={() => !drag.justMoved() && go.navigate('Job', { id: job.id })}
+        menu={{ label: `Move ${job.address}`, disabled: !canMove, onPress: () => onMenu(job) }}
+      />
+    );
+  },
+  (before, after) => shallowEqual(byValue(before), byValue(after)),
+);

@@ -1,23 +1,19 @@
-import { dayOf, showDay, type JobFilter } from '@dormer/domain';
-import moment from 'moment';
-import { useMemo, useState } from 'react';
+import type { JobFilter } from '@dormer/domain';
+import { Suspense, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounced } from '../../hooks/useDebounced';
-import { useMembership } from '../../hooks/useMembership';
-import { useNow } from '../../hooks/useNow';
 import { useRead } from '../../hooks/useRead';
 import { useWidth } from '../../hooks/useWidth';
+import { later } from '../../navigation/later';
 import { space } from '../../styles/theme';
-import { MonthGrid } from '../calendar/MonthGrid';
 import { Chip, ChipBar } from '../common/Chips';
 import { OptionSheet } from '../common/OptionSheet';
 import { SearchBox } from '../common/SearchBox';
-import { Sheet } from '../common/Sheet';
-import { Inline } from '../common/Stack';
+import type { Dates } from './DatesSheet';
 
 interface Filters {
   search: string;
-  dates?: { label: string; from: string; to: string };
+  dates?: Dates;
   memberId?: string;
   cancelled?: boolean;
   history?: boolean;
@@ -33,52 +29,7 @@ export function useJobFilter({ search, dates, memberId, history }: Filters): Job
   );
 }
 
-const PERIODS = [
-  ['Today', 'day', 0],
-  ['Tomorrow', 'day', 1],
-  ['This week', 'week', 0],
-  ['Next week', 'week', 1],
-  ['Last week', 'week', -1],
-  ['This month', 'month', 0],
-  ['Last month', 'month', -1],
-] as const;
-
-function DatesSheet({
-  value,
-  onPick,
-}: {
-  value: Filters['dates'];
-  onPick(dates: Filters['dates']): void;
-}) {
-  const today = dayOf(useNow(), useMembership().company.timeZone);
-  const periods = PERIODS.map(([label, unit, ahead]) => {
-    const within = moment(today).add(ahead, unit);
-    return {
-      label,
-      from: within.startOf(unit).format('YYYY-MM-DD'),
-      to: within.endOf(unit).format('YYYY-MM-DD'),
-    };
-  });
-  return (
-    <Sheet title="Shoot date" onClose={() => onPick(value)}>
-      <Inline wrap gap="xs">
-        <Chip label="Any date" selected={!value} onPress={() => onPick(undefined)} />
-        {periods.map((period) => (
-          <Chip
-            key={period.label}
-            label={period.label}
-            selected={period.label === value?.label}
-            onPress={() => onPick(period)}
-          />
-        ))}
-      </Inline>
-      <MonthGrid
-        selected={value?.from === value?.to ? value?.from : undefined}
-        onPick={(day) => onPick({ label: showDay(day), from: day, to: day })}
-      />
-    </Sheet>
-  );
-}
+const DatesSheet = later((rest) => rest.DatesSheet);
 
 export function PipelineFilters({
   filters,
@@ -131,7 +82,9 @@ export function PipelineFilters({
         />
       </ChipBar>
       {open === 'dates' && (
-        <DatesSheet value={dates} onPick={(picked) => change({ dates: picked })} />
+        <Suspense>
+          <DatesSheet value={dates} onPick={(picked) => change({ dates: picked })} />
+        </Suspense>
       )}
       {open === 'person' && (
         <OptionSheet

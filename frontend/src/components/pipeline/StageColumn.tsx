@@ -1,9 +1,6 @@
 import { STAGE_LABELS, type Job, type JobFilter } from '@dormer/domain';
-import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo, useState } from 'react';
-import { View } from 'react-native';
-import { useWaitingMoves } from '../../hooks/useMoves';
-import { usePages } from '../../hooks/useRead';
+import { memo } from 'react';
+import { FlatList, View } from 'react-native';
 import { useWidth } from '../../hooks/useWidth';
 import { radius, space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
@@ -15,6 +12,7 @@ import { Txt } from '../common/Txt';
 import { STAGE_TONES } from '../jobs/StagePill';
 import { DraggableCard } from './DraggableCard';
 import type { CardDrag } from './useCardDrag';
+import { useColumnPaging } from './useLongColumns';
 
 interface Props {
   column: Column;
@@ -22,26 +20,6 @@ interface Props {
   drag: CardDrag;
   isTarget: boolean;
   onMenu(job: Job): void;
-}
-
-/** The pipeline brings a column's first page. Scrolling to its end brings the rest. */
-function useColumnJobs({ stage, items, nextCursor }: Column, filter: JobFilter) {
-  const moved = useWaitingMoves();
-  const [wantsMore, setWantsMore] = useState(false);
-  const input =
-    wantsMore && nextCursor
-      ? { ...filter, history: !!filter.history, stage, cursor: nextCursor }
-      : null;
-  const { data: later, loadMore } = usePages('listJobs', input, { keepPrevious: true });
-
-  const jobs = useMemo(() => {
-    const shown = new Set(items.map(({ id }) => id));
-    return [
-      ...items,
-      ...(later ?? []).filter((job) => !shown.has(job.id) && moved(job).stage === stage),
-    ];
-  }, [items, later, moved, stage]);
-  return { jobs, loadMore: () => (wantsMore ? loadMore() : setWantsMore(!!nextCursor)) };
 }
 
 export const StageColumn = memo(function StageColumn({
@@ -53,7 +31,7 @@ export const StageColumn = memo(function StageColumn({
 }: Props) {
   const styles = useStyles();
   const { isPhone } = useWidth();
-  const { jobs, loadMore } = useColumnJobs(column, filter);
+  const paging = useColumnPaging(column, filter);
   return (
     <View style={[styles.column, !isPhone && styles.well, !isPhone && isTarget && styles.target]}>
       {!isPhone && (
@@ -64,8 +42,8 @@ export const StageColumn = memo(function StageColumn({
           <Pill label={String(column.count)} tone={STAGE_TONES[column.stage]} />
         </Inline>
       )}
-      <FlashList
-        data={jobs}
+      <FlatList
+        data={column.items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <View style={isPhone ? styles.onPhone : styles.inWell}>
@@ -77,8 +55,10 @@ export const StageColumn = memo(function StageColumn({
             No jobs here
           </Txt>
         }
-        onEndReached={loadMore}
-        maintainVisibleContentPosition={{ disabled: true }}
+        {...paging}
+        initialNumToRender={5}
+        windowSize={3}
+        nestedScrollEnabled
         contentContainerStyle={styles.cards}
       />
     </View>

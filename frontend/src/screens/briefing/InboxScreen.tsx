@@ -10,7 +10,7 @@ import { usePermissions } from '../../hooks/useMembership';
 import { usePerform } from '../../hooks/usePerform';
 import { usePages, useRead } from '../../hooks/useRead';
 
-export default function InboxScreen() {
+export function InboxScreen() {
   const { can } = usePermissions();
   const perform = usePerform();
   const openPath = useOpenPath();

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { BriefingStrip } from '../../components/briefing/BriefingStrip';
 import { CreateButton } from '../../components/common/Button';
 import { Stack } from '../../components/common/Stack';
@@ -16,8 +17,12 @@ import { usePermissions } from '../../hooks/useMembership';
 import { useRead } from '../../hooks/useRead';
 import type { ScreenProps } from '../../navigation/screen';
 
+// In a shorter window the whole screen scrolls, or the strips above would leave the cards no room.
+const MIN_HEIGHT = 500;
+
 export function PipelineScreen({ navigation }: ScreenProps<'Pipeline'>) {
   const { may, can } = usePermissions();
+  const minHeight = MIN_HEIGHT * useWindowDimensions().fontScale;
   const [filters, setFilters] = useState(NO_FILTERS);
   const filter = useJobFilter(filters);
   const pipeline = useRead('getPipeline', filter, { keepPrevious: true });
@@ -26,27 +31,33 @@ export function PipelineScreen({ navigation }: ScreenProps<'Pipeline'>) {
 
   return (
     <Stack fill gap="none">
-      {(hasJobs || isNarrowed) && <SetupChecklist folded />}
-      <BriefingStrip />
-      <PipelineFilters filters={filters} onChange={setFilters} />
-      {filters.cancelled ? (
-        <CancelledJobs filter={filter} />
-      ) : (
-        <Loaded from={pipeline}>
-          {({ columns }) => {
-            if (hasJobs) return <Board columns={columns} filter={filter} />;
-            if (!isNarrowed) return <FirstSteps />;
-            return (
-              <EmptyState
-                icon="magnify"
-                title="No jobs match"
-                message="Try another search, or widen the filters."
-                action={{ label: 'Clear filters', onPress: () => setFilters(NO_FILTERS) }}
-              />
-            );
-          }}
-        </Loaded>
-      )}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={{ flex: 1, minHeight }}
+      >
+        {(hasJobs || isNarrowed) && <SetupChecklist folded />}
+        <BriefingStrip />
+        <PipelineFilters filters={filters} onChange={setFilters} />
+        {filters.cancelled ? (
+          <CancelledJobs filter={filter} />
+        ) : (
+          <Loaded from={pipeline}>
+            {({ columns }) => {
+              if (hasJobs) return <Board columns={columns} filter={filter} />;
+              if (!isNarrowed) return <FirstSteps />;
+              return (
+                <EmptyState
+                  icon="magnify"
+                  title="No jobs match"
+                  message="Try another search, or widen the filters."
+                  action={{ label: 'Clear filters', onPress: () => setFilters(NO_FILTERS) }}
+                />
+              );
+            }}
+          </Loaded>
+        )}
+      </ScrollView>
       {may('createJob') && (
         <CreateButton
           label="New job"

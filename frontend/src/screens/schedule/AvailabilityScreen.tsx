@@ -16,7 +16,7 @@ import { useGo, type ScreenProps } from '../../navigation/screen';
 
 const hoursDraft = availability.pick({ takesBookings: true, weeklyHours: true });
 
-export default function AvailabilityScreen({ route }: ScreenProps<'Availability'>) {
+export function AvailabilityScreen({ route }: ScreenProps<'Availability'>) {
   const { member } = useMembership();
   const { memberId } = route.params;
   return (

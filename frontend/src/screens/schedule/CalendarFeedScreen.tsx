@@ -18,7 +18,7 @@ const REVOKE = {
   action: 'Revoke',
 };
 
-export default function CalendarFeedScreen() {
+export function CalendarFeedScreen() {
   const { member } = useMembership();
   const { can } = usePermissions();
   const perform = usePerform();

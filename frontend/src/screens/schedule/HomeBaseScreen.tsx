@@ -10,7 +10,7 @@ import { usePerform, useToast } from '../../hooks/usePerform';
 import type { ScreenProps } from '../../navigation/screen';
 import { useServices } from '../../services/services';
 
-export default function HomeBaseScreen({ navigation }: ScreenProps<'HomeBase'>) {
+export function HomeBaseScreen({ navigation }: ScreenProps<'HomeBase'>) {
   const { member } = useMembership();
   const { id, email, homeBase, pushEnabled } = member;
   const perform = usePerform();
