@@ -1,5 +1,5 @@
 // What the first page can do without, with each screen under its route's name.
-// Only navigation/later.tsx may import this.
+// Only navigation/later.ts may import this.
 export { OnlineBookingScreen as OnlineBooking } from './booking/OnlineBookingScreen';
 export { BriefingScreen as Briefing } from './briefing/BriefingScreen';
 export { InboxScreen as Inbox } from './briefing/InboxScreen';
@@ -14,7 +14,6 @@ export { InvoiceFormScreen as InvoiceForm } from './invoices/InvoiceFormScreen';
 export { InvoiceScreen as Invoice } from './invoices/InvoiceScreen';
 export { InvoicesScreen as Invoices } from './invoices/InvoicesScreen';
 export { PaymentsScreen as Payments } from './invoices/PaymentsScreen';
-// Only navigation/later.ts may import this.
 export { JobFormScreen as JobForm, NewJobScreen as NewJob } from './jobs/JobFormScreen';
 export { JobScreen as Job } from './jobs/JobScreen';
 export { ThreadScreen as Thread } from './messages/ThreadScreen';

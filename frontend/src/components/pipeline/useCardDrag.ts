@@ -2,6 +2,7 @@ import { PIPELINE_STAGES, type Job, type Stage } from '@dormer/domain';
 import { useMemo, useRef, useState } from 'react';
 import { Animated, type View } from 'react-native';
 import { useMoveJob } from '../../hooks/useMoves';
+import { useStillWhile } from '../media/dragging';
 
 const SWIPE_DISTANCE = 70;
 const CLICK_AFTER_DROP_MS = 300;
@@ -23,6 +24,7 @@ export function useCardDrag({ columnWidth, showsAll }: { columnWidth: number; sh
   const grip = useRef({ left: 0, top: 0, startX: 0, lastMoveAt: 0 });
   const [position] = useState(() => new Animated.ValueXY());
   const [carried, setCarried] = useState<{ job: Job; target?: Stage }>();
+  useStillWhile(!!carried);
 
   const drag = useMemo(() => {
     function targetOf(job: Job, { absoluteX }: Pointer) {
