@@ -26,3 +26,6 @@ CREATE TABLE booking_conversations (
 COMMENT ON COLUMN booking_conversations.turns IS '@type ChatTurn[]';
 COMMENT ON COLUMN booking_conversations.draft IS '@type ChatMemory';
 CREATE INDEX ON booking_conversations (state, updated_at);
+
+-- A calendar keeps, of a job's entries, the one with the highest number.
+ALTER TABLE jobs ADD COLUMN entries_mailed integer NOT NULL DEFAULT 0;

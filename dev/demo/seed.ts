@@ -40,6 +40,22 @@ async function foundCompany(ctx: Context) {
   };
 }
 
+/** Leaves each inbox with only the latest news of each kind, as if the rest had come over weeks. */
+async function thinInboxes({ owner: { db, company } }: Demo) {
+  const latest = db
+    .selectFrom('notifications')
+    .select('id')
+    .distinctOn(['memberId', 'title'])
+    .orderBy('memberId')
+    .orderBy('title')
+    .orderBy('position', 'desc');
+  await db
+    .deleteFrom('notifications')
+    .where('companyId', '=', company.id)
+    .where('id', 'not in', latest)
+    .execute();
+}
+
 /** Makes a busy company around today's date, unless it is already there. */
 export async function seedDemo(base: Context) {
   if (await findPortal(base, DEMO_SLUG)) return;
@@ -67,6 +83,7 @@ export async function seedDemo(base: Context) {
     moveJobs,
     seedRevision,
     seedBriefings,
+    thinInboxes,
   ])
     await step(demo);
   await demo.work();

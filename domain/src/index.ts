@@ -38,6 +38,7 @@ export * from './contracts/teamTable';
 export * from './contracts/upload.contract';
 export * from './contracts/voiceNote.contract';
 export * from './rules/bookingChat';
+export * from './rules/bookingNews';
 export * from './rules/brandColor';
 export * from './rules/briefing';
 export * from './rules/calendar';

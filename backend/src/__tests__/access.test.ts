@@ -3,9 +3,9 @@ import { actor } from '../../../test/support/actor';
 import { newAccount, type Studio } from '../../../test/support/studio';
 import { routes } from '../routes';
 import { samples } from './samples';
-import { testServer } from './support/server';
+import { testServer, WITHOUT_MAIL } from './support/server';
 
-const server = testServer();
+const server = testServer(WITHOUT_MAIL);
 const table = Object.entries(contracts) as [CallName, Contract][];
 const namesWhere = (test: (contract: Contract) => boolean) =>
   table.filter(([, contract]) => test(contract)).map(([name]) => name);

@@ -6,9 +6,9 @@ import request from 'supertest';
 import WebSocket from 'ws';
 import { newAccount, type Studio } from '../../../test/support/studio';
 import { samples } from './samples';
-import { testServer } from './support/server';
+import { testServer, WITHOUT_MAIL } from './support/server';
 
-const server = testServer();
+const server = testServer(WITHOUT_MAIL);
 
 const nested = (depth: number) => JSON.parse('['.repeat(depth) + ']'.repeat(depth));
 // prettier-ignore

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { sentInvoice } from '../../../test/support/invoices';
 import { newAccount } from '../../../test/support/studio';
 import { refusalOf, testServer } from './support/server';
 
@@ -158,5 +159,28 @@ describe('the team', () => {
       stageEvents: [{ byName: 'Pavel Reyes' }],
     });
     expect((await owner.call('getJob', { id: coming.id })).photographerId).toBeNull();
+  });
+
+  test('the owner hears of the shoots that someone who leaves was to do', async () => {
+    const { owner, photographer, book } = await server.studio();
+    await book();
+    await photographer.call('deleteAccount');
+    expect((await owner.call('listNotifications')).items).toMatchObject([
+      { title: '1 shoot to give out again' },
+    ]);
+  });
+
+  test('a former owner keeps neither the figures in their inbox nor a code to come back with', async () => {
+    const studio = await server.studio();
+    const partner = await studio.hire('owner', 'Pat');
+    const spare = await partner.call('createInvite', { role: 'owner' });
+    await studio.client.call('reportPayment', await sentInvoice(studio));
+    const inbox = async () => (await partner.call('listNotifications')).items;
+    expect(await inbox()).toHaveLength(1);
+
+    await studio.owner.call('updateMember', { id: partner.id, role: 'editor' });
+    expect(await inbox()).toEqual([]);
+    await studio.owner.call('removeMember', partner);
+    expect((await refusalOf(partner.call('acceptInvite', spare))).code).toBe('NOT_FOUND');
   });
 });

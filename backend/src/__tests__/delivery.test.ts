@@ -4,9 +4,9 @@ import { sentInvoice } from '../../../test/support/invoices';
 import { addFinal, plainPhoto, videoOfBytes } from '../../../test/support/media';
 import type { Studio } from '../../../test/support/studio';
 import { download, unzip } from './support/files';
-import { refusalOf, testServer } from './support/server';
+import { refusalOf, testServer, WITHOUT_MAIL } from './support/server';
 
-const server = testServer();
+const server = testServer(WITHOUT_MAIL);
 let studio: Studio;
 beforeEach(async () => void (studio = await server.studio()));
 

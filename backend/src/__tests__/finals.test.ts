@@ -20,7 +20,7 @@ beforeEach(async () => {
 const add = (name?: string, content?: Buffer) => addFinal(studio.owner, id, name, content);
 const files = async () => (await studio.owner.call('getJob', { id })).files;
 const codeOf = async (call: Promise<unknown>) => (await refusalOf(call)).code;
-const mails = () => server.mail.to(studio.client.email);
+const mails = () => server.mail.to(studio.client.email, /gallery/);
 
 async function addReady(...names: string[]) {
   for (const name of names) await add(name);

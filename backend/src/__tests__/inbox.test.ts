@@ -1,4 +1,6 @@
 import type { Studio } from '../../../test/support/studio';
+import { clearOldBriefings, sendDueBriefings } from '../services/briefingRun.service';
+import { clearOldNotifications } from '../services/inbox.service';
 import { eventually, refusalOf, testServer } from './support/server';
 
 const server = testServer();
@@ -49,4 +51,19 @@ test('only what cannot wait is also sent by e-mail', async () => {
   expect(server.mail.to(photographer.email)).toMatchObject([
     { subject: 'New shoot for you', text: expect.not.stringContaining('Lockbox') },
   ]);
+});
+
+test('notifications are kept for 90 days, and the record of who was briefed for 7', async () => {
+  await studio.book();
+  await sendDueBriefings(server.ctx);
+  async function keptOn(day: string) {
+    server.setTime(`${day}T12:00:00Z`);
+    await Promise.all([clearOldNotifications(server.ctx), clearOldBriefings(server.ctx)]);
+    const briefed = await server.ctx.db.selectFrom('briefings').selectAll().execute();
+    return [await unreadOf(studio.photographer), briefed.length > 0];
+  }
+
+  expect(await keptOn('2027-06-08')).toEqual([1, true]);
+  expect(await keptOn('2027-08-30')).toEqual([1, false]);
+  expect(await keptOn('2027-08-31')).toEqual([0, false]);
 });

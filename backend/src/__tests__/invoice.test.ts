@@ -42,7 +42,7 @@ test('a draft follows its job and the tax, and sending freezes it, due in 14 day
     clientId: tobin.id,
   });
 
-  await changeJob({ clientId: studio.client.id, address: '9 Elm St' });
+  await changeJob({ address: '9 Elm St' });
   await call('updateCompany', { taxPercent: 20 });
   expect(await codeOf(call('updateInvoice', { id: sent.id, ...costing(1) }))).toBe('INVOICE_SENT');
   expect(await codeOf(call('updateCompany', { currency: 'EUR' }))).toBe('CURRENCY_FIXED');
@@ -57,7 +57,7 @@ test('the reply, the portal, the e-mail and the PDF show the same total', async 
 
   expect([tax, total]).toEqual([1796, 19_796]);
   expect((await studio.client.call('getOwnInvoice', { id })).total).toBe(total);
-  const [mail] = server.mail.to(studio.client.email);
+  const [mail] = server.mail.to(studio.client.email, /Invoice/);
   const payLink = `${studio.company.portalUrl}/invoices/${id}`;
   for (const text of [mail.text, mail.html, printed.mock.calls.map(([words]) => words).join()]) {
     for (const part of ['$17.96', '$197.96', 'Façade', 'PO Box 41', payLink])
@@ -75,7 +75,7 @@ test('yen stay whole through saving, reopening and saving', async () => {
   await call('updateInvoice', await call('getInvoice', { id }));
   await call('sendInvoice', { id });
   await server.work();
-  expect(server.mail.to(studio.client.email)[0].text).toContain(
+  expect(server.mail.to(studio.client.email, /Invoice/)[0].text).toContain(
     'Photos: ¥25,005\nSubtotal: ¥25,005\nTax (10%): ¥2,501\nTotal: ¥27,506\n',
   );
 });
@@ -161,7 +161,8 @@ test('an invoice waits for the mail server, unless it is voided meanwhile', asyn
   await call('voidInvoice', voided);
   server.mail.setDown(false);
   await server.work();
-  const subjects = () => server.mail.to(studio.client.email).map(({ subject }) => subject);
+  const subjects = () =>
+    server.mail.to(studio.client.email, /Invoice/).map(({ subject }) => subject);
   expect(subjects()).toEqual(['Invoice INV-0001 from Gable Media']);
 
   await call('resendInvoice', kept);

@@ -16,7 +16,7 @@ const dueOn = (dueAt: string) => sentInvoice(studio, { dueAt });
 const dueYesterday = (count: number) =>
   Promise.all(Array.from({ length: count }, () => dueOn('2027-05-31')));
 const read = ({ id }) => studio.owner.call('getInvoice', { id });
-const subjects = () => server.mail.to(studio.client.email).map(({ subject }) => subject);
+const subjects = () => server.mail.to(studio.client.email, /Invoice/).map(({ subject }) => subject);
 const runCommand = () => remindersCommand.run(server.ctx, []);
 
 async function runAt(at: string) {

@@ -4,9 +4,9 @@ import { seedDemo } from '../../../dev/demo/seed';
 import { actor } from '../../../test/support/actor';
 import * as accountModel from '../models/account.model';
 import { startSession } from '../services/session.service';
-import { refusalOf, testServer } from './support/server';
+import { refusalOf, testServer, WITHOUT_MAIL } from './support/server';
 
-const server = testServer();
+const server = testServer(WITHOUT_MAIL);
 
 test('anyone can delete their account, which ends it everywhere and keeps their history', async () => {
   const { owner, photographer, book } = await server.studio();

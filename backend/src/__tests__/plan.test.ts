@@ -1,7 +1,8 @@
 import { sentInvoice } from '../../../test/support/invoices';
-import { createStudio } from '../../../test/support/studio';
+import { createStudio, newAccount } from '../../../test/support/studio';
 import { planCommand } from '../commands/plan.command';
 import { remindersCommand } from '../commands/reminders.command';
+import { slotsOf } from './support/booking';
 import { refusalOf, testServer } from './support/server';
 
 const server = testServer();
@@ -19,8 +20,12 @@ test('writes stop 14 × 24 hours in, collecting goes on, and a plan lifts it at 
   await owner.send('updateCompany', { plan: 'active', trialEndsAt: '2099-01-01T00:00:00Z' });
   server.setTime('2027-06-15T11:59:59.999Z');
   expect(await standing()).toEqual(['trial', 'ACCEPTED', true]);
+  const invite = await owner.call('createInvite', { role: 'editor' });
   server.setTime('2027-06-15T12:00:00.000Z');
   expect(await standing()).toEqual(['expired', 'TRIAL_EXPIRED', false]);
+  expect(await slotsOf(studio)).toEqual([]);
+  const joining = (await newAccount(server, 'Lee')).call('acceptInvite', invite);
+  expect((await refusalOf(joining)).code).toBe('TRIAL_EXPIRED');
 
   expect(await remindersCommand.run(server.ctx, [])).toBe('Sent 2 reminders.');
   await client.call('reportPayment', { id });

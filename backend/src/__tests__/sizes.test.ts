@@ -8,9 +8,9 @@ import { openTry } from '../models/final.model';
 import { sizeFinal } from '../services/sizing.service';
 import { signedLink } from '../utils/signing';
 import { download, objectsOf } from './support/files';
-import { testServer } from './support/server';
+import { testServer, WITHOUT_MAIL } from './support/server';
 
-const server = testServer();
+const server = testServer(WITHOUT_MAIL);
 const fixture = (name: string) => readFileSync(`test/fixtures/photos/${name}`);
 const expected = JSON.parse(String(fixture('expected.json')));
 

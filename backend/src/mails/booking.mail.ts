@@ -1,42 +1,48 @@
-import { changeDeadline, minutesBetween, showMoney, showWhen, showZone } from '@dormer/domain';
+import { changeDeadline, showMoney, showWhen, showZone, type BookingChange } from '@dormer/domain';
 import ical, { ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
-import type { ClientContext } from '../context';
+import type { CompanyContext } from '../context';
 import type { JobRow } from '../models/job.model';
 import { portalUrl } from '../utils/addresses';
 import { clientLetter } from './letter';
 
-const OPENINGS = {
+const OPENINGS: Record<BookingChange, string> = {
   booked: 'Thank you. Open the attachment to add the shoot to your calendar.',
   rescheduled: 'Here is the new time. Open the attachment to update your calendar.',
-  cancelled: 'We have taken this shoot off our schedule, as you asked.',
+  updated: 'The address has changed. Open the attachment to update your calendar.',
+  cancelled: 'This shoot is off our schedule. Open the attachment to update your calendar.',
 };
 
-export type BookingChange = keyof typeof OPENINGS;
+interface Mailing {
+  to: string;
+  change: BookingChange;
+  sequence: number;
+}
 
 /** Each of a job's entries has one id and a growing sequence, so it replaces the one before. */
-function calendarEntry(ctx: ClientContext, job: JobRow) {
+function calendarEntry(ctx: CompanyContext, job: JobRow, { change, sequence }: Mailing) {
   const calendar = ical({
     prodId: { company: ctx.company.portalSlug, product: 'bookings' },
     method: ICalCalendarMethod.PUBLISH,
   });
   calendar.createEvent({
     id: job.id,
-    sequence: Math.ceil(minutesBetween(job.createdAt, job.updatedAt) * 60),
+    sequence,
     stamp: ctx.now(),
     start: job.startAt,
     end: job.endAt,
     summary: `${ctx.company.name}: ${job.lines.map(({ name }) => name).join(', ')}`,
     location: job.address,
     url: `${portalUrl(ctx)}/jobs/${job.id}`,
-    status: job.stage === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+    status: change === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
   });
   return { filename: 'shoot.ics', contentType: 'text/calendar', content: calendar.toString() };
 }
 
-export function bookingLetter(ctx: ClientContext, change: BookingChange, job: JobRow) {
+export function bookingLetter(ctx: CompanyContext, job: JobRow, mailing: Mailing) {
+  const { to, change } = mailing;
   const { timeZone, currency, taxPercent } = ctx.company;
   const when = (at: string) => `${showWhen(at, timeZone)} ${showZone(at, timeZone)}`;
-  const deadline = changeDeadline(job, ctx.company, ctx.now());
+  const deadline = change !== 'cancelled' && changeDeadline(job, ctx.company, ctx.now());
   const order = [
     ...job.lines.map(({ name, price }) => ({ label: name, value: showMoney(price, currency) })),
     {
@@ -46,7 +52,7 @@ export function bookingLetter(ctx: ClientContext, change: BookingChange, job: Jo
     },
   ];
   return clientLetter(ctx, {
-    to: ctx.client.email,
+    to,
     subject: `Shoot ${change}: ${job.address}`,
     heading: `Your shoot is ${change}`,
     paragraphs: [OPENINGS[change]],
@@ -57,6 +63,6 @@ export function bookingLetter(ctx: ClientContext, change: BookingChange, job: Jo
     ],
     button: { label: 'See this job', path: `/jobs/${job.id}` },
     footnote: deadline ? `You can reschedule or cancel online until ${when(deadline)}.` : undefined,
-    attachments: [calendarEntry(ctx, job)],
+    attachments: [calendarEntry(ctx, job, mailing)],
   });
 }

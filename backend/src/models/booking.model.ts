@@ -43,3 +43,14 @@ export async function replaceSkipped(
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
+
+export async function takeCalendarSequence({ db, company }: Tenant, jobId: string) {
+  const { entriesMailed } = await db
+    .updateTable('jobs')
+    .set({ entriesMailed: sql`entries_mailed + 1` })
+    .where('companyId', '=', company.id)
+    .where('id', '=', jobId)
+    .returning('entriesMailed')
+    .executeTakeFirstOrThrow();
+  return entriesMailed - 1;
+}

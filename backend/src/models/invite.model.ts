@@ -29,6 +29,9 @@ export const remove = ({ db, company }: Tenant, id: string) =>
     .returning('id')
     .executeTakeFirst();
 
+export const removeAll = ({ db, company }: Tenant) =>
+  db.deleteFrom('invites').where('companyId', '=', company.id).execute();
+
 export const take = ({ db }: Connection, code: string, now: string) =>
   db
     .deleteFrom('invites')

@@ -30,11 +30,10 @@ export const insertOnce = (
     .returningAll()
     .executeTakeFirstOrThrow();
 
-export const remove = ({ db, company }: Tenant, jobId: string, id: string) =>
-  db
-    .deleteFrom('shareLinks')
-    .where('companyId', '=', company.id)
-    .where('jobId', '=', jobId)
-    .where('id', '=', id)
-    .returning('id')
-    .executeTakeFirst();
+const deleting = ({ db, company }: Tenant, jobId: string) =>
+  db.deleteFrom('shareLinks').where('companyId', '=', company.id).where('jobId', '=', jobId);
+
+export const remove = (tenant: Tenant, jobId: string, id: string) =>
+  deleting(tenant, jobId).where('id', '=', id).returning('id').executeTakeFirst();
+
+export const removeAll = (tenant: Tenant, jobId: string) => deleting(tenant, jobId).execute();

@@ -1,6 +1,5 @@
 import { DAY_MINUTES, Refusal, showMoney, type Parsed } from '@dormer/domain';
 import type { ClientContext } from '../context';
-import { tellOfBooking } from './bookingNotice.service';
 import { confirmConversation, getOpenConversation } from './conversation.service';
 import { hitCounter } from './guard.service';
 import { createJob, holdSchedule } from './job.service';
@@ -45,7 +44,6 @@ export function confirmBooking(
       chat ? 'assistant' : 'portal',
     );
     if (chat) await confirmConversation(tx, chat.id, job.id);
-    await tellOfBooking(tx, 'booked', job);
     return getClientJob(tx, job.id);
   });
 }

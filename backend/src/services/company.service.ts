@@ -5,6 +5,7 @@ import type { AccountContext, MemberContext } from '../context';
 import * as companyModel from '../models/company.model';
 import type { Tenant } from '../models/query';
 import { changeCurrency } from './currency.service';
+import { holdSchedule } from './job.service';
 import { prepareLogo } from './logo.service';
 import { addMember } from './member.service';
 import { discardFile } from './storedFile.service';
@@ -55,6 +56,8 @@ export function updateCompany(ctx: MemberContext, changes: Parsed<'updateCompany
   const { timeZone, currency, portalSlug, logoKey } = changes;
   if (timeZone) checkTimeZone(timeZone);
   return write(ctx, async (tx) => {
+    // So that no job is priced in the old currency meanwhile.
+    if (currency) await holdSchedule(tx);
     const before = await companyModel.lock(tx);
     if (currency && currency !== before.currency)
       await changeCurrency(tx, before.currency, currency);

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { addMinutes, DAY_MINUTES, found, Refusal, type Parsed } from '@dormer/domain';
+import { addMinutes, DAY_MINUTES, found, planAt, Refusal, type Parsed } from '@dormer/domain';
 import type { AccountContext, MemberContext } from '../context';
 import { teamLetter } from '../mails/letter';
 import * as inviteModel from '../models/invite.model';
@@ -60,6 +60,12 @@ export function acceptInvite(ctx: AccountContext, typedCode: string) {
       );
     }
     const inCompany = await asCompany(tx, invite.companyId);
+    if (planAt(inCompany.company, tx.now()) === 'expired') {
+      throw new Refusal(
+        'TRIAL_EXPIRED',
+        `The trial of ${inCompany.company.name} has ended. You can join once it has a plan.`,
+      );
+    }
     const member = await addMember(inCompany, tx.account, invite.role);
     await announce(inCompany, 'invite.updated', {}, 'owners');
     return { company: inCompany.company, member };

@@ -3,6 +3,7 @@ import {
   canShoot,
   found,
   isOwner,
+  plural,
   Refusal,
   type Account,
   type Parsed,
@@ -10,8 +11,12 @@ import {
 } from '@dormer/domain';
 import type { CompanyContext, MemberContext } from '../context';
 import * as guardModel from '../models/guard.model';
+import * as inviteModel from '../models/invite.model';
+import * as jobModel from '../models/job.model';
 import * as memberModel from '../models/member.model';
+import * as notificationModel from '../models/notification.model';
 import { holdSchedule, releaseShoots } from './job.service';
+import { notify } from './notify.service';
 import { releaseTasks } from './task.service';
 import { announce, write } from './write';
 
@@ -28,14 +33,36 @@ export async function addMember(tx: CompanyContext, account: Account, role: Role
   return getMember(tx, added.id);
 }
 
+async function handBackShoots(tx: CompanyContext, id: string) {
+  const shoots = await jobModel.listPendingFor(tx, id, tx.now());
+  await releaseShoots(tx, id);
+  if (!shoots[0]) return;
+  await notify(tx, 'owners', {
+    kind: 'shoot',
+    title: `${plural(shoots.length, 'shoot')} to give out again`,
+    body: `${shoots[0].photographerName} no longer shoots for you.`,
+    path: '/schedule',
+    urgent: true,
+  });
+}
+
+/** An owner has seen every open invite's code, and their inbox holds the company's figures. */
+async function endOwnership(tx: CompanyContext, id: string) {
+  await inviteModel.removeAll(tx);
+  await announce(tx, 'invite.updated', {}, 'owners');
+  await notificationModel.removeAllOf(tx, id);
+}
+
 /** Gives a member another role, or none, and hands back the work that they can no longer do. */
 async function changeAccess(tx: CompanyContext, id: string, role: Role | null) {
   await holdSchedule(tx);
+  const before = await getMember(tx, id);
   const others = (await listMembers(tx)).filter((member) => member.id !== id);
   if (role !== 'owner' && !others.some(isOwner)) {
     throw new Refusal('LAST_OWNER', 'A company needs an owner. Make someone else an owner first.');
   }
-  if (!role || !canShoot({ role })) await releaseShoots(tx, id);
+  if (isOwner(before)) await endOwnership(tx, id);
+  if (!role || !canShoot({ role })) await handBackShoots(tx, id);
   if (!role || !canEdit({ role })) await releaseTasks(tx, id);
   await memberModel.update(
     tx,

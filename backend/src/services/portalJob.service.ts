@@ -10,7 +10,6 @@ import type { ClientContext } from '../context';
 import * as clientJobModel from '../models/clientJob.model';
 import * as jobModel from '../models/job.model';
 import type { JobRow } from '../models/job.model';
-import { tellOfBooking } from './bookingNotice.service';
 import { holdSchedule, updateJob } from './job.service';
 import { findOpenDays, photographersFor } from './slot.service';
 import { recordMove } from './stage.service';
@@ -48,7 +47,6 @@ export function rescheduleClientJob(ctx: ClientContext, id: string, startAt: str
     const free = await photographersFor(tx, asWanted(job), startAt);
     const photographerId = free.find((each) => each === job.photographerId) ?? free[0];
     const moved = await updateJob(tx, { id, updatedAt: job.updatedAt, startAt, photographerId });
-    await tellOfBooking(tx, 'rescheduled', moved);
     return { ...job, ...moved };
   });
 }
@@ -57,7 +55,6 @@ export function cancelClientJob(ctx: ClientContext, id: string) {
   return write(ctx, async (tx) => {
     const job = await lockChangeable(tx, id);
     const cancelled = await recordMove(tx, job, 'cancelled', null);
-    await tellOfBooking(tx, 'cancelled', cancelled);
     return { ...job, ...cancelled };
   });
 }

@@ -15,7 +15,7 @@ import type { CompanyContext } from '../context';
 import * as memberModel from '../models/member.model';
 import * as taskModel from '../models/task.model';
 import type { TaskChanges } from '../models/task.model';
-import { getFinal } from './final.service';
+import { changeFiles, getFinal } from './final.service';
 import { holdSchedule, lockJob } from './job.service';
 import { notify } from './notify.service';
 import { tellEditors, tellOwners } from './taskNotice.service';
@@ -101,8 +101,9 @@ export function updateTask(ctx: CompanyContext, { id, ...draft }: Parsed<'update
   });
 }
 
-export function removeTask(ctx: CompanyContext, id: string) {
-  return write(ctx, async (tx) => {
+/** Its finals stay on the job, without it. */
+export async function removeTask(ctx: CompanyContext, id: string) {
+  await changeFiles(ctx, (await getTask(ctx, id)).jobId, async (tx) => {
     const task = await lockTask(tx, id);
     await taskModel.remove(tx, id);
     if (task.state !== 'done') await tellEditors(tx, task, { ...task, editorId: null });
@@ -115,7 +116,7 @@ export function requestRevision(
   ctx: CompanyContext,
   { jobId, fileId, notes }: { jobId: string; fileId: string; notes: string },
 ) {
-  return write(ctx, async (tx) => {
+  return changeFiles(ctx, jobId, async (tx) => {
     const { name } = await getFinal(tx, fileId);
     const task = await addTask(tx, {
       jobId,

@@ -38,7 +38,7 @@ export const jobContracts = {
     output: z.object({
       columns: z.array(pageOf(job).extend({ stage: z.enum(PIPELINE_STAGES), count: z.int() })),
     }),
-    topics: ['job', 'client', 'member'],
+    topics: ['job', 'client', 'member', 'company'],
   },
   listJobs: {
     method: 'GET',
@@ -47,7 +47,7 @@ export const jobContracts = {
     access: TEAM,
     input: jobFilter.extend({ stage: stage.optional(), ...paging }),
     output: pageOf(job),
-    topics: ['job', 'client', 'member'],
+    topics: ['job', 'client', 'member', 'company'],
   },
   createJob: {
     method: 'POST',

@@ -57,7 +57,7 @@ export const mediaContracts = {
     access: TEAM,
     input: byId,
     output: jobGallery,
-    topics: ['file'],
+    topics: ['file', 'gallery'],
   },
   arrangeGallery: {
     method: 'PATCH',

@@ -31,7 +31,7 @@ export const numbersContracts = {
       overdue: tally,
       ages: z.array(tally.extend({ label: z.string() })),
     }),
-    topics: ['invoice'],
+    topics: ['invoice', 'company'],
   },
   getYearNumbers: {
     ...report,
@@ -46,6 +46,6 @@ export const numbersContracts = {
         medianMinutes: z.int().nullable(),
       }),
     }),
-    topics: ['invoice', 'job', 'client'],
+    topics: ['invoice', 'job', 'client', 'company'],
   },
 } as const satisfies ContractTable;

@@ -10,7 +10,7 @@ export const serviceContracts = {
     access: TEAM,
     input: noInput,
     output: pageOf(service.partial({ price: true })),
-    topics: ['service'],
+    topics: ['service', 'company'],
   },
   createService: {
     method: 'POST',

@@ -22,7 +22,7 @@ export const taskContracts = {
       counts: z.record(z.enum(OPEN_TASK_GROUPS), z.int()),
       editors: z.array(editorLoad),
     }),
-    topics: ['task', 'job', 'member'],
+    topics: ['task', 'job', 'member', 'company'],
   },
   listTasks: {
     method: 'GET',
@@ -31,7 +31,7 @@ export const taskContracts = {
     access: EDITORS,
     input: taskFilter.extend(paging),
     output: pageOf(editTask),
-    topics: ['task', 'job', 'member', 'file'],
+    topics: ['task', 'job', 'member', 'file', 'company'],
   },
   getTask: {
     method: 'GET',

@@ -44,14 +44,16 @@ const inOurEra = (value: string) => value >= '1970' && value < '2200';
 
 /** An instant as a caller gives it. It comes out in UTC, so that instants compare as strings. */
 export const instant = z.iso
-  .datetime({ offset: true, error: 'Choose a date and time' })
+  .datetime({ offset: true, error: 'Choose a date and time', abort: true })
   .refine(inOurEra, 'That date is out of range')
   .transform((value) => new Date(value).toISOString());
 
 /** An instant in a reply. */
 export const timestamp = z.string().meta({ format: 'date-time' });
 
-export const day = z.iso.date('Choose a date').refine(inOurEra, 'That date is out of range');
+export const day = z.iso
+  .date({ error: 'Choose a date', abort: true })
+  .refine(inOurEra, 'That date is out of range');
 
 export const amount = z
   .int('Enter an amount')

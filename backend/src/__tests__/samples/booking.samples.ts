@@ -2,7 +2,7 @@ import { cannedAssistant } from '../../../../test/assistant/cannedAssistant';
 import type { Studio } from '../../../../test/support/studio';
 import { asCompany } from '../../services/caller.service';
 import { chatToBook } from '../../services/chat.service';
-import type { Samples } from './samples';
+import { none, type Samples } from './samples';
 
 const day = '2027-06-15';
 const startAt = `${day}T14:00:00Z`;
@@ -19,12 +19,12 @@ export const bookingSamples: Samples = {
   confirmBooking: order,
   chatToBook: () => ({ message: 'Photos, please' }),
 
-  listOwnJobs: ({ book }) => book().then(() => ({})),
+  listOwnJobs: ({ book }) => book().then(none),
   listDaysToMoveTo: async ({ book }) => ({ id: (await book()).id, from: day }),
   rescheduleOwnJob: async ({ book }) => ({ id: (await book()).id, startAt }),
   cancelOwnJob: async ({ book }) => ({ id: (await book()).id }),
 
-  listSkippedServices: () => ({}),
+  listSkippedServices: none,
   setSkippedServices: ({ owner, service }) => ({ memberId: owner.id, serviceIds: [service.id] }),
   async getConversation(studio, { ctx }) {
     const portal = await asCompany({ ...ctx, assistant: cannedAssistant }, studio.company.id);

@@ -1,21 +1,35 @@
+import { authSamples } from './auth.samples';
 import { bookingSamples } from './booking.samples';
-import { coreSamples } from './core.samples';
-import { daySamples } from './day.samples';
+import { clientSamples } from './client.samples';
+import { companySamples } from './company.samples';
 import { deliverySamples } from './delivery.samples';
-import { editsSamples } from './edits.samples';
-import { fieldSamples } from './field.samples';
+import { invoiceSamples } from './invoice.samples';
+import { jobSamples } from './job.samples';
 import { mediaSamples } from './media.samples';
-import { moneySamples } from './money.samples';
-import { spreadsheetsSamples } from './spreadsheets.samples';
+import { messageSamples } from './message.samples';
+import { notificationSamples } from './notification.samples';
+import { reelScriptSamples } from './reelScript.samples';
+import { scheduleSamples } from './schedule.samples';
+import { spreadsheetSamples } from './spreadsheet.samples';
+import { taskSamples } from './task.samples';
+import { uploadSamples } from './upload.samples';
+import { voiceNoteSamples } from './voiceNote.samples';
 
 export const samples = {
-  ...coreSamples,
-  ...fieldSamples,
-  ...daySamples,
-  ...mediaSamples,
-  ...deliverySamples,
-  ...moneySamples,
+  ...authSamples,
   ...bookingSamples,
-  ...editsSamples,
-  ...spreadsheetsSamples,
+  ...clientSamples,
+  ...companySamples,
+  ...deliverySamples,
+  ...invoiceSamples,
+  ...jobSamples,
+  ...mediaSamples,
+  ...messageSamples,
+  ...notificationSamples,
+  ...reelScriptSamples,
+  ...scheduleSamples,
+  ...spreadsheetSamples,
+  ...taskSamples,
+  ...uploadSamples,
+  ...voiceNoteSamples,
 };

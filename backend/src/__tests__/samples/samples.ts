@@ -7,3 +7,5 @@ import type { TestServer } from '../support/server';
  * owner on a team call, for `studio.client` on a portal call. For a `link` call, gives the address.
  */
 export type Samples = Partial<Record<CallName, (studio: Studio, server: TestServer) => unknown>>;
+
+export const none = () => ({});

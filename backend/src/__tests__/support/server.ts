@@ -18,11 +18,14 @@ import { taskListOf } from '../../workers/worker';
 
 const START = '2027-06-01T12:00:00.000Z';
 
+/** For a file that reads no mail, since each one takes a mail server a tenth of a second. */
+export const WITHOUT_MAIL = { mailer: { send: async () => {} } };
+
 export type TestServer = ReturnType<typeof testServer>;
 
 /**
  * The real server for one test file, on a database and a mail server of its own. Its clock stands
- * still, at noon UTC on 1 June 2027 when each test begins, and queued work waits for `work()`.
+ * still, at noon UTC on 1 June 2027 when each test begins, and the test's work waits for `work()`.
  */
 export function testServer(adapters: Partial<Adapters> = {}) {
   let time = Date.parse(START);
@@ -92,7 +95,10 @@ export function testServer(adapters: Partial<Adapters> = {}) {
     };
   });
   beforeEach(async () => {
-    await server.ctx.db.deleteFrom('rateWindows').execute();
+    await sql`DELETE FROM rate_windows;
+      SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs`.execute(
+      server.ctx.db,
+    );
     server.setTime(START);
     server.mail.setDown(false);
     server.ctx.log.silent = false;

@@ -1,15 +1,12 @@
-import { assignEdit, HANDWRITTEN_REEL, uploadFinal } from '../../../../test/support/edits';
-import type { Samples } from './samples';
+import { assignEdit, uploadFinal } from '../../../../test/support/edits';
+import { none, type Samples } from './samples';
 
-const besideTask = (studio, server) => assignEdit(studio, server).then(() => ({}));
+const besideTask = (studio, server) => assignEdit(studio, server).then(none);
 const onTask =
   (input = {}) =>
   async (studio, server) => ({ id: (await assignEdit(studio, server)).id, ...input });
-const newScript = async ({ book }) => ({ id: (await book()).id, ...HANDWRITTEN_REEL });
-const savedScript = async (studio) =>
-  studio.owner.call('createReelScript', await newScript(studio));
 
-export const editsSamples: Samples = {
+export const taskSamples: Samples = {
   getEditQueue: besideTask,
   listTasks: besideTask,
   getTask: onTask(),
@@ -27,9 +24,4 @@ export const editsSamples: Samples = {
     await uploadFinal(studio.editor, task);
     return { id: task.id };
   },
-
-  draftReelScript: newScript,
-  createReelScript: newScript,
-  updateReelScript: savedScript,
-  removeReelScript: async (studio) => ({ id: (await savedScript(studio)).id }),
 };

@@ -1,12 +1,12 @@
 import { draftInvoice, paidInvoice, sentInvoice } from '../../../../test/support/invoices';
 import type { Studio } from '../../../../test/support/studio';
-import type { Samples } from './samples';
+import { none, type Samples } from './samples';
 
 const aDraft = async (studio: Studio) => ({ id: (await draftInvoice(studio)).id });
 const aSentOne = async (studio: Studio) => ({ id: (await sentInvoice(studio)).id });
-const afterAPayment = (studio: Studio) => paidInvoice(studio).then(() => ({}));
+const afterAPayment = (studio: Studio) => paidInvoice(studio).then(none);
 
-export const moneySamples: Samples = {
+export const invoiceSamples: Samples = {
   listInvoices: afterAPayment,
   getInvoice: aDraft,
   getInvoicePdf: async (studio) =>
@@ -26,5 +26,5 @@ export const moneySamples: Samples = {
   getGoal: afterAPayment,
   getUnpaid: afterAPayment,
   getYearNumbers: afterAPayment,
-  getOperator: () => ({}),
+  getOperator: none,
 };

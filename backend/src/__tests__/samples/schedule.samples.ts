@@ -1,7 +1,6 @@
 import type { Studio } from '../../../../test/support/studio';
-import type { Samples } from './samples';
+import { none, type Samples } from './samples';
 
-const none = () => ({});
 const daysOff = ({ photographer }: Studio) => ({
   memberId: photographer.id,
   firstDay: '2027-08-02',
@@ -9,12 +8,7 @@ const daysOff = ({ photographer }: Studio) => ({
 });
 const bookedDay = async ({ book }: Studio) => ({ day: (await book()).startAt.slice(0, 10) });
 
-async function ownersNotification(studio: Studio) {
-  await studio.photographer.call('addTimeOff', daysOff(studio));
-  return { id: (await studio.owner.call('listNotifications')).items[0].id };
-}
-
-export const daySamples: Samples = {
+export const scheduleSamples: Samples = {
   getBriefing: bookedDay,
 
   getScheduleMonth: bookedDay,
@@ -37,10 +31,4 @@ export const daySamples: Samples = {
     const { pathname, searchParams } = new URL((await owner.call('createCalendarFeed')).url);
     return { id: pathname.split('/').at(-2), key: searchParams.get('key') };
   },
-
-  listNotifications: (studio) => ownersNotification(studio).then(none),
-  countUnreadNotifications: none,
-  getNotification: ownersNotification,
-  markNotificationRead: ownersNotification,
-  markInboxRead: none,
 };
