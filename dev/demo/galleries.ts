@@ -71,7 +71,7 @@ export async function seedGalleries({ owner, jobs }: Demo) {
     const isRecent = index >= jobs.length - RECENT_JOBS;
     const fileKeys = await (job === showpiece
       ? shoot(owner, home, SCENES.length, 2400)
-      : shoot(owner, home, isRecent ? 5 : 1, 1200));
+      : shoot(owner, home, isRecent ? 4 : 1, 900));
     const finals = [];
     for (const fileKey of fileKeys) finals.push(await addFinal(owner, { id, fileKey }));
     await Promise.all(finals.map((final) => sizeFinal(owner, final.id)));

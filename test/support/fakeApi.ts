@@ -13,8 +13,6 @@ export type Answers = {
   [N in TeamCall]?: (input: Parsed<N>, options: CallOptions) => Output<N> | Promise<Output<N>>;
 };
 
-export type FakeApi = ReturnType<typeof createFakeApi>;
-
 /**
  * The API client in memory. It holds uploads and idempotency keys as the server does, and checks
  * inputs against the contracts. A list with no answer of its own is empty.

@@ -139,3 +139,17 @@ test('a portal code makes a client of that company, and opens nothing else', asy
     companyId: company.id,
   });
 });
+
+test('a portal code allows five tries, also from a signed-in client who sends idempotency keys', async () => {
+  const { visitor, client } = await server.studio();
+  const email = freshEmail('Tobin');
+  await visitor.call('signInClient', { email });
+  const code = server.mail.codeFor(email);
+  const wrong = code === '000000' ? '000001' : '000000';
+
+  for (const key of 'abcde')
+    await client.send('signInClient', { email, code: wrong }).set('Idempotency-Key', key);
+  expect((await refusalOf(visitor.call('signInClient', { email, code }))).message).toMatch(
+    /Too many/,
+  );
+});

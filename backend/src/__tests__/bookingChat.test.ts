@@ -1,4 +1,5 @@
 import { MAX_CHAT_MESSAGES } from '@dormer/domain';
+import { sql } from 'kysely';
 import { cannedAssistant } from '../../../test/assistant/cannedAssistant';
 import { createStudio } from '../../../test/support/studio';
 import { retireConversations } from '../services/conversation.service';
@@ -22,7 +23,6 @@ const NOTHING = {
 let studio, conversationId;
 beforeEach(async () => {
   answer.mockReset().mockImplementation(cannedAssistant.answer);
-  await server.ctx.db.deleteFrom('rateWindows').execute();
   studio = await soloStudio(server);
   conversationId = undefined;
 });
@@ -210,4 +210,19 @@ test('a quiet chat is abandoned and then removed, and a confirmed one is kept', 
   expect(await statesAfter(0.5)).toEqual(['open', 'confirmed']);
   expect(await statesAfter(1)).toEqual(['abandoned', 'confirmed']);
   expect(await statesAfter(30)).toEqual([undefined, 'confirmed']);
+});
+
+test('a message with an idempotency key is answered once, with no transaction open meanwhile', async () => {
+  let open;
+  answer.mockImplementation(async (request) => {
+    open = await sql`SELECT FROM pg_stat_activity
+      WHERE datname = current_database() AND state = 'idle in transaction'`.execute(server.ctx.db);
+    return cannedAssistant.answer(request);
+  });
+  const send = async () =>
+    (await studio.client.send('chatToBook', { message: WHOLE_REQUEST }).set('Idempotency-Key', 'a'))
+      .body.data;
+
+  expect((await send()).conversationId).toBe((await send()).conversationId);
+  expect([answer.mock.calls.length, open.rows]).toEqual([1, []]);
 });

@@ -170,17 +170,19 @@ describe('the team', () => {
     ]);
   });
 
-  test('a former owner keeps neither the figures in their inbox nor a code to come back with', async () => {
+  test('a former owner keeps no figures in their inbox, no export and no code to come back with', async () => {
     const studio = await server.studio();
     const partner = await studio.hire('owner', 'Pat');
     const spare = await partner.call('createInvite', { role: 'owner' });
     await studio.client.call('reportPayment', await sentInvoice(studio));
+    const { url } = (await partner.call('listExports')).items[0];
     const inbox = async () => (await partner.call('listNotifications')).items;
     expect(await inbox()).toHaveLength(1);
 
     await studio.owner.call('updateMember', { id: partner.id, role: 'editor' });
-    expect(await inbox()).toEqual([]);
+    expect([await inbox(), (await fetch(url)).status]).toEqual([[], 403]);
     await studio.owner.call('removeMember', partner);
+    expect((await fetch(url)).status).toBe(403);
     expect((await refusalOf(partner.call('acceptInvite', spare))).code).toBe('NOT_FOUND');
   });
 });

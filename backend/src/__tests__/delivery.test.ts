@@ -228,3 +228,22 @@ describe('revisions', () => {
     expect((await ask(fileIds[1], ' ')).code).toBe('INVALID_INPUT');
   });
 });
+
+test('a photo is deleted while a change to it is asked for and another is removed', async () => {
+  const { owner, client } = studio;
+  const { id, fileIds } = await publishedJob(studio, server.work, Array(6).fill(['front.jpg']));
+  for (const fileId of fileIds) {
+    const wish = { id, fileId, notes: 'A bluer sky' };
+    await client.call('askForRevision', wish);
+    const { editTasks } = await owner.call('getJob', { id });
+    const replies = await Promise.all([
+      owner.send('removeFinals', { id, fileIds: [fileId] }),
+      owner.send(
+        'removeTask',
+        editTasks.find((task) => task.revisionFileId === fileId),
+      ),
+      client.send('askForRevision', wish),
+    ]);
+    expect(replies.map(({ status }) => status)).not.toContain(500);
+  }
+});

@@ -191,7 +191,9 @@ test('only an owner or the job’s photographer adds or deletes its sources', as
   expect(await codeOf(addSource(other, id))).toBe('NOT_ALLOWED');
   const source = await addSource(studio.photographer, id);
   expect(await codeOf(other.call('removeSource', source))).toBe('NOT_ALLOWED');
-  expect((await other.call('listSources', { id })).items).toEqual([source]);
+  expect((await other.call('listSources', { id })).items).toEqual([
+    { ...source, downloadUrl: expect.any(String) },
+  ]);
 
   await studio.photographer.call('removeSource', source);
   await server.work();

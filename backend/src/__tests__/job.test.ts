@@ -131,6 +131,9 @@ describe('lists', () => {
     expect(await addresses({ memberId: studio.photographer.id })).toEqual(['Late 100% Ln']);
     expect(await addresses({ q: '%' })).toEqual(['Late 100% Ln']);
     expect(await addresses({ q: 'mara' })).toHaveLength(2);
+    expect(await addresses({ from: at('23:31') })).toEqual(['Next Day Dr']);
+    const withBlanks = await studio.owner.send('listJobs').query('clientId=&stage=&from=&to=&q=');
+    expect(withBlanks.body.data.items).toHaveLength(2);
   });
 
   test('a pipeline column goes on in the job list, missing and repeating nothing', async () => {

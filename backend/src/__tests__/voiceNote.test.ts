@@ -24,7 +24,10 @@ test('a note reaches the whole team, plays in ranges, and leaves the job’s upd
   const note = await record();
 
   expect(note).toMatchObject({ jobId: id, memberName: 'Pavel Reyes', seconds: 2 });
-  expect(await studio.editor.call('getJob', { id })).toEqual({ ...before, voiceNotes: [note] });
+  expect(await studio.editor.call('getJob', { id })).toEqual({
+    ...before,
+    voiceNotes: [{ ...note, url: expect.any(String) }],
+  });
   await eventually(() =>
     expect(heard).toContainEqual({ type: 'voice_note.updated', data: { jobId: id } }),
   );

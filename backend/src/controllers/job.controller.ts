@@ -1,4 +1,11 @@
-import { minutesBetween, runsShoot, seesPrices, type Job, type Page } from '@dormer/domain';
+import {
+  minutesBetween,
+  runsShoot,
+  seesPrices,
+  serviceIdsOf,
+  type Job,
+  type Page,
+} from '@dormer/domain';
 import type { MemberContext } from '../context';
 import type { JobRow } from '../models/job.model';
 import { createJob, setPin, updateJob } from '../services/job.service';
@@ -11,7 +18,7 @@ export function showJob({ member, company }: MemberContext, row: JobRow): Job {
   const { accessNotes, quoteTotal, lines, ...job } = row;
   return {
     ...job,
-    serviceIds: lines.flatMap((line) => line.serviceId ?? []),
+    serviceIds: serviceIdsOf(row),
     durationMin: minutesBetween(job.startAt, job.endAt),
     ...(runsShoot(member, job) && { accessNotes }),
     ...(seesPrices(member, company)

@@ -14,7 +14,7 @@ import {
 import { signedLink } from '../utils/signing';
 import type { Controller } from './controller';
 
-export function showFinal(ctx: CompanyContext, final: FinalRow): MediaFile {
+function showFinal(ctx: CompanyContext, final: FinalRow): MediaFile {
   const link = (size: FileSize, download?: true) =>
     signedLink(ctx, 'getFinalContent', { id: final.id, size, download });
   return {

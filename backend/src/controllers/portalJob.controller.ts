@@ -1,4 +1,10 @@
-import { changeDeadline, minutesBetween, portalJobStatusOf, type PortalJob } from '@dormer/domain';
+import {
+  changeDeadline,
+  minutesBetween,
+  portalJobStatusOf,
+  serviceIdsOf,
+  type PortalJob,
+} from '@dormer/domain';
 import type { CompanyContext } from '../context';
 import type { ClientJobRow } from '../models/clientJob.model';
 import {
@@ -13,7 +19,7 @@ import type { Controller } from './controller';
 /** A job for its client. The contract's `portalJob` schema drops what is only the team's. */
 export const showPortalJob = (ctx: CompanyContext, row: ClientJobRow): PortalJob => ({
   ...row,
-  serviceIds: row.lines.flatMap((line) => line.serviceId ?? []),
+  serviceIds: serviceIdsOf(row),
   durationMin: minutesBetween(row.startAt, row.endAt),
   status: portalJobStatusOf(row),
   changeUntil: changeDeadline(row, ctx.company, ctx.now()),

@@ -4,7 +4,7 @@ import type { FinalRow } from '../models/final.model';
 import type { JobRow } from '../models/job.model';
 import { clientLetter } from './letter';
 
-export const galleryReadyMail = (
+export const galleryReadyLetter = (
   ctx: CompanyContext,
   client: Pick<Client, 'name' | 'email'>,
   job: JobRow,

@@ -2,8 +2,9 @@ import { blockedByPlan, Refusal, type Contract, type Role } from '@dormer/domain
 import type { Request } from 'express';
 import type { AccountContext, ClientContext, Context, MemberContext } from '../context';
 import { asAccount, asClient, asCompany, asMember, asPortal } from '../services/caller.service';
+import { findMember } from '../services/member.service';
 import { TEAM_REALM } from '../services/session.service';
-import { readAccessToken, readSignedLink } from '../utils/signing';
+import { linkExpired, readAccessToken, readSignedLink } from '../utils/signing';
 
 type Caller = Context & Partial<AccountContext & MemberContext & ClientContext>;
 
@@ -15,6 +16,14 @@ async function asOneOf(ctx: Context, roles: readonly Role[], token?: string) {
   return caller;
 }
 
+/** A member's addresses end with their role. */
+async function asLinkHolder(base: Context, url: string) {
+  const { companyId, memberId, role } = readSignedLink(base, url);
+  const ctx = await asCompany(base, companyId);
+  if (memberId && (await findMember(ctx, memberId))?.role !== role) throw linkExpired();
+  return ctx;
+}
+
 async function identify(ctx: Context, { access }: Contract, req: Request): Promise<Caller> {
   const token = /^Bearer (.+)$/i.exec(req.get('Authorization') ?? '')?.[1];
   switch (access) {
@@ -23,7 +32,7 @@ async function identify(ctx: Context, { access }: Contract, req: Request): Promi
     case 'account':
       return asAccount(ctx, token);
     case 'link':
-      return asCompany(ctx, readSignedLink(ctx, req.originalUrl));
+      return asLinkHolder(ctx, req.originalUrl);
     case 'visitor':
     case 'client': {
       const portal = await asPortal(ctx, String(req.params.slug));

@@ -3,8 +3,11 @@ import type { Request } from 'express';
 
 const MAX_FAULTS_NAMED = 20;
 
+const withoutBlanks = (query: object) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 export function readInput({ method, input }: Contract, req: Request) {
-  const given = (method === 'GET' ? req.query : req.body) as object | undefined;
+  const given = (method === 'GET' ? withoutBlanks(req.query) : req.body) as object | undefined;
   const result = input.safeParse({ ...given, ...req.params });
   if (result.success) return result.data;
 

@@ -1,7 +1,6 @@
 import type { WeeklyHours } from '@dormer/domain';
-import type { Insertable } from 'kysely';
+import { inserterOf } from './inserter';
 import { json, type Tenant } from './query';
-import type { DB } from './tables';
 
 export const listHours = ({ db, company }: Tenant) =>
   db.selectFrom('workingHours').selectAll().where('companyId', '=', company.id).execute();
@@ -30,15 +29,7 @@ export function listTimeOff({ db, company }: Tenant, fromDay: string, toDay?: st
   return (toDay ? query.where('firstDay', '<=', toDay) : query).execute();
 }
 
-export const insertTimeOff = (
-  { db, company }: Tenant,
-  values: Omit<Insertable<DB['timeOff']>, 'companyId'>,
-) =>
-  db
-    .insertInto('timeOff')
-    .values({ ...values, companyId: company.id })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+export const insertTimeOff = inserterOf('timeOff');
 
 export const findTimeOff = ({ db, company }: Tenant, id: string) =>
   db

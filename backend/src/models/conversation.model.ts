@@ -2,7 +2,7 @@ import { sql, type Insertable, type Selectable } from 'kysely';
 import { json, type Connection, type Tenant } from './query';
 import type { DB } from './tables';
 
-export type ConversationRow = Selectable<DB['bookingConversations']>;
+type ConversationRow = Selectable<DB['bookingConversations']>;
 
 const ofCompany = ({ db, company }: Tenant) =>
   db.selectFrom('bookingConversations').selectAll().where('companyId', '=', company.id);

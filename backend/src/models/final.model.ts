@@ -1,4 +1,5 @@
-import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import { sql, type Selectable, type Updateable } from 'kysely';
+import { inserterOf } from './inserter';
 import type { Tenant } from './query';
 import type { DB } from './tables';
 
@@ -41,15 +42,7 @@ export const listTasks = ({ db, company }: Tenant, jobId: string) =>
     .forKeyShare()
     .execute();
 
-export const insert = (
-  { db, company }: Tenant,
-  values: Omit<Insertable<DB['mediaFiles']>, 'companyId'>,
-) =>
-  db
-    .insertInto('mediaFiles')
-    .values({ ...values, companyId: company.id })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+export const insert = inserterOf('mediaFiles');
 
 export const update = (tenant: Tenant, ids: string[], changes: FinalChanges) =>
   changing(tenant, ids).set(changes).returning('id').execute();

@@ -1,6 +1,5 @@
-import type { Insertable } from 'kysely';
+import { inserterOf } from './inserter';
 import type { Connection, Tenant } from './query';
-import type { DB } from './tables';
 
 export const listOpen = ({ db, company }: Tenant, now: string) =>
   db
@@ -11,15 +10,7 @@ export const listOpen = ({ db, company }: Tenant, now: string) =>
     .orderBy('expiresAt', 'desc')
     .execute();
 
-export const insert = (
-  { db, company }: Tenant,
-  values: Omit<Insertable<DB['invites']>, 'companyId'>,
-) =>
-  db
-    .insertInto('invites')
-    .values({ ...values, companyId: company.id })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+export const insert = inserterOf('invites');
 
 export const remove = ({ db, company }: Tenant, id: string) =>
   db

@@ -1,7 +1,6 @@
 import type { Paging } from '@dormer/domain';
-import type { Insertable } from 'kysely';
+import { inserterOf } from './inserter';
 import { pageBy, type Connection, type Tenant } from './query';
-import type { DB } from './tables';
 
 /** Across every company, the unpaid invoices whose next reminder falls on or before a day. */
 export const pageWaiting = ({ db }: Connection, day: string, paging: Paging) =>
@@ -27,11 +26,4 @@ export const listForInvoice = ({ db, company }: Tenant, invoiceId: string) =>
     .orderBy('daysAfterDue')
     .execute();
 
-export const insert = (
-  { db, company }: Tenant,
-  values: Omit<Insertable<DB['invoiceReminders']>, 'companyId'>,
-) =>
-  db
-    .insertInto('invoiceReminders')
-    .values({ ...values, companyId: company.id })
-    .execute();
+export const insert = inserterOf('invoiceReminders');

@@ -1,7 +1,6 @@
 import type { Paging } from '@dormer/domain';
-import type { Insertable } from 'kysely';
+import { inserterOf } from './inserter';
 import { pageBy, type Tenant } from './query';
-import type { DB } from './tables';
 
 export const page = ({ db, company }: Tenant, threadId: string, paging: Paging) =>
   pageBy(
@@ -16,12 +15,4 @@ export const page = ({ db, company }: Tenant, threadId: string, paging: Paging) 
     paging,
   );
 
-export const insert = (
-  { db, company }: Tenant,
-  values: Omit<Insertable<DB['messages']>, 'companyId'>,
-) =>
-  db
-    .insertInto('messages')
-    .values({ ...values, companyId: company.id })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+export const insert = inserterOf('messages');

@@ -1,7 +1,6 @@
 import type { Paging } from '@dormer/domain';
-import type { Insertable } from 'kysely';
+import { inserterOf } from './inserter';
 import { pageBy, type Connection, type Tenant } from './query';
-import type { DB } from './tables';
 
 const inboxOf = ({ db, company }: Tenant, memberId: string) =>
   db
@@ -25,15 +24,7 @@ export const countUnread = (tenant: Tenant, memberId: string) =>
     .where('readAt', 'is', null)
     .executeTakeFirstOrThrow();
 
-export const insert = (
-  { db, company }: Tenant,
-  values: Omit<Insertable<DB['notifications']>, 'companyId'>,
-) =>
-  db
-    .insertInto('notifications')
-    .values({ ...values, companyId: company.id })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+export const insert = inserterOf('notifications');
 
 /** One of a member's notifications or, without `id`, all of them. */
 export function markRead({ db, company }: Tenant, memberId: string, readAt: string, id?: string) {

@@ -1,5 +1,6 @@
 import type { Paging } from '@dormer/domain';
-import { sql, type Insertable, type Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
+import { inserterOf } from './inserter';
 import { pageBy, type Tenant } from './query';
 import type { DB } from './tables';
 
@@ -28,15 +29,7 @@ export const totalsOf = (tenant: Tenant, jobId: string) =>
     ])
     .executeTakeFirstOrThrow();
 
-export const insert = (
-  { db, company }: Tenant,
-  values: Omit<Insertable<DB['sourceFiles']>, 'companyId'>,
-) =>
-  db
-    .insertInto('sourceFiles')
-    .values({ ...values, companyId: company.id })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+export const insert = inserterOf('sourceFiles');
 
 export const remove = ({ db, company }: Tenant, id: string) =>
   db.deleteFrom('sourceFiles').where('companyId', '=', company.id).where('id', '=', id).execute();

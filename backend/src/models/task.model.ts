@@ -1,6 +1,7 @@
 import { OPEN_TASK_GROUPS, type Paging, type TaskFilter, type TaskGroup } from '@dormer/domain';
-import { sql, type InferResult, type Insertable, type Updateable } from 'kysely';
+import { sql, type InferResult, type Updateable } from 'kysely';
 import type { Period } from '../utils/companyDays';
+import { inserterOf } from './inserter';
 import { pageBy, type Connection, type Tenant } from './query';
 import type { DB } from './tables';
 
@@ -105,15 +106,7 @@ export const listUnreportedMisses = (connection: Connection, now: string) =>
     .where('jobs.stage', '<>', 'cancelled')
     .execute();
 
-export const insert = (
-  { db, company }: Tenant,
-  values: Omit<Insertable<DB['editTasks']>, 'companyId'>,
-) =>
-  db
-    .insertInto('editTasks')
-    .values({ ...values, companyId: company.id })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+export const insert = inserterOf('editTasks');
 
 export type TaskChanges = Updateable<DB['editTasks']>;
 

@@ -1,6 +1,6 @@
-import type { InferResult, Insertable } from 'kysely';
+import type { InferResult } from 'kysely';
+import { inserterOf } from './inserter';
 import type { Tenant } from './query';
-import type { DB } from './tables';
 
 const ofCompany = ({ db, company }: Tenant) =>
   db
@@ -22,12 +22,4 @@ export const listForJob = (tenant: Tenant, jobId: string) =>
     .orderBy('voiceNotes.position')
     .execute();
 
-export const insert = (
-  { db, company }: Tenant,
-  values: Omit<Insertable<DB['voiceNotes']>, 'companyId'>,
-) =>
-  db
-    .insertInto('voiceNotes')
-    .values({ ...values, companyId: company.id })
-    .returningAll()
-    .executeTakeFirstOrThrow();
+export const insert = inserterOf('voiceNotes');

@@ -6,7 +6,7 @@ import { admit, subjectOf } from '../middleware/access.middleware';
 import { sendFile } from '../middleware/file.middleware';
 import { readInput } from '../middleware/input.middleware';
 import { limiter, type Limit } from '../middleware/limit.middleware';
-import { once } from '../services/guard.service';
+import { once, onceAfterwards } from '../services/guard.service';
 
 const MAX_JSON_BYTES = '256kb';
 const MAX_KEY_LENGTH = 200;
@@ -43,8 +43,9 @@ function serve(base: Context, contract: Contract, { controller }: Route): Reques
     const reply = async (within: Context) => contract.output.parse(await run(within)) ?? null;
     const key = idempotencyKey(req);
     const subject = subjectOf(ctx);
+    const keyed = contract.notAtomic ? onceAfterwards : once;
     const data = await (key && subject
-      ? once(ctx, { subject, key, call: req.path }, reply)
+      ? keyed(ctx, { subject, key, call: req.path }, reply)
       : reply(ctx));
     res.set('Cache-Control', 'no-store').json({ success: true, data });
   };

@@ -5,10 +5,12 @@ import {
   JOB_CHANGED,
   minutesBetween,
   pickServices,
+  plural,
   point,
   quote,
   Refusal,
   runsShoot,
+  serviceIdsOf,
   showTime,
   showWhen,
   type JobDraft,
@@ -21,8 +23,9 @@ import type { JobRow } from '../models/job.model';
 import * as memberModel from '../models/member.model';
 import { takeTurn } from '../models/query';
 import { getClient } from './client.service';
+import { followJobChange } from './jobChange.service';
+import { notify } from './notify.service';
 import { listServices } from './service.service';
-import { tellPhotographers } from './shootNotice.service';
 import { announce, write } from './write';
 
 type JobChanges = Parameters<typeof jobModel.update>[2];
@@ -109,7 +112,7 @@ export function createJob(ctx: CompanyContext, draft: JobDraft, source: JobRow['
     await checkNoClash(tx, values);
 
     const job = await getJob(tx, (await jobModel.insert(tx, values)).id);
-    await tellPhotographers(tx, undefined, job);
+    await followJobChange(tx, undefined, job);
     await announce(tx, 'job.updated', { jobId: job.id });
     return job;
   });
@@ -120,14 +123,14 @@ export async function saveJob(tx: CompanyContext, before: JobRow, changes: JobCh
   await jobModel.update(tx, before.id, changes, tx.now());
   const job = await getJob(tx, before.id);
   const { id: jobId, stage, updatedAt } = job;
-  await tellPhotographers(tx, before, job);
+  await followJobChange(tx, before, job);
   if (stage === before.stage) await announce(tx, 'job.updated', { jobId });
   else await announce(tx, 'job.stage_changed', { jobId, stage, updatedAt });
   return job;
 }
 
 async function reprice(tx: CompanyContext, job: JobRow, draft: Partial<JobDraft>) {
-  const booked = job.lines.flatMap((line) => line.serviceId ?? []);
+  const booked = serviceIdsOf(job);
   const { serviceIds = booked, sqft = job.sqft } = draft;
   if (serviceIds.length === 0 || (serviceIds.join() === booked.join() && sqft === job.sqft)) return;
   return quote(pickServices(await listServices(tx), serviceIds, booked), sqft, job);
@@ -164,7 +167,14 @@ export function setPin(ctx: MemberContext, id: string, pin: Point | null) {
 
 /** Leaves a photographer's coming shoots unassigned, for when they can no longer do them. */
 export async function releaseShoots(tx: CompanyContext, photographerId: string) {
-  for (const { id } of await jobModel.listPendingFor(tx, photographerId, tx.now())) {
-    await saveJob(tx, await lockJob(tx, id), { photographerId: null });
-  }
+  const shoots = await jobModel.listPendingFor(tx, photographerId, tx.now());
+  for (const { id } of shoots) await saveJob(tx, await lockJob(tx, id), { photographerId: null });
+  if (!shoots[0]) return;
+  await notify(tx, 'owners', {
+    kind: 'shoot',
+    title: `${plural(shoots.length, 'shoot')} to give out again`,
+    body: `${shoots[0].photographerName} no longer shoots for you.`,
+    path: '/schedule',
+    urgent: true,
+  });
 }

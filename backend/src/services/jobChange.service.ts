@@ -6,24 +6,19 @@ import * as shareLinkModel from '../models/shareLink.model';
 import * as taskModel from '../models/task.model';
 import { findInvoiceOfJob, lockInvoice } from './invoice.service';
 import { notify } from './notify.service';
-import { tellClients, tellCrew } from './shootNotice.service';
+import { tellClients, tellPhotographers } from './shootNotice.service';
 import { tellEditors } from './taskNotice.service';
 import { announce } from './write';
 
-async function findUnpaidInvoice(tx: CompanyContext, job: JobRow) {
-  const seen = await findInvoiceOfJob(tx, job.id);
-  const invoice = seen && (await lockInvoice(tx, seen.id));
-  return invoice && isUnpaid(invoice) ? invoice : undefined;
-}
-
 /** The former client keeps no way in, and the new one has yet to hear of the gallery. */
 async function changeHands(tx: CompanyContext, job: JobRow) {
-  const unpaid = await findUnpaidInvoice(tx, job);
-  if (unpaid) {
+  const seen = await findInvoiceOfJob(tx, job.id);
+  const invoice = seen && (await lockInvoice(tx, seen.id));
+  if (invoice && isUnpaid(invoice)) {
     throw Refusal.ofField(
       'INVOICE_SENT',
       'clientId',
-      `${unpaid.number} is with ${unpaid.billedTo.name}. Void it before you change the client.`,
+      `${invoice.number} is with ${invoice.billedTo.name}. Void it before you change the client.`,
     );
   }
   await shareLinkModel.removeAll(tx, job.id);
@@ -41,19 +36,19 @@ async function followCancelOrRestore(tx: CompanyContext, job: JobRow) {
   }
 
   // It may stand as a cancellation fee, so voiding it is left to an owner.
-  const unpaid = isCancelled && (await findUnpaidInvoice(tx, job));
-  if (!unpaid) return;
+  const invoice = isCancelled && (await findInvoiceOfJob(tx, job.id));
+  if (!invoice || !isUnpaid(invoice)) return;
   await notify(tx, 'owners', {
     kind: 'invoice',
-    title: `${unpaid.number} is for a cancelled job`,
-    body: `${unpaid.billedTo.name} still owes ${showMoney(unpaid.total, tx.company.currency)} for ${job.address}, unless you void it.`,
-    path: `/invoices/${unpaid.id}`,
+    title: `${invoice.number} is for a cancelled job`,
+    body: `${invoice.billedTo.name} still owes ${showMoney(invoice.total, tx.company.currency)} for ${job.address}, unless you void it.`,
+    path: `/invoices/${invoice.id}`,
   });
 }
 
 /** What a new or changed job means for everything else, inside the same transaction. */
 export async function followJobChange(tx: CompanyContext, before: JobRow | undefined, job: JobRow) {
-  await tellCrew(tx, before, job);
+  await tellPhotographers(tx, before, job);
   await tellClients(tx, before, job);
   if (!before) return;
   if (before.clientId !== job.clientId) await changeHands(tx, job);

@@ -1,6 +1,6 @@
 import { canBeCover, coverAmong, Refusal, type Parsed } from '@dormer/domain';
 import type { CompanyContext } from '../context';
-import { galleryReadyMail } from '../mails/galleryReady.mail';
+import { galleryReadyLetter } from '../mails/galleryReady.mail';
 import * as finalModel from '../models/final.model';
 import * as galleryModel from '../models/jobGallery.model';
 import { getClient } from './client.service';
@@ -45,7 +45,7 @@ export function mailGallery(ctx: CompanyContext, jobId: string) {
     const { files } = await getGallery(tx, jobId, { publishedOnly: true });
     if (files.length === 0) throw new Refusal('NOTHING_PUBLISHED', 'Publish a file first.');
     const job = await getJob(tx, jobId);
-    await queueMail(tx, galleryReadyMail(tx, await getClient(tx, job.clientId), job, files));
+    await queueMail(tx, galleryReadyLetter(tx, await getClient(tx, job.clientId), job, files));
     await galleryModel.save(tx, jobId, { mailedAt: tx.now() });
   });
 }

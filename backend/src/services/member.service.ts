@@ -3,7 +3,6 @@ import {
   canShoot,
   found,
   isOwner,
-  plural,
   Refusal,
   type Account,
   type Parsed,
@@ -12,15 +11,14 @@ import {
 import type { CompanyContext, MemberContext } from '../context';
 import * as guardModel from '../models/guard.model';
 import * as inviteModel from '../models/invite.model';
-import * as jobModel from '../models/job.model';
 import * as memberModel from '../models/member.model';
 import * as notificationModel from '../models/notification.model';
 import { holdSchedule, releaseShoots } from './job.service';
-import { notify } from './notify.service';
 import { releaseTasks } from './task.service';
 import { announce, write } from './write';
 
 export const listMembers = memberModel.list;
+export const findMember = memberModel.find;
 
 export const getMember = async (ctx: CompanyContext, id: string) =>
   found(await memberModel.find(ctx, id), 'team member');
@@ -31,19 +29,6 @@ export async function addMember(tx: CompanyContext, account: Account, role: Role
   await announce(tx, 'member.updated', { memberId: added.id });
   await tx.push(tx).register(added.id);
   return getMember(tx, added.id);
-}
-
-async function handBackShoots(tx: CompanyContext, id: string) {
-  const shoots = await jobModel.listPendingFor(tx, id, tx.now());
-  await releaseShoots(tx, id);
-  if (!shoots[0]) return;
-  await notify(tx, 'owners', {
-    kind: 'shoot',
-    title: `${plural(shoots.length, 'shoot')} to give out again`,
-    body: `${shoots[0].photographerName} no longer shoots for you.`,
-    path: '/schedule',
-    urgent: true,
-  });
 }
 
 /** An owner has seen every open invite's code, and their inbox holds the company's figures. */
@@ -62,7 +47,7 @@ async function changeAccess(tx: CompanyContext, id: string, role: Role | null) {
     throw new Refusal('LAST_OWNER', 'A company needs an owner. Make someone else an owner first.');
   }
   if (isOwner(before)) await endOwnership(tx, id);
-  if (!role || !canShoot({ role })) await handBackShoots(tx, id);
+  if (!role || !canShoot({ role })) await releaseShoots(tx, id);
   if (!role || !canEdit({ role })) await releaseTasks(tx, id);
   await memberModel.update(
     tx,

@@ -1,4 +1,4 @@
-import { day, dayOf, instantAt, Refusal, showMoney, type Parsed } from '@dormer/domain';
+import { dayOf, instantAt, isDay, Refusal, showMoney, type Parsed } from '@dormer/domain';
 import type { ClientContext, CompanyContext } from '../context';
 import { companyToday } from '../utils/companyDays';
 import { getOwnInvoice, lockInvoice, saveInvoice } from './invoice.service';
@@ -8,7 +8,7 @@ import { write } from './write';
 function paymentInstant(ctx: CompanyContext, when: string) {
   const zone = ctx.company.timeZone;
   // Noon stays on its day if the company later corrects its time zone.
-  const at = day.safeParse(when).success ? instantAt(when, '12:00', zone) : when;
+  const at = isDay(when) ? instantAt(when, '12:00', zone) : when;
   if (dayOf(at, zone) <= companyToday(ctx)) return at;
   throw Refusal.ofField('PAID_IN_FUTURE', 'paidAt', 'The day of payment cannot be after today.');
 }

@@ -1,11 +1,18 @@
-import { endOfDay, PIPELINE_STAGES, startOfDay, type JobFilter, type Parsed } from '@dormer/domain';
+import {
+  endOfDay,
+  isDay,
+  PIPELINE_STAGES,
+  startOfDay,
+  type JobFilter,
+  type Parsed,
+} from '@dormer/domain';
 import type { CompanyContext } from '../context';
 import * as jobModel from '../models/job.model';
 
 /** A filter's days are the company's, and both are included. */
 const spanOf = ({ company }: CompanyContext, { from, to }: JobFilter) => ({
-  from: from && startOfDay(from, company.timeZone),
-  to: to && endOfDay(to, company.timeZone),
+  from: from && isDay(from) ? startOfDay(from, company.timeZone) : from,
+  to: to && isDay(to) ? endOfDay(to, company.timeZone) : to,
 });
 
 export const listJobs = (ctx: CompanyContext, filter: Parsed<'listJobs'>) =>

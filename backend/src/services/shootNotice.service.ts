@@ -16,7 +16,11 @@ const aboutShoot = ({ company }: CompanyContext, job: JobRow) => ({
 });
 
 /** Tells photographers when a coming shoot is given to them, moved or taken away. */
-export async function tellCrew(tx: CompanyContext, before: JobRow | undefined, job: JobRow) {
+export async function tellPhotographers(
+  tx: CompanyContext,
+  before: JobRow | undefined,
+  job: JobRow,
+) {
   if (job.endAt <= tx.now()) return;
   const tell = (memberId: string, title: string) =>
     notify(tx, [memberId], {
@@ -61,5 +65,3 @@ export async function tellClients(tx: CompanyContext, before: JobRow | undefined
     if (isClientsDoing) await tellWhatClientDid(tx, change, shoot);
   }
 }
-
-export { followJobChange as tellPhotographers } from './jobChange.service';

@@ -1,7 +1,7 @@
 import { createHmac, createSecretKey, timingSafeEqual } from 'node:crypto';
 import { contracts, Refusal, requestFor, type CallName, type Input } from '@dormer/domain';
 import jwt from 'jsonwebtoken';
-import type { CompanyContext, Context } from '../context';
+import type { CompanyContext, Context, MemberContext } from '../context';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 const LINK_PERIOD_SECONDS = 6 * 60 * 60;
@@ -16,6 +16,9 @@ export const digest = (ctx: Context, purpose: string, value: string) =>
   createHmac('sha256', ctx.settings.JWT_SECRET).update(`${purpose}\n${value}`).digest('base64url');
 
 export const notSignedIn = () => new Refusal('NOT_SIGNED_IN', 'Please sign in again.');
+
+export const linkExpired = () =>
+  new Refusal('NOT_ALLOWED', 'This link has expired. Reload the page for a new one.');
 
 export const signAccessToken = (ctx: Context, realm: string, subject: string) =>
   jwt.sign({ iat: secondsNow(ctx) }, signingKey(ctx), {
@@ -41,20 +44,26 @@ export function readAccessToken(ctx: Context, realm: string, token = '') {
  * The address of a `link` call, good for 6 to 12 hours. It is the same throughout a period, so
  * that browsers can cache what it serves.
  */
-export function signedLink<N extends CallName>(ctx: CompanyContext, name: N, input: Input<N>) {
+export function signedLink<N extends CallName>(
+  ctx: CompanyContext | MemberContext,
+  name: N,
+  input: Input<N>,
+) {
   const { url } = requestFor(contracts[name], input);
   const expires = (Math.floor(secondsNow(ctx) / LINK_PERIOD_SECONDS) + 2) * LINK_PERIOD_SECONDS;
-  const unsigned = `${url}${url.includes('?') ? '&' : '?'}grant=${ctx.company.id}.${expires}`;
+  const holder = 'member' in ctx ? `.${ctx.member.id}.${ctx.member.role}` : '';
+  const unsigned = `${url}${url.includes('?') ? '&' : '?'}grant=${ctx.company.id}${holder}.${expires}`;
   return `${ctx.settings.PUBLIC_URL}${unsigned}.${digest(ctx, 'link', unsigned)}`;
 }
 
-/** The id of the company that signed this address. */
+/** The company that signed this address and, if it was for a member, who they then were. */
 export function readSignedLink(ctx: Context, url: string) {
-  const [, unsigned = '', companyId, expires, signature = ''] =
-    /^(.*[?&]grant=([\da-f-]{36})\.(\d+))\.([\w-]{43})$/.exec(url) ?? [];
+  const [, unsigned = '', companyId, memberId, role, expires, signature = ''] =
+    /^(.*[?&]grant=([\da-f-]{36})(?:\.([\da-f-]{36})\.(\w+))?\.(\d+))\.([\w-]{43})$/.exec(url) ??
+    [];
   const expected = Buffer.from(digest(ctx, 'link', unsigned));
   if (companyId && timingSafeEqual(Buffer.from(signature), expected)) {
-    if (Number(expires) > secondsNow(ctx)) return companyId;
+    if (Number(expires) > secondsNow(ctx)) return { companyId, memberId, role };
   }
-  throw new Refusal('NOT_ALLOWED', 'This link has expired. Reload the page for a new one.');
+  throw linkExpired();
 }

@@ -1,7 +1,7 @@
 import { API_ROOT, pathParameters, type Contract } from './contract';
 import { Refusal, type Problem } from './refusal';
 
-export type Envelope<T = unknown> = { success: true; data: T } | { success: false; error: Problem };
+type Envelope<T = unknown> = { success: true; data: T } | { success: false; error: Problem };
 
 const encode = (value: unknown) => encodeURIComponent(String(value));
 

@@ -4,6 +4,8 @@
 const MINUTE_MS = 60_000;
 export const DAY_MINUTES = 24 * 60;
 
+export const isDay = (dayOrInstant: string) => !dayOrInstant.includes('T');
+
 export const addMinutes = (at: string, minutes: number) =>
   new Date(Date.parse(at) + minutes * MINUTE_MS).toISOString();
 

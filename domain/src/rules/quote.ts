@@ -13,6 +13,10 @@ export interface Quote {
   durationMin: number;
 }
 
+/** An imported order's line is no service. */
+export const serviceIdsOf = ({ lines }: Pick<Job, 'lines'>) =>
+  lines.flatMap((line) => line.serviceId ?? []);
+
 /** Whether a quote for these would be too low without the property's size. */
 export const needsSize = (services: Pick<Service, 'tiers'>[]) =>
   services.some(({ tiers }) => tiers.length > 0);

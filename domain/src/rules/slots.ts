@@ -5,14 +5,11 @@ import { USUAL_DAY_HOURS, type Availability } from '../schemas/schedule.schema';
 import { instantAt } from './calendar';
 import type { DriveTime, Stop } from './drive';
 import { addMinutes, minutesBetween } from './instants';
+import type { TimeSpan } from './route';
 import { workingSpan } from './workingHours';
 
 const SLOT_STEP_MINUTES = 30;
 
-interface Span {
-  startAt: string;
-  endAt: string;
-}
 type Order = Stop & { lines: Pick<JobLine, 'serviceId'>[] };
 
 export type WantedShoot = Order & { durationMin: number };
@@ -31,7 +28,7 @@ export interface SlotQuestion {
   wanted: WantedShoot;
   crew: BookableMember[];
   /** The day's jobs that are not cancelled, in start order. */
-  jobs: (Order & Span & { photographerId: string | null })[];
+  jobs: (Order & TimeSpan & { photographerId: string | null })[];
   driveTime: DriveTime;
 }
 
@@ -107,7 +104,7 @@ function leavesCover(
 export function openSlots({ day, now, company, wanted, crew, jobs, driveTime }: SlotQuestion) {
   const opens = instantAt(day, USUAL_DAY_HOURS.from, company.timeZone);
   const drive = remembered((from, to) => driveTime(from, to) ?? company.defaultDriveMin);
-  const periodOf = ({ startAt, endAt }: Span) => ({
+  const periodOf = ({ startAt, endAt }: TimeSpan) => ({
     start: minutesBetween(opens, startAt),
     end: minutesBetween(opens, endAt),
   });

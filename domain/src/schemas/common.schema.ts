@@ -55,6 +55,8 @@ export const day = z.iso
   .date({ error: 'Choose a date', abort: true })
   .refine(inOurEra, 'That date is out of range');
 
+export const dayOrInstant = z.union([day, instant], 'Choose a date');
+
 export const amount = z
   .int('Enter an amount')
   .min(0, 'The amount cannot be negative')

@@ -3,7 +3,7 @@ import { id, queryFlag, text } from './common.schema';
 import { downloadSize, fileSize, MAX_FINALS, mediaKind, tourLink } from './media.schema';
 
 /** A published file, as a client or a share link shows it. */
-export const deliveredFile = z.object({
+const deliveredFile = z.object({
   id,
   name: z.string(),
   kind: mediaKind,

@@ -2,8 +2,8 @@ import * as z from 'zod';
 import { amountOfLine, subtotalOf } from '../rules/invoice';
 import {
   day,
+  dayOrInstant,
   id,
-  instant,
   MAX_AMOUNT,
   optionalText,
   requiredText,
@@ -46,7 +46,7 @@ export const invoiceDraft = z.object({
 export const payment = z.object({
   paymentRef: optionalText(200),
   /** The default is now. */
-  paidAt: z.union([day, instant], 'Choose a date').optional(),
+  paidAt: dayOrInstant.optional(),
 });
 
 export const invoiceFilter = z.object({

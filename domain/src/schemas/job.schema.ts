@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {
-  day,
+  dayOrInstant,
   id,
   instant,
   latitude,
@@ -15,12 +15,11 @@ import {
 import { MAX_JOB_MINUTES, serviceIds, sqft } from './service.schema';
 
 export const PIPELINE_STAGES = ['pending', 'shot', 'edited', 'invoiced', 'delivered'] as const;
-export type PipelineStage = (typeof PIPELINE_STAGES)[number];
 
 export const stage = z.enum([...PIPELINE_STAGES, 'cancelled']);
 export type Stage = z.infer<typeof stage>;
 
-export const jobSource = z.enum(['team', 'portal', 'assistant', 'import']);
+const jobSource = z.enum(['team', 'portal', 'assistant', 'import']);
 
 /** A service as it was sold. An imported order's line has no `serviceId`. */
 export const jobLine = z.object({
@@ -81,12 +80,12 @@ export const stageEvent = z.object({
   byName: z.string().nullable(),
   at: timestamp,
 });
-export type StageEvent = z.infer<typeof stageEvent>;
 
 export const jobFilter = z.object({
   q: text(200).optional(),
-  from: day.optional(),
-  to: day.optional(),
+  from: dayOrInstant.optional(),
+  /** A day is included, and an instant is not. */
+  to: dayOrInstant.optional(),
   clientId: id.optional(),
   /** The job's photographer, or the editor of one of its tasks. */
   memberId: id.optional(),

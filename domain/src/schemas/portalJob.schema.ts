@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { timestamp } from './common.schema';
 import { job, jobLine } from './job.schema';
 
-export const portalJobStatus = z.enum(['booked', 'editing', 'ready', 'completed', 'cancelled']);
+const portalJobStatus = z.enum(['booked', 'editing', 'ready', 'completed', 'cancelled']);
 export type PortalJobStatus = z.infer<typeof portalJobStatus>;
 
 /** A job as its client sees it. */

@@ -4,19 +4,12 @@ import { day, id, instant, requiredText, text, timestamp } from './common.schema
 export const MAX_TASKS_PER_JOB = 500;
 
 /** A task has no editor when it is `declined`, or `unassigned`: a revision, or one handed back. */
-export const taskState = z.enum([
-  'unassigned',
-  'assigned',
-  'committed',
-  'declined',
-  'done',
-  'overdue',
-]);
+const taskState = z.enum(['unassigned', 'assigned', 'committed', 'declined', 'done', 'overdue']);
 export type TaskState = z.infer<typeof taskState>;
 
 /** The queue's groups, in its order. */
 export const OPEN_TASK_GROUPS = ['unassigned', 'overdue', 'assigned', 'committed'] as const;
-export const taskGroup = z.enum([...OPEN_TASK_GROUPS, 'done']);
+const taskGroup = z.enum([...OPEN_TASK_GROUPS, 'done']);
 export type TaskGroup = z.infer<typeof taskGroup>;
 
 export const taskDraft = z.object({
