@@ -1,6 +1,6 @@
 import { problemOf } from '@dormer/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   get,
   useForm,
@@ -12,6 +12,7 @@ import {
   type PathValue,
 } from 'react-hook-form';
 import type * as z from 'zod';
+import { useToast } from './usePerform';
 
 /** What the frame around a form needs to know. */
 export interface DraftStatus {
@@ -38,7 +39,13 @@ export function useDraft<Values extends FieldValues, Valid>(
   const { errors, isDirty, isSubmitted, isSubmitting } = form.formState;
   const values = useWatch({ control: form.control }) as Values;
   const [problem, setProblem] = useState<string>();
+  const toast = useToast();
   const isSending = useRef(false);
+  const isOpen = useRef(true);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
 
   function set<Name extends Path<Values>>(name: Name, value: PathValue<Values, Name>) {
     setProblem(undefined);
@@ -60,6 +67,7 @@ export function useDraft<Values extends FieldValues, Valid>(
       form.reset(form.getValues());
     } catch (error) {
       const { message, details } = problemOf(error);
+      if (!isOpen.current) return toast(message);
       const ours = Object.entries(details?.fields ?? {}).filter(
         ([name]) => get(values, name) !== undefined,
       );

@@ -63,5 +63,3 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
     </ConfirmContext>
   );
 }
-
-export const useQuestion = () => ({ ask: useConfirm(), sheet: null });

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
 interface Props {
-  title: ReactNode;
+  title: string;
   subtitle?: string | null;
   /** `Fact` lines. */
   children?: ReactNode;

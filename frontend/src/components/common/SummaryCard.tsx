@@ -5,7 +5,7 @@ import { Inline, Stack } from './Stack';
 import { Txt } from './Txt';
 
 interface Props {
-  title: ReactNode;
+  title: string;
   subtitle?: string;
   pill: ReactNode;
   children: ReactNode;

@@ -10,7 +10,7 @@ import { Inline, Stack } from './Stack';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 
-/** A wrapping row of `ActionTile`s or `FigureTile`s. */
+/** A wrapping row of `FigureTile`s. */
 export function Tiles({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
@@ -47,7 +47,7 @@ export function ActionTiles({ actions }: { actions: (TileAction | false)[] }) {
   );
 }
 
-export function ActionTile({ label, icon, onPress, disabled }: TileAction) {
+function ActionTile({ label, icon, onPress, disabled }: TileAction) {
   const styles = useStyles();
   const palette = usePalette();
   const { press, busy } = usePress(onPress);

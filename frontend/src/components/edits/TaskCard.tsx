@@ -1,6 +1,6 @@
 import { plural, type EditTask } from '@dormer/domain';
 import { useWidth } from '../../hooks/useWidth';
-import { Address } from '../common/Address';
+import { addressTitles } from '../../utils/addressTitles';
 import { ListCard } from '../common/ListCard';
 import { Txt } from '../common/Txt';
 import { TaskActions } from './TaskActions';
@@ -18,7 +18,7 @@ export function TaskCard({ task, selected, onOpen }: Props) {
   const { isDesk } = useWidth();
   return (
     <ListCard
-      title={<Address>{task.address}</Address>}
+      {...addressTitles(task.address)}
       selected={selected}
       onPress={onOpen}
       actions={!isDesk && task.state !== 'done' && <TaskActions task={task} onUpload={onOpen} />}

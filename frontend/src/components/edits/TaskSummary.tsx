@@ -1,5 +1,5 @@
 import type { EditTask, JobDetail } from '@dormer/domain';
-import { Address } from '../common/Address';
+import { addressTitles } from '../../utils/addressTitles';
 import { Fact } from '../common/Fact';
 import { Notice } from '../common/Notice';
 import { Inline, Stack } from '../common/Stack';
@@ -12,7 +12,7 @@ import { TaskPill } from './TaskPill';
 export function TaskSummary({ task, job }: { task: EditTask; job: JobDetail }) {
   const isCancelled = job.stage === 'cancelled';
   return (
-    <SummaryCard title={<Address>{task.address}</Address>} pill={<TaskPill task={task} />}>
+    <SummaryCard {...addressTitles(task.address)} pill={<TaskPill task={task} />}>
       <Stack gap="xs">
         <TaskFacts task={task} />
         {job.lines.length > 0 && (

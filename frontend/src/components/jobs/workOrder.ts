@@ -24,11 +24,12 @@ export function workOrder(job: JobDetail, memberId: string, hasSources: boolean)
   const { stage } = job;
   const shoots = job.photographerId === memberId;
   const isOnSite = shoots && stage === 'pending';
+  const hasJustShot = shoots && stage === 'shot';
   const standsOut: Record<WorkPart, boolean> = {
     pin: job.lat !== null,
-    voice: job.voiceNotes.length > 0 || isOnSite,
+    voice: job.voiceNotes.length > 0 || isOnSite || hasJustShot,
     reels: job.reelScripts.length > 0,
-    sources: hasSources || (shoots && stage === 'shot'),
+    sources: hasSources || hasJustShot,
     edits: job.editTasks.length > 0 || stage === 'shot',
     finals: job.files.length > 0 || stage === 'invoiced',
     invoice: !!job.invoice || stage === 'edited',

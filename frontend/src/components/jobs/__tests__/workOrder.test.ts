@@ -10,7 +10,7 @@ const shown = (job, memberId, hasSources = false) =>
 test('a job leads with what its stage waits for from the one who looks', () => {
   expect(shown({ stage: 'pending' }, 'pavel')).toMatch(/^voice \(pin\) \(reels\) \(sources\)/);
   expect(shown({ stage: 'pending' }, 'olive')).toBe('(voice) (pin) (reels) (edits) (invoice)');
-  expect(shown({ stage: 'shot' }, 'pavel')).toMatch(/^edits sources \(/);
+  expect(shown({ stage: 'shot' }, 'pavel')).toMatch(/^edits sources voice \(/);
   expect(shown({ stage: 'edited' }, 'olive')).toMatch(/^invoice \(/);
 });
 
