@@ -113,7 +113,7 @@ test('on a phone, an owner drags a photo, then makes a branded link and revokes 
   await button(page, 'yard.jpg').tap({ trial: true });
   const { x, y } = await button(page, 'yard.jpg').boundingBox();
   // More up than across, which a browser would take for scrolling.
-  await slideFinger(page, { x: x + 10, y: y + 95 }, { x: x - 25, y: y + 10 }, { holdMs: 400 });
+  await slideFinger(page, { x: x + 10, y: y + 95 }, { x: x - 25, y: y + 10 }, { holdMs: 600 });
   await expect
     .poll(async () => (await studio.owner.call('getJob', { id })).files[1].name)
     .toBe('yard.jpg');

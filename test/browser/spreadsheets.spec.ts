@@ -47,6 +47,10 @@ test('of ten rows, two without e-mail, eight become clients and two are rejected
   await inspect(page, 'import-result');
   expect(await download(page, 'Download rejected rows')).toContain('11,Missing e-mail,Agent 9');
   expect((await studio.owner.call('listClients', { q: 'Agent' })).items).toHaveLength(8);
+
+  for (const name of ['See clients', /^Agent 0/]) await press(page, name);
+  await expect(shown(page, 'Imported from agents.csv')).toBeVisible();
+  await inspect(page, 'client');
 });
 
 test('an owner brings in order history, looks up the client, and takes it all out again', async ({

@@ -2,6 +2,7 @@ import { plural, type ImportResult } from '@dormer/domain';
 import { usePermissions } from '../../hooks/useMembership';
 import { useGo } from '../../navigation/screen';
 import { saveFile } from '../../services/files/saveFile';
+import type { Tone } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Page } from '../common/Page';
@@ -10,7 +11,24 @@ import { FigureTile, Tiles } from '../common/Tiles';
 import { Txt } from '../common/Txt';
 import { RejectedRows } from './RejectedRows';
 
-const figure = (count: number) => count.toLocaleString('en-US');
+function CountTile({
+  count,
+  tone,
+  ...words
+}: {
+  label: string;
+  note?: string;
+  count: number;
+  tone: Tone;
+}) {
+  return (
+    <FigureTile
+      {...words}
+      value={count.toLocaleString('en-US')}
+      tone={count > 0 ? tone : undefined}
+    />
+  );
+}
 
 export function ImportOutcome({ result, onRestart }: { result: ImportResult; onRestart(): void }) {
   const go = useGo();
@@ -23,26 +41,17 @@ export function ImportOutcome({ result, onRestart }: { result: ImportResult; onR
         {clientsCreated + ordersCreated > 0 ? 'Import finished' : 'Nothing new to add'}
       </Txt>
       <Tiles>
-        <FigureTile label="Clients created" value={figure(clientsCreated)} tone="success" />
-        <FigureTile
-          label="Merged"
-          value={figure(clientsMerged)}
-          tone="info"
-          note="Repeats of a client"
-        />
-        <FigureTile
+        <CountTile label="Clients created" count={clientsCreated} tone="success" />
+        <CountTile label="Merged" count={clientsMerged} tone="info" note="Repeats of a client" />
+        <CountTile
           label="Orders created"
-          value={figure(ordersCreated)}
+          count={ordersCreated}
           tone="success"
           note={
             ordersSkipped > 0 ? `${plural(ordersSkipped, 'was', 'were')} already here` : undefined
           }
         />
-        <FigureTile
-          label="Rejected"
-          value={figure(rejected.length)}
-          tone={rejectedUrl ? 'danger' : undefined}
-        />
+        <CountTile label="Rejected" count={rejected.length} tone="danger" />
       </Tiles>
       {ordersCreated > 0 && (
         <Notice tone="info">

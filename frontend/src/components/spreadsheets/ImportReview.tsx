@@ -21,6 +21,8 @@ interface Props {
 export function ImportReview({ file, onImported, onRestart }: Props) {
   const { choices, choose, reading, preview, summary, commit } = useImportReview(file, onImported);
   const { acceptedCount, rejected, questions } = preview;
+  const toReject =
+    rejected.length > 0 ? `, ${rejected.length.toLocaleString('en-US')} to be rejected` : '';
   return (
     <>
       <Page width="wide">
@@ -28,7 +30,7 @@ export function ImportReview({ file, onImported, onRestart }: Props) {
           <Row
             icon="file-table-outline"
             title={file.fileName}
-            subtitle={`${plural(acceptedCount, 'row')} ready, ${rejected.length.toLocaleString('en-US')} to be rejected`}
+            subtitle={`${plural(acceptedCount, 'row')} ready${toReject}`}
             control={<IconButton icon="close" label="Choose another file" onPress={onRestart} />}
           />
           {!!file.sheetName && (

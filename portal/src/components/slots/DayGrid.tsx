@@ -7,7 +7,7 @@ const inUtc = (options: Intl.DateTimeFormatOptions) =>
   new Intl.DateTimeFormat('en-US', { ...options, timeZone: 'UTC' });
 const MONTHS = inUtc({ month: 'short', year: 'numeric' });
 const MONTH = inUtc({ month: 'short' });
-const WEEKDAY = inUtc({ weekday: 'short' });
+const WEEKDAY = inUtc({ weekday: 'narrow' });
 const IN_FULL = inUtc({ dateStyle: 'full' });
 
 interface Props {
