@@ -13,7 +13,8 @@ import { ActionTiles } from '../common/Tiles';
 
 const CANCEL = {
   title: 'Cancel this job?',
-  message: 'Its time is freed, and its open edits leave the queue. You can restore it later.',
+  message:
+    'Its open edits leave the queue, and the client and crew are told if the shoot is still to come. A sent invoice stays open until you void it. You can restore the job later.',
   action: 'Cancel job',
   dismiss: 'Keep it',
 };

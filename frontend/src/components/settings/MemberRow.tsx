@@ -1,4 +1,4 @@
-import { canShoot, ROLE_LABELS, type Member } from '@dormer/domain';
+import { canShoot, isOwner, ROLE_LABELS, type Member } from '@dormer/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
@@ -23,7 +23,8 @@ export function MemberRow({ member }: { member: Member }) {
 
   async function remove() {
     const message =
-      'They lose access at once. Their history stays, and their coming shoots and open edits become unassigned.';
+      'They lose access at once. Their history stays, and their coming shoots and open edits become unassigned.' +
+      (isOwner(member) ? ' Open invites are revoked.' : '');
     if (await confirm({ title: `Remove ${name}?`, message, action: 'Remove' }))
       await perform('removeMember', { id });
   }
