@@ -2,7 +2,7 @@ import { Component, type ContextType, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { ServicesContext } from '../../services/services';
 import { outdateAll } from '../../store/cache';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppStore } from '../../store/hooks';
 import { themedStyles } from '../../styles/themedStyles';
 import { Stack } from '../common/Stack';
 import { EmptyState } from '../common/States';
@@ -29,10 +29,10 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crash?: Err
 
 function Crashed({ crash, onRetry }: { crash: Error; onRetry(): void }) {
   const styles = useStyles();
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
 
   function retryWithFreshData() {
-    dispatch(outdateAll());
+    dispatch(outdateAll(getState()));
     onRetry();
   }
 
