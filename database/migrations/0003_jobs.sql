@@ -1,4 +1,6 @@
 CREATE EXTENSION IF NOT EXISTS btree_gist;
+CREATE EXTENSION IF NOT EXISTS btree_gin;
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
 CREATE TYPE stage AS ENUM ('pending', 'shot', 'edited', 'invoiced', 'delivered', 'cancelled');
 CREATE TYPE job_source AS ENUM ('team', 'portal', 'assistant', 'import');
@@ -39,6 +41,8 @@ COMMENT ON COLUMN jobs.lines IS '@type JobLine[]';
 CREATE INDEX ON jobs (company_id, stage, historical, start_at, id);
 CREATE INDEX ON jobs (company_id, start_at, id);
 CREATE INDEX ON jobs (company_id, client_id, start_at);
+-- For the pipeline's search. Leaving history out keeps imports quick.
+CREATE INDEX ON jobs USING gin (company_id, address gin_trgm_ops) WHERE NOT historical;
 
 CREATE TABLE stage_events (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

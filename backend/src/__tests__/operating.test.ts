@@ -1,12 +1,16 @@
 import { once } from 'node:events';
+import { readdirSync, truncateSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { Writable } from 'node:stream';
 import { text } from 'node:stream/consumers';
+import { sql } from 'kysely';
 import { transports } from 'winston';
 import { storageSuite } from '../../../test/support/storageSuite';
 import { startCrashReports } from '../config/crashReports';
 import { logFault } from '../config/logger';
 import { readSettings } from '../config/settings';
+import { clearGivenUpWork, tendQueue } from '../services/operations.service';
+import { enqueue } from '../services/write';
 import { eventually, testServer } from './support/server';
 
 const server = testServer();
@@ -14,6 +18,34 @@ const server = testServer();
 test.each(Object.entries(storageSuite))('folder storage %s', (_name, check) =>
   check(server.ctx.storage),
 );
+
+test('a chunk that a power cut left short is never taken for the file', async () => {
+  const { owner, company, book } = await server.studio();
+  const fileKey = await owner.upload('a.raw', Buffer.alloc(1000));
+  const folder = `${server.ctx.settings.STORAGE_DIR}/${company.id}/${fileKey}`;
+  truncateSync(`${folder}/${readdirSync(folder)[0]}`);
+  const attaching = owner.call('addSource', { id: (await book()).id, fileKey });
+  await expect(attaching).rejects.toMatchObject({ code: 'UPLOAD_DAMAGED' });
+});
+
+test('work that keeps killing its worker is given up, and cleared a week later', async () => {
+  const { ctx } = server;
+  const left = async () =>
+    (
+      await sql`SELECT attempts = max_attempts AS given_up FROM graphile_worker.jobs WHERE key = 'deadly'`.execute(
+        ctx.db,
+      )
+    ).rows;
+  await enqueue(ctx, { name: 'deadly' }, {}, { key: 'deadly', delaySeconds: -8 * 86_400 });
+  await sql`UPDATE graphile_worker._private_jobs SET attempts = 5, locked_by = 'gone', locked_at = run_at WHERE key = 'deadly'`.execute(
+    ctx.db,
+  );
+
+  await tendQueue(ctx, []);
+  expect(await left()).toEqual([{ givenUp: true }]);
+  await clearGivenUpWork(ctx);
+  expect(await left()).toEqual([]);
+});
 
 describe('settings', () => {
   test('name everything that is missing', () => {

@@ -38,6 +38,13 @@ test('the updatedAt that the API gave is accepted once, even if it was written i
   ]);
 });
 
+test('of ten people who move a job at once, one does and nine are told that it changed', async () => {
+  const job = await studio.book();
+  const results = await Promise.all(Array.from({ length: 10 }, () => refusalOf(move(job, 'shot'))));
+  expect(results.filter(({ code }) => code === 'JOB_CHANGED')).toHaveLength(9);
+  expect(await history(job)).toEqual(['shot']);
+});
+
 test('cancelling frees the slot, and restoring checks it again', async () => {
   const job = await studio.book();
   const cancelled = await move(job, 'cancelled');

@@ -42,6 +42,9 @@ export function s3Storage(settings: S3Settings): Storage {
       await client.send(new PutObjectCommand({ Bucket, Key, Body }));
     },
 
+    // A store answers a put only when the object is safe.
+    secure: () => Promise.resolve(true),
+
     async get(Key, range) {
       const Range = range && `bytes=${range.start}-${range.end}`;
       return (await client.send(new GetObjectCommand({ Bucket, Key, Range }))).Body as Readable;

@@ -23,7 +23,7 @@ const inTurn = pLimit(Math.max(Math.min(availableParallelism(), POOL_THREADS - 1
 sharp.cache(false);
 
 const shapeAt = ({ autoOrient }: Metadata, edge: number) =>
-  ({ ...fitLongEdge(autoOrient, edge), fit: 'fill' }) as const;
+  ({ ...fitLongEdge(autoOrient, edge), fit: 'fill', kernel: 'cubic' }) as const;
 
 // By its whole name, since phones call their P3 profiles such things as "sRGB EOTF with DCI-P3".
 function isSrgb(profile: Buffer) {

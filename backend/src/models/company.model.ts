@@ -7,6 +7,17 @@ export type CompanyRow = Selectable<DB['companies']>;
 export const find = ({ db }: Connection, id: string) =>
   db.selectFrom('companies').selectAll().where('id', '=', id).executeTakeFirst();
 
+export const findByAccount = ({ db }: Connection, accountId: string) =>
+  db
+    .selectFrom('companies')
+    .selectAll()
+    .where(
+      'id',
+      '=',
+      db.selectFrom('members').select('companyId').where('authSubject', '=', accountId),
+    )
+    .executeTakeFirst();
+
 /** By the company's slug or one that it had before. */
 export const findBySlug = ({ db }: Connection, slug: string) =>
   db

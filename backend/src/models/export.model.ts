@@ -17,7 +17,10 @@ export const countRows = ({ db, company }: Tenant) =>
 /** Every job, with how to reach its client. */
 export const pageJobs = (tenant: Tenant, paging: Paging) =>
   pageBy(
-    jobModel.ofCompany(tenant).select(['clients.email', 'clients.phone', 'clients.brokerage']),
+    jobModel
+      .ofCompany(tenant)
+      .innerJoin('clients', 'clients.id', 'jobs.clientId')
+      .select(['clients.email', 'clients.phone', 'clients.brokerage']),
     { keys: ['jobs.startAt', 'jobs.id'], direction: 'asc' },
     paging,
   );

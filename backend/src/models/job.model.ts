@@ -3,15 +3,17 @@ import { sql, type InferResult, type Insertable, type Updateable } from 'kysely'
 import { containing, json, pageBy, type Tenant } from './query';
 import type { DB } from './tables';
 
+// Not joins, so that an update can return them, and only the rows that are kept look them up.
+const names = [
+  sql<string>`(SELECT name FROM clients WHERE id = jobs.client_id)`.as('clientName'),
+  sql<string | null>`(SELECT name FROM members WHERE id = jobs.photographer_id)`.as(
+    'photographerName',
+  ),
+] as const;
+
 /** The company's jobs with their people's names. Other models narrow it further. */
 export const ofCompany = ({ db, company }: Tenant) =>
-  db
-    .selectFrom('jobs')
-    .innerJoin('clients', 'clients.id', 'jobs.clientId')
-    .leftJoin('members', 'members.id', 'jobs.photographerId')
-    .selectAll('jobs')
-    .select(['clients.name as clientName', 'members.name as photographerName'])
-    .where('jobs.companyId', '=', company.id);
+  db.selectFrom('jobs').selectAll('jobs').select(names).where('jobs.companyId', '=', company.id);
 
 export type JobRow = InferResult<ReturnType<typeof ofCompany>>[number];
 
@@ -34,7 +36,11 @@ function matching(tenant: Tenant, { q, from, to, clientId, memberId, history }: 
   if (to) query = query.where('jobs.startAt', '<', to);
   if (clientId) query = query.where('jobs.clientId', '=', clientId);
   if (!history) query = query.where('jobs.historical', '=', false);
-  if (q) query = query.where(sql`jobs.address || ' ' || clients.name`, 'ilike', containing(q));
+  if (q) {
+    query = query.where(sql<boolean>`(address ILIKE ${containing(q)} OR client_id = ANY (ARRAY(
+      SELECT id FROM clients WHERE company_id = ${tenant.company.id} AND name ILIKE ${containing(q)}
+    )))`);
+  }
   if (memberId) {
     query = query.where(({ eb, or, exists, selectFrom }) =>
       or([
@@ -110,9 +116,10 @@ export const insert = (
     .returning('id')
     .executeTakeFirstOrThrow();
 
+/** Gives nothing back if the job has changed since it was read. */
 export const update = (
   { db, company }: Tenant,
-  id: string,
+  { id, updatedAt }: JobRow,
   changes: Updateable<DB['jobs']>,
   now: string,
 ) =>
@@ -126,4 +133,7 @@ export const update = (
     })
     .where('companyId', '=', company.id)
     .where('id', '=', id)
-    .execute();
+    .where('updatedAt', '=', updatedAt)
+    .returningAll()
+    .returning(names)
+    .executeTakeFirst();

@@ -43,6 +43,11 @@ export const hastenRetries = ({ db }: Connection) =>
         - CASE WHEN attempts < ${QUICK_RETRIES} THEN interval '25 seconds' ELSE '10 minutes' END
   `.execute(db);
 
+/** Work that has run out of tries holds whole mails, so it is not kept for good. */
+export const removeGivenUp = ({ db }: Connection) =>
+  sql`SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs
+    WHERE attempts >= max_attempts AND run_at < now() - interval '7 days'`.execute(db);
+
 export async function measure({ db }: Connection) {
   const { rows } = await sql<{ waiting: number; failing: number; longestWaitSeconds: number }>`
     SELECT count(*) FILTER (WHERE attempts = 0 AND run_at <= now()) AS waiting,

@@ -15,8 +15,17 @@ const groupAt = (now: string) => sql<TaskGroup>`CASE
 
 const isDueIn = ({ from, to }: Period) => sql<boolean>`(deadline >= ${from} AND deadline < ${to})`;
 
+// The limit makes PostgreSQL look each job up. Misjudging one company by the rest, it reads them all.
 const withJobs = ({ db }: Connection) =>
-  db.selectFrom('editTasks').innerJoin('jobs', 'jobs.id', 'editTasks.jobId');
+  db.selectFrom('editTasks').innerJoinLateral(
+    ({ selectFrom }) =>
+      selectFrom('jobs')
+        .selectAll('jobs')
+        .whereRef('jobs.id', '=', 'editTasks.jobId')
+        .limit(1)
+        .as('jobs'),
+    (join) => join.onTrue(),
+  );
 
 const ofCompany = (tenant: Tenant) =>
   withJobs(tenant)

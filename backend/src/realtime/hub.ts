@@ -16,8 +16,6 @@ function isFor(member: MemberRow, { audience }: Announcement) {
   return audience === 'owners' ? isOwner(member) : audience.memberId === member.id;
 }
 
-export type Hub = ReturnType<typeof createHub>;
-
 /** This process's sockets, by company. */
 export function createHub() {
   const channels = new Map<string, Map<WebSocket, MemberRow>>();

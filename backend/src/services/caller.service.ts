@@ -39,8 +39,11 @@ export async function asMember(
   ctx: Context,
   accountId: string,
 ): Promise<MemberContext | undefined> {
-  const member = await memberModel.findByAccount(ctx, accountId);
-  return member && { ...(await asCompany(ctx, member.companyId)), member };
+  const [member, company] = await Promise.all([
+    memberModel.findByAccount(ctx, accountId),
+    companyModel.findByAccount(ctx, accountId),
+  ]);
+  return member && member.companyId === company?.id ? { ...ctx, company, member } : undefined;
 }
 
 export async function asClient(ctx: CompanyContext, token?: string): Promise<ClientContext> {

@@ -118,10 +118,10 @@ export function createJob(ctx: CompanyContext, draft: JobDraft, source: JobRow['
   });
 }
 
-/** Saves changes to a locked job, and tells the team. */
+/** Saves changes to a job, unless someone else's came first, and tells the team. */
 export async function saveJob(tx: CompanyContext, before: JobRow, changes: JobChanges) {
-  await jobModel.update(tx, before.id, changes, tx.now());
-  const job = await getJob(tx, before.id);
+  const job = await jobModel.update(tx, before, changes, tx.now());
+  if (!job) throw Refusal.of(JOB_CHANGED);
   const { id: jobId, stage, updatedAt } = job;
   await followJobChange(tx, before, job);
   if (stage === before.stage) await announce(tx, 'job.updated', { jobId });

@@ -8,6 +8,8 @@ export async function tendQueue(ctx: Context, inHand: string[]) {
   await queueModel.hastenRetries(ctx);
 }
 
+export const clearGivenUpWork = queueModel.removeGivenUp;
+
 export const measureQueue = queueModel.measure;
 
 export const reachesDatabase = (ctx: Context) =>

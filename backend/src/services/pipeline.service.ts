@@ -3,6 +3,7 @@ import {
   isDay,
   PIPELINE_STAGES,
   startOfDay,
+  wholeList,
   type JobFilter,
   type Parsed,
 } from '@dormer/domain';
@@ -22,10 +23,10 @@ export async function getPipeline(ctx: CompanyContext, input: Parsed<'getPipelin
   const filter = { ...input, ...spanOf(ctx, input) };
   const counts = await jobModel.countByStage(ctx, filter);
   return Promise.all(
-    PIPELINE_STAGES.map(async (stage) => ({
-      stage,
-      count: counts.find((each) => each.stage === stage)?.count ?? 0,
-      ...(await jobModel.page(ctx, { ...filter, stage })),
-    })),
+    PIPELINE_STAGES.map(async (stage) => {
+      const count = counts.find((each) => each.stage === stage)?.count ?? 0;
+      const page = count > 0 ? await jobModel.page(ctx, { ...filter, stage }) : wholeList([]);
+      return { stage, count, ...page };
+    }),
   );
 }

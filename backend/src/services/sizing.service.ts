@@ -6,7 +6,7 @@ import { readVideoFacts } from '../media/videoFacts';
 import * as finalModel from '../models/final.model';
 import type { FinalChanges, FinalRow } from '../models/final.model';
 import { sizedObject } from './finalContent.service';
-import { discardFile, getFile, readFile, withLocalCopy } from './storedFile.service';
+import { discardFile, getFile, readFile, storeObject, withLocalCopy } from './storedFile.service';
 import { announce, enqueue, write, type Work } from './write';
 
 const AFTER_MAIL = 10;
@@ -40,9 +40,7 @@ async function storeSizes(ctx: CompanyContext, final: FinalRow): Promise<FinalCh
   }
   const { width, height, copies } = await withLocalCopy(ctx, final.fileKey, sizePhoto);
   await Promise.all(
-    copies.map(({ size, jpeg }) =>
-      ctx.storage.put(sizedObject(ctx, final, size), jpeg, jpeg.length),
-    ),
+    copies.map(({ size, jpeg }) => storeObject(ctx, sizedObject(ctx, final, size), jpeg)),
   );
   const lengths = copies.map(({ size, jpeg }) => [size, jpeg.length]);
   return { status: 'ready', width, height, sizedBytes: Object.fromEntries(lengths) as SizedBytes };

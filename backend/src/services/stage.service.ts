@@ -12,18 +12,20 @@ import * as jobModel from '../models/job.model';
 import type { JobRow } from '../models/job.model';
 import * as memberModel from '../models/member.model';
 import * as stageEventModel from '../models/stageEvent.model';
-import { checkFresh, checkNoClash, holdSchedule, lockJob, saveJob } from './job.service';
+import { checkFresh, checkNoClash, getJob, holdSchedule, saveJob } from './job.service';
 import { write } from './write';
 
 export const listStageEvents = stageEventModel.listForJob;
 
-/** Puts a locked job in a stage, with no check. `byMemberId` is null when a client did it. */
+/** Puts a job in a stage, with no check. `byMemberId` is null when a client did it. */
 export async function recordMove(
   tx: CompanyContext,
   job: JobRow,
   to: Stage,
   byMemberId: string | null,
 ) {
+  // An imported order that is moved is being worked on again.
+  const moved = await saveJob(tx, job, { stage: to, historical: false });
   await stageEventModel.insert(tx, {
     jobId: job.id,
     fromStage: job.stage,
@@ -31,12 +33,12 @@ export async function recordMove(
     byMemberId,
     at: tx.now(),
   });
-  // An imported order that is moved is being worked on again.
-  return saveJob(tx, job, { stage: to, historical: false });
+  return moved;
 }
 
 /** A cancelled job goes back to where it was, or to pending, if its slot is still free. */
 async function prepareRestore(tx: CompanyContext, job: JobRow, to: Stage) {
+  await holdSchedule(tx);
   const cancelledFrom = (await listStageEvents(tx, job.id)).at(-1)?.from ?? 'pending';
   if (to !== 'pending' && to !== cancelledFrom) {
     throw new Refusal('STAGE_SKIPPED', `This job can only be restored to ${cancelledFrom}.`);
@@ -53,13 +55,12 @@ async function prepareRestore(tx: CompanyContext, job: JobRow, to: Stage) {
 
 export function moveJob(ctx: MemberContext, { id, to, updatedAt }: Parsed<'moveJob'>) {
   return write(ctx, async (tx) => {
-    await holdSchedule(tx);
-    const job = await lockJob(tx, id);
+    const job = await getJob(tx, id);
     checkFresh(job, updatedAt);
 
     const problem =
       moveProblem(tx.member.role, job.stage, to) ??
-      (to === nextStage(job.stage)
+      (to === nextStage(job.stage) && to !== 'shot'
         ? readinessProblem(to, await jobModel.progressOf(tx, id))
         : undefined);
     if (problem) throw Refusal.of(problem);

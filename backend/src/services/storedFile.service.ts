@@ -79,3 +79,9 @@ export function clearAbandonedUploads(ctx: Context) {
     }
   });
 }
+
+/** Stores something made from a file, safely enough to be recorded as there. */
+export async function storeObject({ storage }: Context, key: string, content: Buffer) {
+  await storage.put(key, content);
+  await storage.secure(key, content.length);
+}

@@ -45,7 +45,7 @@ export async function receiveChunk(
   }
 
   const chunk = { name: `${offset}-${randomUUID()}`, bytes };
-  await ctx.storage.put(objectKey(ctx, id, chunk.name), content, bytes);
+  await ctx.storage.put(objectKey(ctx, id, chunk.name), content);
   const appended = await uploadModel.appendChunk(ctx, upload, chunk, ctx.now());
   if (appended) return appended.received;
 
@@ -67,6 +67,12 @@ export async function getWholeUpload(ctx: MemberContext, id: string) {
 export async function claimUpload(tx: MemberContext, fileKey: string) {
   const upload = await uploadModel.claim(tx, (await getWholeUpload(tx, fileKey)).id);
   if (!upload) throw alreadyUsed();
+  // From here on the device may delete its own copy.
+  for (const [index, name] of upload.chunkNames.entries()) {
+    if (await tx.storage.secure(objectKey(tx, fileKey, name), upload.chunkBytes[index] ?? 0))
+      continue;
+    throw new Refusal('UPLOAD_DAMAGED', 'The file did not arrive whole. Upload it afresh.');
+  }
   return upload;
 }
 

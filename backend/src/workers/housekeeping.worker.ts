@@ -3,6 +3,7 @@ import { retireConversations } from '../services/conversation.service';
 import { clearExpired } from '../services/guard.service';
 import { clearOldImports } from '../services/import.service';
 import { clearOldNotifications } from '../services/inbox.service';
+import { clearGivenUpWork } from '../services/operations.service';
 import { clearAbandonedUploads, removeFolderWork } from '../services/storedFile.service';
 import { onSchedule, onWork } from './worker';
 
@@ -14,4 +15,5 @@ export const housekeepingWorkers = [
   onSchedule('clear_old_imports', '32 * * * *', clearOldImports),
   onSchedule('retire_conversations', '32 * * * *', retireConversations),
   onSchedule('clear_abandoned_uploads', '47 * * * *', clearAbandonedUploads),
+  onSchedule('clear_given_up_work', '7 3 * * *', clearGivenUpWork),
 ];

@@ -10,7 +10,7 @@ import { productionAdapters } from '../../adapters/production';
 import { openContext, startApi } from '../../backend';
 import { queueLogger } from '../../config/logger';
 import { migrate } from '../../config/migrations';
-import { readSettings } from '../../config/settings';
+import { readSettings, type Settings } from '../../config/settings';
 import type { Adapters, Context } from '../../context';
 import * as companyModel from '../../models/company.model';
 import { workers } from '../../workers';
@@ -27,7 +27,10 @@ export type TestServer = ReturnType<typeof testServer>;
  * The real server for one test file, on a database and a mail server of its own. Its clock stands
  * still, at noon UTC on 1 June 2027 when each test begins, and the test's work waits for `work()`.
  */
-export function testServer(adapters: Partial<Adapters> = {}) {
+export function testServer(
+  adapters: Partial<Adapters> = {},
+  beforeMigrating?: (settings: Settings) => Promise<void>,
+) {
   let time = Date.parse(START);
   let stop = async () => {};
 
@@ -80,6 +83,7 @@ export function testServer(adapters: Partial<Adapters> = {}) {
       clock: () => time,
       ...adapters,
     });
+    await beforeMigrating?.(settings);
     await migrate(settings.DATABASE_URL, ctx.log);
     const api = await startApi(ctx);
     Object.assign(server, {
