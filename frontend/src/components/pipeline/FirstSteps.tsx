@@ -21,6 +21,7 @@ export function FirstSteps() {
   }
   return (
     <Page>
+      <SetupChecklist />
       <Section>
         <EmptyState
           icon="home-city-outline"
@@ -41,7 +42,6 @@ export function FirstSteps() {
           />
         </EmptyState>
       </Section>
-      <SetupChecklist />
     </Page>
   );
 }

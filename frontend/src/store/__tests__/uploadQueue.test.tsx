@@ -148,7 +148,7 @@ test.each([
 });
 
 test('a denied photo library explains the need, and an allowed one uploads', async () => {
-  const [job, me, file] = [aJob(), meAs('owner'), onDisk('IMG_1.jpg', 9)];
+  const [job, me, file] = [aJob({ stage: 'shot' }), meAs('owner'), onDisk('IMG_1.jpg', 9)];
   const addSource = jest.fn();
   openApp(`/jobs/${job.id}`, {
     getMe: () => me,
