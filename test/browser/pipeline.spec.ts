@@ -139,6 +139,9 @@ test('the job form names a clash, keeps what was typed, and asks before discardi
   await pickDay(page, 'Start date', inDays(3));
   await pickTime(page, 'Start time', '10 AM', ':30');
   await choose(page, 'Photographer', 'Pavel Reyes');
+  await page.route('**/v1/jobs', (route) => press(page, 'Back').then(() => route.continue()), {
+    times: 1,
+  });
   await press(page, 'Create job');
   await expect(shown(page, 'Time clash: Pavel Reyes is at 12 Oak St')).toBeVisible();
   await inspect(page, 'job-form-clash');

@@ -152,6 +152,8 @@ test('one shoot goes from booking to delivery, through four people who use only 
     });
 
     await press(client, 'Close viewer');
+    await activate(client.getByRole('link', { name: 'Open invoice' }));
+    await expect(client.getByRole('link', { name: 'Pay $195.00' })).toBeVisible();
     await activate(client.getByRole('link', { name: 'Invoices' }));
     await expect(client.getByRole('link', { name: /INV-0001.*\$195\.00/ })).toBeVisible();
     await expect(client).toHaveTitle('Invoices · Gable Media');

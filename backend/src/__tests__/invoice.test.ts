@@ -69,6 +69,15 @@ test('the reply, the portal, the e-mail and the PDF show the same total', async 
   printed.mockRestore();
 });
 
+test('Chinese, Japanese and Korean are printed in fonts that have them', async () => {
+  await call('updateCompany', { name: '한빛 사진' });
+  await sentInvoice(studio, costing(18_000, '写真とドローン'));
+  await server.work();
+  const [{ content }] = server.mail.to(studio.client.email, /Invoice/)[0].attachments;
+  for (const font of ['NotoSansKR-Bold', 'NotoSansHans-Regular'])
+    expect(content.includes(font)).toBe(true);
+});
+
 test('yen stay whole through saving, reopening and saving', async () => {
   await call('updateCompany', { currency: 'JPY', taxPercent: 10 });
   const { id } = await draftInvoice(studio, costing(25_005));

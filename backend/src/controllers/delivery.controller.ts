@@ -11,6 +11,7 @@ import * as deliveries from '../services/delivery.service';
 import type { Delivery } from '../services/delivery.service';
 import { getFinal } from '../services/final.service';
 import { bytesAt } from '../services/finalContent.service';
+import { findInvoiceOfJob, wasSentTo } from '../services/invoice.service';
 import { getClientJob } from '../services/portalJob.service';
 import { portalUrl } from '../utils/addresses';
 import { signedLink } from '../utils/signing';
@@ -76,14 +77,16 @@ export function showDownload(
 
 export const job: Controller<'getPortalJob'> = async (ctx, { id }) => {
   const job = await getClientJob(ctx, id);
-  const [delivery, shareLinks, revisingFileIds] = await Promise.all([
+  const [delivery, invoice, shareLinks, revisingFileIds] = await Promise.all([
     deliveries.getDelivery(ctx, job),
+    findInvoiceOfJob(ctx, id),
     showShareLinks(ctx, job),
     deliveries.listRevisingFileIds(ctx, job),
   ]);
   return {
     ...showPortalJob(ctx, job),
     ...showDelivery(ctx, delivery, signedAddresses(ctx, id)),
+    invoice: invoice && wasSentTo(ctx, invoice) ? invoice : null,
     shareLinks,
     revisingFileIds,
   };

@@ -1,12 +1,6 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { sum } from '@dormer/domain';
-
-// PDF's built-in fonts stop at Western European letters.
-const fontFile = (name: string) =>
-  createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
-const REGULAR = fontFile('DejaVuSansCondensed');
-const BOLD = fontFile('DejaVuSansCondensed-Bold');
+import { fontFor } from './fonts';
 
 const INK = { text: '#212121', muted: '#616161', rule: '#dddddd' };
 const MARGIN = 54;
@@ -34,17 +28,14 @@ export async function openPaper(title: string, author: string) {
   const { default: PDFDocument } = await import('pdfkit');
   const pdf = new PDFDocument({
     margin: MARGIN,
-    font: REGULAR,
+    font: fontFor(title),
     bufferPages: true,
     lang: 'en',
     info: { Title: title, Author: author },
   });
 
-  const styled = ({ bold, size = 10, muted, color = muted ? INK.muted : INK.text }: Cell) =>
-    pdf
-      .font(bold ? BOLD : REGULAR)
-      .fontSize(size)
-      .fillColor(color);
+  const styled = ({ text, bold, size = 10, muted, color = muted ? INK.muted : INK.text }: Cell) =>
+    pdf.font(fontFor(text, bold)).fontSize(size).fillColor(color);
   const layoutOf = ({ width = WIDTH, align, link }: Cell) => ({ width, align, link, lineGap: 2 });
   const heightOf = (cells: Cell[]) =>
     ROW_GAP +

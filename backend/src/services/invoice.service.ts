@@ -43,9 +43,12 @@ export const getInvoice = async (ctx: CompanyContext, id: string) =>
   asOf(companyToday(ctx), ctx, found(await invoiceModel.find(ctx, id), 'invoice'));
 
 /** To a client, a draft does not exist. */
+export const wasSentTo = ({ client }: ClientContext, invoice: Invoice) =>
+  !!invoice.sentAt && invoice.clientId === client.id;
+
 export async function getOwnInvoice(ctx: ClientContext, id: string) {
   const invoice = await getInvoice(ctx, id);
-  return found(invoice.sentAt && invoice.clientId === ctx.client.id ? invoice : null, 'invoice');
+  return found(wasSentTo(ctx, invoice) ? invoice : null, 'invoice');
 }
 
 /** The job's one invoice that is not void. It may be a draft. */

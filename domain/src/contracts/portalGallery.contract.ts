@@ -12,6 +12,7 @@ import {
   shareLinkDraft,
 } from '../schemas/delivery.schema';
 import { portalJob } from '../schemas/portalJob.schema';
+import { clientInvoice } from '../schemas/invoice.schema';
 
 const onJob = onPortal.extend({ id });
 const byToken = z.object({ token: text(100) });
@@ -19,6 +20,7 @@ const download = z.object({ url: z.string() });
 
 const portalJobDetail = portalJob.extend({
   ...deliveredGallery.shape,
+  invoice: clientInvoice.nullable(),
   shareLinks: z.array(shareLink),
   /** The photos with a change that was asked for and is not yet made. */
   revisingFileIds: z.array(id),

@@ -1,5 +1,5 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { useConfirm } from '../components/common/Confirm';
 import { useGo } from '../navigation/screen';
@@ -11,14 +11,24 @@ export const DISCARD = {
   dismiss: 'Keep editing',
 };
 
-/** Asks before a screen with unsaved work is left, or its browser tab closed. */
-export function useLeaveWarning(hasUnsavedWork: boolean) {
+/**
+ * Asks before a screen with unsaved work is left, or its browser tab closed. Leaving during a save
+ * waits for it, and does not happen if it fails.
+ */
+export function useLeaveWarning(hasUnsavedWork: boolean, isSaving = false) {
   const go = useGo();
   const confirm = useConfirm();
+  const waiting = useRef<NavigationAction>(undefined);
 
   usePreventRemove(hasUnsavedWork, async ({ data }) => {
-    if (await confirm(DISCARD)) go.dispatch(data.action);
+    if (isSaving) waiting.current = data.action;
+    else if (await confirm(DISCARD)) go.dispatch(data.action);
   });
+  useEffect(() => {
+    if (isSaving) return;
+    if (waiting.current && !hasUnsavedWork) go.dispatch(waiting.current);
+    waiting.current = undefined;
+  }, [isSaving, hasUnsavedWork, go]);
   useCloseWarning(hasUnsavedWork);
 }
 

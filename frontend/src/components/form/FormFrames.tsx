@@ -45,7 +45,7 @@ export function FormPage({ children, side, summary, ...form }: PageProps) {
   // The field at fault may have scrolled out of view.
   const problem = form.draft.problem ?? (hasFieldErrors && 'Check the fields marked in red.');
   const width = side ? 'wide' : 'medium';
-  useLeaveWarning(isDirty && !isSubmitting);
+  useLeaveWarning(isDirty, isSubmitting);
   return (
     <AboveKeyboard>
       <Page width={width}>{side ? <Columns main={children} side={side} /> : children}</Page>

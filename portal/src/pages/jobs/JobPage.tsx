@@ -15,6 +15,7 @@ import { Gallery } from '../gallery/Gallery';
 import { RevisionSheet } from '../gallery/RevisionSheet';
 import { ShareSheet } from '../gallery/ShareSheet';
 import { JobDetails } from './JobDetails';
+import { JobInvoice } from './JobInvoice';
 import { JobProgress } from './JobProgress';
 
 export function JobPage() {
@@ -33,6 +34,7 @@ function Awaited({ job }: { job: PortalJobDetail }) {
         <JobDetails job={job} />
         <JobProgress job={job} />
       </div>
+      <JobInvoice job={job} />
     </Page>
   );
 }
@@ -56,6 +58,7 @@ function Delivered({ job }: { job: PortalJobDetail }) {
             Share
           </Button>
         </Gallery>
+        <JobInvoice job={job} />
         <JobDetails job={job} />
       </Page>
       {isSharing && <ShareSheet job={job} onClose={() => setSharing(false)} />}
