@@ -27,6 +27,6 @@ CREATE TABLE edit_tasks (
 );
 CREATE INDEX ON edit_tasks (company_id, job_id);
 CREATE INDEX ON edit_tasks (company_id, editor_id, deadline, id);
-CREATE INDEX ON edit_tasks (company_id, deadline, id) WHERE state <> 'done';
+CREATE INDEX ON edit_tasks (company_id, editor_id, deadline) WHERE state <> 'done';
 CREATE INDEX ON edit_tasks (company_id, completed_at, id) WHERE state = 'done';
 CREATE INDEX ON edit_tasks (deadline) WHERE state <> 'done' AND NOT miss_reported;
