@@ -25,6 +25,8 @@ test('creating a company makes its owner, a 14-day trial and an empty pipeline w
 
   await expect(shown(page, 'Create your first job or import')).toBeVisible();
   await inspect(page, 'pipeline-empty');
+  const fonts = () => page.evaluate(() => [...document.fonts].map(({ status }) => status));
+  await expect.poll(fonts).toContain('loaded');
 
   await press(page, /^Copy your portal’s link/);
   await expect(button(page, 'Copy your portal’s link Done')).toBeVisible();

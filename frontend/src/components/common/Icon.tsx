@@ -1,3 +1,5 @@
+// In a browser, the icons load their font only if this has been imported.
+import 'expo-font';
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
 import type { ComponentProps } from 'react';
 import { usePalette } from '../../styles/theme';
