@@ -52,7 +52,6 @@ export async function startBackend(settings: Settings, adapters: Adapters) {
   ctx.log.info('Dormer is running', { role: settings.PROCESS_ROLE, at: api?.server.address() });
   return {
     ctx,
-    workerEnded: worker?.ended,
     /** Finishes the requests and the work in hand. */
     async stop() {
       await Promise.all([api?.stop(), worker?.stop(), metrics?.stop()]);

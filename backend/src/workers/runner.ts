@@ -1,4 +1,5 @@
-import { parseCronItems, run } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
+import { parseCronItems, run, type Runner, type WorkerEvents } from 'graphile-worker';
 import { openPool } from '../config/database';
 import { queueLogger } from '../config/logger';
 import type { Context } from '../context';
@@ -10,37 +11,52 @@ const TEND_MS = 5000;
 export async function startWorkers(ctx: Context, workers: Worker[]) {
   const { DATABASE_URL: connectionString, WORKER_CONCURRENCY: concurrency } = ctx.settings;
   const pgPool = openPool({ connectionString, max: concurrency + 1 }, ctx.log);
-  const runner = await run({
-    pgPool,
-    concurrency,
-    noHandleSignals: true,
-    logger: queueLogger(ctx.log),
-    taskList: taskListOf(ctx, workers),
-    parsedCronItems: parseCronItems(
-      workers.flatMap(({ name, cron }) =>
-        // The key lets the next run replace one that failed.
-        cron ? { task: name, match: cron, options: { jobKey: name, backfillPeriod: 0 } } : [],
-      ),
-    ),
-    // Only when batched are these two writes retried over a dropped connection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-  });
-
   const inHand = new Set<string>();
-  runner.events.on('job:start', ({ job }) => inHand.add(job.id));
-  runner.events.on('job:complete', ({ job }) => inHand.delete(job.id));
-  const tending = setInterval(() => {
-    tendQueue(ctx, [...inHand]).catch((error: Error) =>
-      ctx.log.warn('Could not tend the queue', { cause: error.message }),
-    );
-  }, TEND_MS);
+  let runner: Runner | undefined;
+  let isStopping = false;
 
-  let isRunning = true;
+  async function launch() {
+    const events: WorkerEvents = new EventEmitter();
+    events.on('job:start', ({ job }) => inHand.add(job.id));
+    events.on('job:complete', ({ job }) => inHand.delete(job.id));
+    events.on('stop', () => (runner = undefined));
+    runner = await run({
+      pgPool,
+      events,
+      concurrency,
+      noHandleSignals: true,
+      logger: queueLogger(ctx.log),
+      taskList: taskListOf(ctx, workers),
+      parsedCronItems: parseCronItems(
+        workers.flatMap(({ name, cron }) =>
+          // The key lets the next run replace one that failed.
+          cron ? { task: name, match: cron, options: { jobKey: name, backfillPeriod: 0 } } : [],
+        ),
+      ),
+      // Only when batched are these two writes retried over a dropped connection.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
+  }
+
+  async function tend() {
+    try {
+      await tendQueue(ctx, [...inHand]);
+      // The runner can stop itself when the database is away, however briefly.
+      if (!runner && !isStopping) await launch();
+    } catch (error) {
+      ctx.log.warn('Could not tend the queue', { cause: String(error) });
+    }
+  }
+
+  await launch();
+  let tended = Promise.resolve();
+  const tending = setInterval(() => (tended = tended.then(tend)), TEND_MS);
+
   return {
-    /** Resolves if the queue gives up by itself, as it does after a very long outage. */
-    ended: runner.promise.finally(() => (isRunning = false)),
     async stop() {
-      if (isRunning) await runner.stop();
+      isStopping = true;
+      await tended;
+      await runner?.stop();
       clearInterval(tending);
       await pgPool.end();
     },
