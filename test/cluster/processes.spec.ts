@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { expect } from '@playwright/test';
+import { sql } from 'kysely';
 import { createScratchDatabase } from '../../dev/postgres';
 import { actor } from '../support/actor';
 import { startProductionServer } from '../support/productionServer';
@@ -137,6 +138,15 @@ test('behind nginx a caller is counted by their own address, whatever they claim
   const fresh = await triesLeft('127.0.0.2', '127.0.0.8');
   expect(await triesLeft('127.0.0.2', '127.0.0.9')).toBe(fresh - 1);
   expect(await triesLeft('127.0.0.3', '127.0.0.8')).toBe(fresh);
+});
+
+test('a worker whose queue has stopped itself takes work again', async ({ cluster, studio }) => {
+  // The one way to make it stop on demand is to announce that its schema has changed.
+  const news = JSON.stringify({ migrationNumber: 999, breaking: true });
+  await sql`SELECT pg_notify('worker:migrate', ${news})`.execute(cluster.ctx.db);
+  const email = freshEmail('Lee');
+  await studio.owner.call('createInvite', { role: 'editor', email });
+  await expect.poll(() => cluster.mail.to(email).length, { timeout: 60_000 }).toBe(1);
 });
 
 test('metrics are served, but not to the public', async ({ cluster }) => {

@@ -33,7 +33,7 @@ export async function startWorkers(ctx: Context, workers: Worker[]) {
           cron ? { task: name, match: cron, options: { jobKey: name, backfillPeriod: 0 } } : [],
         ),
       ),
-      // Only when batched are these two writes retried over a dropped connection.
+      // Unbatched, either of these writes would end the process by failing.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
   }
