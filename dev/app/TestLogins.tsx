@@ -15,7 +15,7 @@ export function TestLogins({ onSignedIn }: { onSignedIn(): void }) {
   }
 
   return (
-    <Section title="Demo company" icon="flask-outline">
+    <Section title="Demo company" icon="key-outline">
       <Inline wrap>
         {TEAM.map((role) => (
           <Button

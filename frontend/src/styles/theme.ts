@@ -31,6 +31,7 @@ const light = {
   stage: '#000000',
   onStage: '#FFFFFF',
   shadow: '0 1px 3px rgba(0, 0, 0, 0.16)',
+  liftedShadow: '0 3px 8px rgba(0, 0, 0, 0.3)',
   map: { land: '#F4F1EA', water: '#AAD3EE' },
   tones: {
     neutral: tone('#545454', '#EEEEEE'),

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Button as PaperButton, FAB, IconButton as PaperIconButton } from 'react-native-paper';
+import { Button as PaperButton, IconButton as PaperIconButton } from 'react-native-paper';
 import { usePress } from '../../hooks/usePerform';
 import { radius, space, TOUCH_TARGET, usePalette } from '../../styles/theme';
 import type { IconName } from './Icon';
@@ -69,14 +69,21 @@ export function CreateButton({ label, icon = 'plus', onPress, disabled }: Action
   const palette = usePalette();
   const { press, busy } = usePress(onPress);
   return (
-    <FAB
+    <PaperIconButton
       icon={icon}
       accessibilityLabel={label}
       disabled={disabled}
       loading={busy}
       onPress={press}
-      color={palette.onFill}
-      style={[styles.create, { backgroundColor: disabled ? palette.border : palette.create }]}
+      iconColor={palette.onFill}
+      style={[
+        styles.icon,
+        styles.create,
+        {
+          backgroundColor: disabled ? palette.divider : palette.create,
+          boxShadow: palette.liftedShadow,
+        },
+      ]}
     />
   );
 }
@@ -84,5 +91,5 @@ export function CreateButton({ label, icon = 'plus', onPress, disabled }: Action
 const styles = StyleSheet.create({
   button: { minHeight: TOUCH_TARGET },
   icon: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0, borderRadius: radius.pill },
-  create: { position: 'absolute', right: space.md, bottom: space.md, borderRadius: radius.pill },
+  create: { position: 'absolute', right: space.md, bottom: space.md, width: 56, height: 56 },
 });

@@ -1,32 +1,11 @@
-// In a browser, the icons load their font only if this has been imported.
-import 'expo-font';
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
-import type { ComponentProps } from 'react';
 import { usePalette } from '../../styles/theme';
+import { Glyph, type GlyphProps } from './Glyph';
 
-export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
+export type IconName = GlyphProps['name'];
 
-export function Icon({
-  name,
-  size = 20,
-  color,
-}: {
-  name: IconName;
-  size?: number;
-  color?: string;
-}) {
-  const palette = usePalette();
-  // It holds its place until the font arrives, so that nothing shifts then.
-  const box = { width: size, height: size, lineHeight: size };
-  return (
-    <MaterialDesignIcons
-      aria-hidden
-      style={box}
-      name={name}
-      size={size}
-      color={color ?? palette.muted}
-    />
-  );
+export function Icon({ name, size = 20, color }: Partial<GlyphProps> & { name: IconName }) {
+  const { muted } = usePalette();
+  return <Glyph name={name} size={size} color={color ?? muted} />;
 }
 
 /** Paper's own icons are announced to screen readers as pictures with no name. */
