@@ -118,6 +118,7 @@ test('on a phone, an owner drags a photo, then makes a branded link and revokes 
     .poll(async () => (await studio.owner.call('getJob', { id })).files[1].name)
     .toBe('yard.jpg');
 
+  await press(page, 'Delivery and links');
   for (const verb of ['Create', 'Copy']) await press(page, `${verb} branded link`);
   await expect(shown(page, 'Branded link copied')).toBeVisible();
   await inspect(page, 'share-links');

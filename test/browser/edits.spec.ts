@@ -108,6 +108,7 @@ test('an editor in another zone moves through the days, commits, uploads and com
 
   await stalled.then((release) => release());
   await press(page, 'Complete edit');
+  await press(sheet(page), 'Complete');
   await expect(shown(page, 'Edit completed')).toBeVisible();
   expect(await studio.owner.call('getTask', { id: task.id })).toMatchObject({
     state: 'done',

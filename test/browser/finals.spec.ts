@@ -53,6 +53,8 @@ test('an owner uploads finals, arranges them and publishes', async ({ open, stud
   await press(page, 'Previous');
   await press(page, 'Delete file');
   await press(sheet(page), 'Delete');
+  await expect(shown(page, '3 of 4')).toBeVisible();
+  await press(page, 'Close');
   await expect(tile(page, 'cut.jpg')).toHaveCount(0);
   await expect(tile(page, '10.jpg, Cover')).toBeVisible();
 
@@ -104,6 +106,12 @@ test('a source upload outlasts a lost network and a reload, and reaches the edit
   });
   await chooseFiles(phone, button(phone, 'Upload source files'), path);
   await expect(shown(phone, '1 upload waiting for a connection')).toBeVisible();
+
+  await expect.poll(() => phone.evaluate(() => JSON.stringify(localStorage))).toContain('.NEF');
+  const otherTab = await phone.context().newPage();
+  await otherTab.goto(`/app/jobs/${id}`);
+  await expect(card(otherTab, 'Source files')).not.toContainText('DSC_0001.NEF');
+  await otherTab.close();
 
   phone.on('dialog', (dialog) => dialog.accept());
   await phone.goto('/app');

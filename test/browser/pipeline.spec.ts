@@ -68,6 +68,40 @@ test('a move shows at once, and springs back with the reason when it is refused'
   await expect(column(page, 'Edited')).toContainText('12 Oak St');
 });
 
+test('a double tap moves a job one stage, and its page says what the next stage needs', async ({
+  open,
+  studio,
+}) => {
+  const { id } = await studio.book();
+  const page = await open(studio.owner, `/app/jobs/${id}`, PHONE);
+  await button(page, 'Mark as shot').dblclick({ delay: 40 });
+  await expect(button(page, 'Mark as edited')).toBeEnabled();
+  await expect(card(page, 'Stage history')).toContainText('Pending to shot');
+  expect((await studio.owner.call('getJob', { id })).stage).toBe('shot');
+
+  await press(page, 'Mark as edited');
+  await expect(shown(page, 'It can move on once its invoice is sent.')).toBeVisible();
+});
+
+test('a new address drops the old pin, unless it is the same property', async ({
+  open,
+  studio,
+}) => {
+  const { id } = await studio.book({ lat: 40.73, lng: -73.95 });
+  const page = await open(studio.owner, `/app/jobs/${id}`);
+  for (const [Address, answer, lat] of [
+    ['1 Oak Street', 'Keep the pin', 40.73],
+    ['9 Elm Street', 'Remove the pin', null],
+  ] as const) {
+    await press(page, 'Edit job');
+    await fill(page, { Address });
+    await press(page, 'Save job');
+    await press(sheet(page), answer);
+    await expect(page.getByRole('heading', { name: Address })).toBeVisible();
+    expect((await studio.owner.call('getJob', { id })).lat).toBe(lat);
+  }
+});
+
 test('a device that was cut off catches up by itself', async ({ open, studio }) => {
   const job = await studio.book({ address: '12 Oak St' });
   const page = await open(studio.editor, '/health');
@@ -107,6 +141,8 @@ test('search and filters narrow the pipeline, and a cancelled job can be restore
   await expect(cards).toHaveCount(2);
   await press(page, 'Any date');
   await press(sheet(page), 'Tomorrow');
+  await expect(page).toHaveURL(/dates=tomorrow/);
+  await page.reload();
   await expect(cards).toHaveCount(1);
 
   await shown(page, '12 Oak St').click();

@@ -47,6 +47,7 @@ test('a script written by hand is flagged for fair housing, mended and copied', 
   studio,
 }) => {
   const page = await open(studio.owner, `/app/jobs/${(await studio.book()).id}/reel`);
+  await fill(page, { 'Property highlights': 'Tall windows' });
   await press(page, 'Write by hand');
   await fill(page, { Hook: 'A loft perfect for couples' });
   await expect(shown(page, 'Reword “perfect for couples”')).toBeVisible();

@@ -33,6 +33,7 @@ test('an owner sets the brand and tiered prices, and the portal follows', async 
   const slug = `eave-${studio.company.id.slice(0, 8)}`;
   await fill(page, { 'Company name': 'Eave & Co', 'Portal address': slug, Tax: '8,25' });
   await choose(page, 'Time zone', 'Chicago');
+  await studio.owner.call('updateCompany', { brandVoice: 'Set by another owner meanwhile' });
   await press(page, 'Save');
 
   await press(page, /^Services and prices/);
@@ -46,6 +47,7 @@ test('an owner sets the brand and tiered prices, and the portal follows', async 
   await inspect(page, 'price-list');
 
   expect(await studio.owner.call('getCompany')).toMatchObject({
+    brandVoice: 'Set by another owner meanwhile',
     taxPercent: 8.25,
     timeZone: 'America/Chicago',
   });
@@ -75,11 +77,15 @@ test('a change of role and a removal reach the member’s open app, and the last
   await press(owner, /^Pavel Reyes/);
   await choose(owner, 'Role', 'Editor');
   await press(sheet(owner), 'Save');
+  await expect(shown(sheet(owner), 'Their coming shoots become unassigned.')).toBeVisible();
+  await press(sheet(owner), 'Change role');
   await expect(crew.getByRole('tab', { name: 'My edits' })).toBeVisible();
 
   await press(owner, 'Remove Pavel Reyes');
   await press(sheet(owner), 'Remove');
   await expect(shown(crew, 'Set up your company')).toBeVisible();
+  await expect(shown(crew, 'You are no longer a member of Gable Media')).toBeVisible();
+  expect(await crew.evaluate(() => JSON.stringify(localStorage))).not.toContain('Gable Media');
   await press(crew, 'I have an invite code');
   await inspect(crew, 'join');
 

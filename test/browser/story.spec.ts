@@ -116,6 +116,7 @@ test('one shoot goes from booking to delivery, through four people who use only 
     });
     await expect(button(card(editor, 'Finals'), /^front\.jpg/).locator('img')).toBeVisible();
     await press(editor, 'Complete edit');
+    await press(sheet(editor), 'Complete');
     await expect(card(owner, 'Edit tasks')).toContainText('Done');
     await press(owner, 'Mark as edited');
   });

@@ -1,4 +1,4 @@
-import { blockedByPlan, Refusal, type Contract, type Role } from '@dormer/domain';
+import { blockedByPlan, planAt, Refusal, type Contract, type Role } from '@dormer/domain';
 import type { Request } from 'express';
 import type { AccountContext, ClientContext, Context, MemberContext } from '../context';
 import { asAccount, asClient, asCompany, asMember, asPortal } from '../services/caller.service';
@@ -46,7 +46,7 @@ async function identify(ctx: Context, { access }: Contract, req: Request): Promi
 /** Finds out who is calling, and refuses them unless the contract lets them. */
 export async function admit(ctx: Context, contract: Contract, req: Request) {
   const caller = await identify(ctx, contract, req);
-  if (caller.company && blockedByPlan(contract, caller.company, ctx.now())) {
+  if (caller.company && blockedByPlan(contract, planAt(caller.company, ctx.now()))) {
     throw new Refusal(
       'TRIAL_EXPIRED',
       caller.member

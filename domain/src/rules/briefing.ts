@@ -19,7 +19,7 @@ export function briefingDayAt(now: string, zone: string) {
 }
 
 /** Rounded down, so that 100 means reached. */
-export const goalPercent = ({ goal, paidThisYear }: OwnerNumbers) =>
+export const goalPercent = ({ goal, paidThisYear }: Pick<OwnerNumbers, 'goal' | 'paidThisYear'>) =>
   goal ? Math.floor((paidThisYear * 100) / goal) : null;
 
 export const showEditCounts = ({ edits }: OwnerNumbers) =>

@@ -49,6 +49,11 @@ export const showDay = dayShower({ year: 'numeric' });
 /** "Tue, Jun 15" */
 export const showWeekday = dayShower({ weekday: 'short' });
 
+export function showDayNear(day: string, today: string) {
+  if (day === today) return 'Today';
+  return day.slice(0, 4) === today.slice(0, 4) ? showWeekday(day) : showDay(day);
+}
+
 /** "10:30 AM" */
 export function showTime(at: string, zone: string) {
   const time = timeOf(at, zone);

@@ -41,6 +41,9 @@ export function fitLongEdge({ width, height }: Dimensions, edge: number): Dimens
 
 type Final = Pick<MediaFile, 'id' | 'kind' | 'status'>;
 
+export const awaitsPublishing = ({ status, published }: MediaFile) =>
+  status === 'ready' && !published;
+
 export const canBeCover = ({ kind, status }: Final) => kind === 'photo' && status === 'ready';
 
 /** The chosen cover if it is among these files, or else their first photo. */

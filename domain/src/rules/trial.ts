@@ -15,8 +15,8 @@ export const trialEndFor = (createdAt: string) => addMinutes(createdAt, TRIAL_DA
 export const planAt = ({ plan, trialEndsAt }: Subscription, now: string): Plan =>
   plan === 'trial' && now >= trialEndsAt ? 'expired' : plan;
 
-export const blockedByPlan = (contract: Contract, company: Subscription, now: string) =>
-  contract.method !== 'GET' && !contract.afterTrial && planAt(company, now) === 'expired';
+export const blockedByPlan = (contract: Contract, plan: Plan) =>
+  contract.method !== 'GET' && !contract.afterTrial && plan === 'expired';
 
 /** Part of a day counts as one. A device whose clock is slow is not promised more than the trial. */
 export const trialDaysLeft = ({ trialEndsAt }: Subscription, now: string) =>

@@ -9,7 +9,7 @@ export type TaskState = z.infer<typeof taskState>;
 
 /** The queue's groups, in its order. */
 export const OPEN_TASK_GROUPS = ['unassigned', 'overdue', 'assigned', 'committed'] as const;
-const taskGroup = z.enum([...OPEN_TASK_GROUPS, 'done']);
+export const taskGroup = z.enum([...OPEN_TASK_GROUPS, 'done']);
 export type TaskGroup = z.infer<typeof taskGroup>;
 
 export const taskDraft = z.object({

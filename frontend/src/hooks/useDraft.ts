@@ -28,12 +28,14 @@ export type Draft<Values extends FieldValues> = ReturnType<typeof useDraft<Value
 
 /**
  * A form checked by the server's own schema. Spread `field(name)` onto an input. Whatever `save`
- * throws is shown, under its field when the refusal names one, and what was typed stays.
+ * throws is shown, under its field when the refusal names one, and what was typed stays. It may
+ * resolve to false to leave the form unsaved. To edit a record, send only its `changes`, which
+ * cannot undo what someone else changed meanwhile.
  */
 export function useDraft<Values extends FieldValues, Valid>(
   schema: z.ZodType<Valid, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
-  save: (values: Valid) => Promise<unknown>,
+  save: (values: Valid, changes: Partial<Valid>) => Promise<unknown>,
 ) {
   const form = useForm<Values, unknown, Valid>({ defaultValues, resolver: zodResolver(schema) });
   const { errors, isDirty, isSubmitted, isSubmitting } = form.formState;
@@ -48,6 +50,8 @@ export function useDraft<Values extends FieldValues, Valid>(
   }, []);
 
   function set<Name extends Path<Values>>(name: Name, value: PathValue<Values, Name>) {
+    // It would not be sent, yet would count as saved.
+    if (isSending.current) return;
     setProblem(undefined);
     form.setValue(name, value, { shouldDirty: true });
     if (isSubmitted) void form.trigger();
@@ -61,10 +65,18 @@ export function useDraft<Values extends FieldValues, Valid>(
     error: (get(errors, name) as FieldError | undefined)?.message,
   });
 
+  const markSaved = () => form.reset(form.getValues());
+
+  function changesIn(valid: Valid) {
+    const isChanged = ([name]: [string, unknown]) =>
+      JSON.stringify(form.getValues()[name]) !==
+      JSON.stringify(get(form.formState.defaultValues, name));
+    return Object.fromEntries(Object.entries(valid as object).filter(isChanged)) as Partial<Valid>;
+  }
+
   async function send(valid: Valid) {
     try {
-      await save(valid);
-      form.reset(form.getValues());
+      if ((await save(valid, changesIn(valid))) !== false) markSaved();
     } catch (error) {
       const { message, details } = problemOf(error);
       if (!isOpen.current) return toast(message);
@@ -89,6 +101,7 @@ export function useDraft<Values extends FieldValues, Valid>(
     field,
     set,
     submit,
+    markSaved,
     isDirty,
     isSubmitting,
     problem,

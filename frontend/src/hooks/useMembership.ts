@@ -1,5 +1,6 @@
 import {
   blockedByPlan,
+  planAt,
   teamTable,
   type Company,
   type Contract,
@@ -8,7 +9,7 @@ import {
 } from '@dormer/domain';
 import { createContext, use } from 'react';
 import { useAppSelector } from '../store/hooks';
-import { useNow } from './useNow';
+import { useClock } from './useNow';
 
 export const MembershipContext = createContext<{ member: Member; company: Company } | null>(null);
 
@@ -22,13 +23,13 @@ export function useMembership() {
 export function usePermissions() {
   const { member, company } = useMembership();
   const online = useAppSelector((state) => state.connection.online);
-  const now = useNow();
+  const plan = useClock((now) => planAt(company, now));
 
   function may(name: TeamCall) {
     const { access }: Contract = teamTable[name];
     return typeof access === 'string' || access.includes(member.role);
   }
   const can = (name: TeamCall, { offline = false } = {}) =>
-    may(name) && (online || offline) && !blockedByPlan(teamTable[name], company, now);
+    may(name) && (online || offline) && !blockedByPlan(teamTable[name], plan);
   return { may, can };
 }

@@ -37,6 +37,6 @@ export function useWaitingMoves() {
 export const isHeldUp = ({ connection, outbox }: State) =>
   !connection.online || outbox.failures > 0;
 
-/** Whether a move of this job is waiting for the network. */
-export const useIsWaiting = (id: string) =>
-  useAppSelector((state) => isHeldUp(state) && waitingMovesOf(state.outbox.changes, id).length > 0);
+/** Where this job is bound, if a move of it is waiting for the network. */
+export const useWaitingStage = (id: string) =>
+  useAppSelector((state) => isHeldUp(state) && waitingMovesOf(state.outbox.changes, id).at(-1)?.to);

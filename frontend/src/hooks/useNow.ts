@@ -17,5 +17,9 @@ function subscribe(onTick: () => void) {
   };
 }
 
+/** A plain value that follows from the time. Its component redraws only when that value changes. */
+export const useClock = <T>(read: (now: string) => T) =>
+  useSyncExternalStore(subscribe, () => read(thisMinute()));
+
 /** The present instant, to the minute. */
-export const useNow = () => useSyncExternalStore(subscribe, thisMinute);
+export const useNow = () => useClock((now) => now);

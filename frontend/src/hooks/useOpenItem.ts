@@ -1,10 +1,9 @@
-import { useRoute, type RouteProp } from '@react-navigation/native';
+import { id as recordId } from '@dormer/domain';
 import { useEffect, useState } from 'react';
-import { useGo, type ParamList } from '../navigation/screen';
+import { useGo } from '../navigation/screen';
+import { useParam } from './useParam';
 import type { Reading } from './useRead';
 import { useWidth } from './useWidth';
-
-type ListRoute = RouteProp<ParamList, 'EditQueue' | 'EditorDay' | 'Invoices' | 'Clients'>;
 
 /**
  * Opens a list's items: beside it at a desk, and on `screen` elsewhere. The first starts open, and
@@ -17,7 +16,7 @@ export function useOpenItem(
 ) {
   const go = useGo();
   const { isDesk } = useWidth();
-  const inAddress = useRoute<ListRoute>().params?.open;
+  const [inAddress, setInAddress] = useParam('open', recordId);
   const [chosen, choose] = useState<{ filter: string; id?: string } | undefined>(
     inAddress ? { filter, id: inAddress } : undefined,
   );
@@ -28,8 +27,8 @@ export function useOpenItem(
 
   const openId = isDesk ? chosen?.id : undefined;
   useEffect(() => {
-    if (openId !== inAddress) go.setParams({ open: openId });
-  }, [go, openId, inAddress]);
+    if (openId !== inAddress) setInAddress(openId);
+  }, [openId, inAddress, setInAddress]);
 
   return {
     openId,

@@ -65,6 +65,7 @@ export function usePages<N extends ListCall>(
     hasMore: query.hasNextPage,
     loadMore() {
       if (query.hasNextPage) void query.fetchNextPage();
+      else if (query.isError) void query.refetch();
     },
   };
 }

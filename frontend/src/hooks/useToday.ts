@@ -1,6 +1,9 @@
 import { dayOf } from '@dormer/domain';
 import { useMembership } from './useMembership';
-import { useNow } from './useNow';
+import { useClock } from './useNow';
 
-/** Today, in the company's time zone. */
-export const useToday = () => dayOf(useNow(), useMembership().company.timeZone);
+/** Today, by default in the company's time zone. */
+export function useToday(zone?: string) {
+  const { timeZone } = useMembership().company;
+  return useClock((now) => dayOf(now, zone ?? timeZone));
+}

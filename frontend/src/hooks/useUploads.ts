@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { unpauseUploads } from '../store/uploadQueue';
 import { hasFailed, isPaused } from '../store/uploads.slice';
+import { useAwakeWhile } from './useAwakeWhile';
 import { useCloseWarning } from './useLeaveWarning';
 
 const PAUSE_MS = 5000;
@@ -15,9 +16,10 @@ export const useIsUploading = (editTaskId: string) =>
 /** Carries the queue on after a restart or a lost connection. */
 export function useUploadUpkeep() {
   const dispatch = useAppDispatch();
-  const uploads = useUploads();
-  const paused = uploads.some(isPaused);
-  useCloseWarning(!uploads.every(hasFailed));
+  const paused = useAppSelector((state) => state.uploads.some(isPaused));
+  const isUnderWay = useAppSelector((state) => !state.uploads.every(hasFailed));
+  useCloseWarning(isUnderWay);
+  useAwakeWhile(isUnderWay && !paused);
 
   useEffect(() => dispatch(unpauseUploads()), [dispatch]);
   useEffect(() => {

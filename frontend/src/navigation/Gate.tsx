@@ -1,6 +1,7 @@
 import { Suspense, useMemo } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { CrashGuard } from '../components/shell/CrashGuard';
+import { useInviteCode } from '../hooks/useInviteCode';
 import { MembershipContext } from '../hooks/useMembership';
 import { OpeningScreen } from '../screens/welcome/OpeningScreen';
 import { WelcomeFrame } from '../screens/welcome/WelcomeFrame';
@@ -28,14 +29,15 @@ export const Gate = () => (
 
 function Entrance() {
   const me = useAppSelector((state) => state.session.me);
+  const inviteCode = useInviteCode();
   const membership = useMemo(
     () => (me?.member && me.company ? { member: me.member, company: me.company } : null),
     [me],
   );
 
   if (me === undefined) return <OpeningScreen />;
-  if (me === null) return <SignInScreen />;
-  if (!membership) return <StartOrJoinScreen account={me.account} />;
+  if (me === null) return <SignInScreen isInvited={!!inviteCode} />;
+  if (!membership) return <StartOrJoinScreen account={me.account} inviteCode={inviteCode} />;
   return (
     <MembershipContext value={membership}>
       <Workspace key={membership.member.id + membership.member.role} />

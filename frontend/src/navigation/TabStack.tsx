@@ -6,12 +6,14 @@ import { Stack as Column } from '../components/common/Stack';
 import { Skeleton } from '../components/common/States';
 import { CrashGuard } from '../components/shell/CrashGuard';
 import { Header } from '../components/shell/Header';
-import { UploadTray } from '../components/uploads/UploadTray';
 import { useMembership } from '../hooks/useMembership';
+import { useAppSelector } from '../store/hooks';
+import { whenHere } from './later';
 import type { ParamList, ScreenName } from './screen';
 import { screensFor } from './screens';
 
 const Stack = createStackNavigator<ParamList>();
+const UploadTray = whenHere((rest) => rest.UploadTray);
 
 const aroundScreen = ({ children }: { children: ReactElement }) => (
   <CrashGuard>
@@ -22,6 +24,7 @@ const aroundScreen = ({ children }: { children: ReactElement }) => (
 export function TabStack({ root }: { root: ScreenName }) {
   const { role } = useMembership().member;
   const isShowing = useIsFocused();
+  const hasUploads = useAppSelector((state) => state.uploads.length > 0);
   return (
     <Column fill gap="none" role="main" style={!isShowing && styles.hidden}>
       <Stack.Navigator
@@ -37,7 +40,7 @@ export function TabStack({ root }: { root: ScreenName }) {
           <Stack.Screen key={name} name={name} component={component} options={{ title }} />
         ))}
       </Stack.Navigator>
-      <UploadTray />
+      {isShowing && hasUploads && <UploadTray />}
     </Column>
   );
 }

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDevicePush } from '../hooks/useDevicePush';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useMembership } from '../hooks/useMembership';
+import { useUploadUpkeep } from '../hooks/useUploads';
 import { useWidth } from '../hooks/useWidth';
 import { useServices } from '../services/services';
 import { usePalette } from '../styles/theme';
@@ -31,6 +33,7 @@ export function Workspace() {
   );
   useLiveUpdates();
   useDevicePush();
+  useUploadUpkeep();
   usePrefetch(PREFETCH_BY_MS);
 
   return (
@@ -41,17 +44,19 @@ export function Workspace() {
         formatter: (options) => [options?.title, 'Dormer'].filter(Boolean).join(' · '),
       }}
     >
-      <Tabs.Navigator
-        backBehavior="fullHistory"
-        tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false, tabBarPosition: isDesk ? 'left' : 'bottom' }}
-      >
-        {tabsFor(role).map(({ root }) => (
-          <Tabs.Screen key={root} name={tabName(root)}>
-            {() => <TabStack root={root} />}
-          </Tabs.Screen>
-        ))}
-      </Tabs.Navigator>
+      <SafeAreaView edges={['left', 'right']} style={{ flex: 1, backgroundColor: page }}>
+        <Tabs.Navigator
+          backBehavior="fullHistory"
+          tabBar={(props) => <TabBar {...props} />}
+          screenOptions={{ headerShown: false, tabBarPosition: isDesk ? 'left' : 'bottom' }}
+        >
+          {tabsFor(role).map(({ root }) => (
+            <Tabs.Screen key={root} name={tabName(root)}>
+              {() => <TabStack root={root} />}
+            </Tabs.Screen>
+          ))}
+        </Tabs.Navigator>
+      </SafeAreaView>
     </NavigationContainer>
   );
 }

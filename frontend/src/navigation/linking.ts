@@ -7,10 +7,16 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import Constants from 'expo-constants';
+import type { ScreenName } from './screen';
 import { screensFor } from './screens';
 import { tabName, tabsFor } from './tabs';
 
-/** An address names only the screen on top. Opening one puts that screen on its usual tab. */
+interface Route {
+  name: ScreenName;
+  params?: { id?: string };
+}
+
+/** An address names only the screen on top. Opening one puts the usual screens under it. */
 export function linkingFor(role: Role, origin: string): LinkingOptions<ParamListBase> {
   const screens = screensFor(role);
   const config = {
@@ -19,19 +25,23 @@ export function linkingFor(role: Role, origin: string): LinkingOptions<ParamList
   };
   const roots = tabsFor(role).map(({ root }) => root);
 
+  const screenNamed = (name: string) => screens.find((screen) => screen.name === name);
+
+  function stackTo(top: Route): [Route, ...Route[]] {
+    if (roots.some((root) => root === top.name)) return [top];
+    const below = screenNamed(top.name)?.under?.map(screenNamed).find(Boolean);
+    const params = below?.path.includes(':id') ? { id: top.params?.id } : undefined;
+    return [...stackTo({ name: below?.name ?? 'Pipeline', params }), top];
+  }
+
   return {
     prefixes: [`${Constants.expoConfig?.scheme ?? 'dormer'}://`, origin],
 
     getStateFromPath(address) {
       const route = getStateFromPath(address, config)?.routes[0];
-      const screen = screens.find(({ name }) => name === route?.name);
-      if (!route || !screen) return undefined;
-
-      const root =
-        [screen.name, screen.under].find((name) => name && roots.includes(name)) ?? 'Pipeline';
-      const top = { name: route.name, params: route.params };
-      const routes = root === screen.name ? [top] : [{ name: root }, top];
-      return { routes: [{ name: tabName(root), state: { routes } }] };
+      if (!route) return undefined;
+      const routes = stackTo({ name: route.name as ScreenName, params: route.params });
+      return { routes: [{ name: tabName(routes[0].name), state: { routes } }] };
     },
 
     getPathFromState(state) {

@@ -2,6 +2,7 @@ import type { Role } from '@dormer/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
 
+/** What each screen can be opened with. Its own choices join its address through `useParam`. */
 export type ParamList = {
   Pipeline: undefined;
   Job: { id: string };
@@ -14,13 +15,13 @@ export type ParamList = {
   Inbox: undefined;
   Schedule: { day?: string } | undefined;
   CalendarFeed: undefined;
-  EditQueue: { open?: string } | undefined;
-  EditorDay: { day?: string; open?: string } | undefined;
+  EditQueue: undefined;
+  EditorDay: undefined;
   Edit: { id: string };
-  Invoices: { open?: string } | undefined;
+  Invoices: undefined;
   Invoice: { id: string };
   InvoiceForm: { id: string };
-  Clients: { open?: string } | undefined;
+  Clients: undefined;
   Client: { id: string };
   Numbers: undefined;
   Threads: { open?: string } | undefined;
@@ -46,8 +47,8 @@ export interface Screen {
   title: string;
   /** Its address under /app. */
   path: string;
-  /** The first screen of the tab that it opens in, when it is reached by its address. */
-  under?: ScreenName;
+  /** Where Back leads when it was opened by its address: the first of these that the role has. */
+  under?: readonly ScreenName[];
   /** The default is everyone. */
   roles?: readonly Role[];
 }

@@ -38,3 +38,4 @@ export { StartOrJoinScreen as StartOrJoin } from './welcome/StartOrJoinScreen';
 export { PagedList } from '../components/common/PagedList';
 export { CardGrip } from '../components/pipeline/CardGrip';
 export { DatesSheet } from '../components/pipeline/DatesSheet';
+export { UploadTray } from '../components/uploads/UploadTray';

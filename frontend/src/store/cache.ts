@@ -23,7 +23,7 @@ const baseQuery: BaseQueryFn<Call, unknown, Problem> = ({ name, input }, { dispa
 
 const ANY_JOB = 'any';
 const tag = (...parts: string[]) => ({ type: 'topic' as const, id: parts.join(':') });
-const ownTag = (call: Call) => tag(JSON.stringify(call));
+const EVERYTHING = tag('everything');
 
 /** What a call's contract says it is about. Under /jobs/:id, that is one job only. */
 export function subjectOf({ name, input }: Call) {
@@ -33,7 +33,7 @@ export function subjectOf({ name, input }: Call) {
 
 function providesTags(_data: unknown, _error: unknown, call: Call) {
   const { topics, jobId = ANY_JOB } = subjectOf(call);
-  return [ownTag(call), ...topics.flatMap((topic) => [tag(topic), tag(topic, jobId)])];
+  return [EVERYTHING, ...topics.flatMap((topic) => [tag(topic), tag(topic, jobId)])];
 }
 
 /** Everything read from the server. Two endpoints serve the whole contract table. */
@@ -42,6 +42,8 @@ export const cache = createApi({
   baseQuery,
   tagTypes: ['topic'],
   keepUnusedDataFor: 300,
+  // By default one slow read would hold back every other's refetch.
+  invalidationBehavior: 'immediately',
   endpoints: (build) => ({
     read: build.query<unknown, Call>({ query: (call) => call, providesTags }),
     pages: build.infiniteQuery<Page<unknown>, Call, string | null>({
@@ -61,10 +63,4 @@ export const outdate = ({ topics, jobId }: ReturnType<typeof subjectOf>) =>
     topics.flatMap((topic) => (jobId ? [tag(topic, jobId), tag(topic, ANY_JOB)] : tag(topic))),
   );
 
-/** The cache puts refetching off while any read is under way. Reads begun meanwhile are spared. */
-export const outdateAll = (state: Parameters<typeof cache.util.selectCachedArgsForQuery>[0]) =>
-  cache.util.invalidateTags(
-    (['read', 'pages'] as const).flatMap((each) =>
-      cache.util.selectCachedArgsForQuery(state, each).map(ownTag),
-    ),
-  );
+export const outdateAll = () => cache.util.invalidateTags([EVERYTHING]);

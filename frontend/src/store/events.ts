@@ -1,6 +1,7 @@
 import { topicOf, type CompanyEvent } from '@dormer/domain';
 import { outdate, outdateAll } from './cache';
 import { caughtUp, fellBehind } from './connection.slice';
+import { resumeMessages } from './deliverMessage';
 import { resumeOutbox } from './outbox';
 import { waitingMovesOf } from './outbox.slice';
 import { patchStage } from './patches';
@@ -31,11 +32,12 @@ export const receiveEvent =
   };
 
 /** After a gap in which events may have been missed. It says whether the server answered. */
-export const catchUp = (): Thunk<Promise<boolean>> => async (dispatch, getState) => {
+export const catchUp = (): Thunk<Promise<boolean>> => async (dispatch) => {
   dispatch(fellBehind());
   if (!(await dispatch(identify()))) return false;
   dispatch(caughtUp());
-  dispatch(outdateAll(getState()));
+  dispatch(outdateAll());
+  void dispatch(resumeMessages());
   await dispatch(resumeOutbox());
   return true;
 };

@@ -1,6 +1,7 @@
 import type { EventData, Job, Output, TeamCall, TeamMessage, VoiceNote } from '@dormer/domain';
 import { shallowEqual } from 'react-redux';
 import { withMoves } from '../utils/board';
+import { inOrder } from '../utils/inOrder';
 import { cache } from './cache';
 import type { State, Thunk } from './store';
 
@@ -59,6 +60,11 @@ export const patchVoiceNote = (note: VoiceNote) =>
     job.id === note.jobId && job.voiceNotes.every(({ id }) => id !== note.id)
       ? { ...job, voiceNotes: [...job.voiceNotes, note] }
       : job,
+  );
+
+export const patchGalleryOrder = (jobId: string, order: string[]) =>
+  patchEvery('getJob', (job) =>
+    job.id === jobId ? { ...job, files: inOrder(job.files, order) } : job,
   );
 
 export const patchMessage = (message: TeamMessage) =>

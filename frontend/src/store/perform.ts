@@ -24,7 +24,9 @@ export const perform =
       const output = await withWriteKey([name, input], (idempotencyKey) =>
         dispatch(callServer(name, input, { idempotencyKey })),
       );
-      dispatch(refresh(subject));
+      // A task's or an invoice's reply names its job, which spares the other jobs a refetch.
+      const { jobId = subject.jobId } = (output ?? {}) as { jobId?: string };
+      dispatch(refresh({ ...subject, jobId }));
       return output;
     } catch (error) {
       if (!isTransient(problemOf(error))) dispatch(refresh(subject));

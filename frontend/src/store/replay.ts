@@ -1,6 +1,6 @@
 import { isTransient, JOB_CHANGED, plural, problemOf, Refusal, type Problem } from '@dormer/domain';
 import type { ApiClient } from '../services/apiClient';
-import { uploadFile } from '../services/files/uploadFile';
+import { mustStartOver, uploadFile } from '../services/files/uploadFile';
 import { recordings } from '../services/recordings';
 import { amendOutbox } from './amendOutbox';
 import { outdate } from './cache';
@@ -88,10 +88,12 @@ const setAside =
         ? `${problem.message}. ${plural(later.length, 'later move was', 'later moves were')} dropped too.`
         : problem.message;
 
+    const lost = mustStartOver(problem) && { uploadId: undefined };
+    const refused = { ...change, ...lost, refusal: { ...problem, message } };
     dispatch(toast(change.kind === 'note' ? `Voice note not sent. ${message}` : message));
     return dispatch(
       change.kind === 'note' || failures > 0
-        ? amendOutbox({ keep: [{ ...change, refusal: { ...problem, message } }], drop: later })
+        ? amendOutbox({ keep: [refused], drop: later })
         : amendOutbox({ drop: [...later, change] }),
     );
   };

@@ -7,6 +7,8 @@ import { fellBehind } from './connection.slice';
 import { deviceStorage } from './deviceStorage';
 import { identified, restored, signedOut } from './session.slice';
 import type { Thunk } from './store';
+import { toast } from './toast.slice';
+import { adoptUnfinished } from './unfinished';
 
 type Me = Output<'getMe'>;
 
@@ -19,8 +21,12 @@ const enter =
   async (dispatch, getState) => {
     const { id } = me.account;
     const [saved, changes] = await Promise.all([readSnapshot(), deviceStorage.readChanges(id)]);
+    const slices = await adoptUnfinished(
+      id,
+      saved?.me.account.id === id ? saved.slices : undefined,
+    );
     if (getState().session.me?.account.id === id) return;
-    dispatch(restored({ me, changes, slices: saved?.me.account.id === id ? saved.slices : {} }));
+    dispatch(restored({ me, changes, slices }));
     await deviceStorage.noteAccount(id).catch(() => undefined);
   };
 
@@ -35,6 +41,11 @@ export const identify = (): Thunk<Promise<boolean>> => async (dispatch, getState
   if (!seesTheSame) dispatch(cache.util.resetApiState());
   if (before?.account.id !== me.account.id) await dispatch(enter(me));
   else if (JSON.stringify(before) !== JSON.stringify(me)) dispatch(identified(me));
+
+  // The device must not open again into what its user may no longer see.
+  if (!me.member || (before && !seesTheSame)) await deviceStorage.forgetSnapshot();
+  if (before?.company && !me.member)
+    dispatch(toast(`You are no longer a member of ${before.company.name}`));
   return true;
 };
 

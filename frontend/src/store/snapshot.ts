@@ -25,7 +25,8 @@ const dateOf = ({ arg, value }: Snapshot['reads'][number]) =>
   Date.parse('day' in arg.input ? String(arg.input.day) : (value as Job).startAt);
 
 /** What is always kept and then, for as long as they fit, the jobs and days nearest to now. */
-function readsWorthKeeping(state: State, room: number): Snapshot['reads'] {
+function readsWorthKeeping(state: State): Snapshot['reads'] {
+  let room = MAX_CHARACTERS;
   const reads = cachedReads(state);
   const now = Date.now();
   const dated = reads
@@ -41,11 +42,9 @@ function readsWorthKeeping(state: State, room: number): Snapshot['reads'] {
 }
 
 export const saveSnapshot = (): Thunk<Promise<void>> => async (_, getState) => {
-  const state = getState();
-  const { session, uploads, unsentMessages } = state;
-  if (!session.me) return;
-  const slices = { uploads, unsentMessages };
-  const reads = readsWorthKeeping(state, MAX_CHARACTERS - JSON.stringify(slices).length);
+  const { me } = getState().session;
+  if (!me) return;
+  const reads = readsWorthKeeping(getState());
   // On a full device, the last snapshot stands.
-  await deviceStorage.writeSnapshot({ me: session.me, reads, slices }).catch(() => undefined);
+  await deviceStorage.writeSnapshot({ me, reads }).catch(() => undefined);
 };

@@ -7,6 +7,8 @@ export interface UnsentMessage {
   threadId: string;
   body: string;
   hasFailed?: boolean;
+  /** The server would not take it, so it is not sent again unasked. */
+  wasRefused?: boolean;
 }
 
 interface UnsentState {
@@ -32,8 +34,12 @@ export const unsentMessagesSlice = createSlice({
     messageWritten(state, { payload }: PayloadAction<UnsentMessage>) {
       state.written = [...without(state, payload.draftId), payload];
     },
-    messageFailed({ written }, { payload }: PayloadAction<string>) {
-      for (const each of written) if (each.draftId === payload) each.hasFailed = true;
+    messageFailed(
+      { written },
+      { payload }: PayloadAction<{ draftId: string; wasRefused: boolean }>,
+    ) {
+      const message = written.find(({ draftId }) => draftId === payload.draftId);
+      if (message) Object.assign(message, payload, { hasFailed: true });
     },
     messageSettled(state, { payload }: PayloadAction<string>) {
       state.written = without(state, payload);

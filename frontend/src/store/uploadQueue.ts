@@ -1,7 +1,9 @@
 import { problemOf } from '@dormer/domain';
 import { randomUUID } from 'expo-crypto';
+import type { ApiClient } from '../services/apiClient';
 import type { LocalFile } from '../services/files/localFile';
-import { uploadFile } from '../services/files/uploadFile';
+import { releaseFile } from '../services/files/readFile';
+import { mustStartOver, uploadFile } from '../services/files/uploadFile';
 import { outdate } from './cache';
 import { callServer } from './callServer';
 import type { Thunk } from './store';
@@ -23,6 +25,11 @@ const running = new Map<string, AbortController>();
 
 const idsOf = (uploads: QueuedUpload[]) => uploads.map(({ id }) => id);
 
+function letGo({ id, file }: QueuedUpload) {
+  blobs.delete(id);
+  releaseFile(file);
+}
+
 type Step = (upload: QueuedUpload, signal: AbortSignal) => Thunk<Promise<void>>;
 
 const send: Step =
@@ -34,18 +41,19 @@ const send: Step =
       dispatch(uploadsChanged({ ids: [id], ...progress }));
     }
     const local = { ...file, blob: blobs.get(id) };
-    const fileKey = await uploadFile(api, local, { uploadId, signal, onProgress });
+    const call: ApiClient['call'] = (...request) => dispatch(callServer(...request));
+    const fileKey = await uploadFile({ ...api, call }, local, { uploadId, signal, onProgress });
     dispatch(uploadsChanged({ ids: [id], fileKey }));
   };
 
-const attach: Step =
-  ({ id, fileKey = '', target: { call, jobId, editTaskId } }) =>
-  async (dispatch) => {
-    await dispatch(callServer(call, { id: jobId, fileKey, editTaskId }, { idempotencyKey: id }));
-    blobs.delete(id);
-    dispatch(uploadsRemoved([id]));
-    dispatch(outdate({ topics: ['file'], jobId }));
-  };
+const attach: Step = (upload) => async (dispatch) => {
+  const { id, fileKey = '' } = upload;
+  const { call, jobId, editTaskId } = upload.target;
+  await dispatch(callServer(call, { id: jobId, fileKey, editTaskId }, { idempotencyKey: id }));
+  dispatch(uploadsRemoved([id]));
+  letGo(upload);
+  dispatch(outdate({ topics: ['file'], jobId }));
+};
 
 const run =
   (step: Step, upload: QueuedUpload): Thunk<Promise<void>> =>
@@ -53,9 +61,11 @@ const run =
     if (running.has(upload.id)) return;
     const stopper = new AbortController();
     running.set(upload.id, stopper);
-    await dispatch(step(upload, stopper.signal)).catch((error: unknown) =>
-      dispatch(uploadsChanged({ ids: [upload.id], problem: problemOf(error) })),
-    );
+    await dispatch(step(upload, stopper.signal)).catch((error: unknown) => {
+      const problem = problemOf(error);
+      const lost = mustStartOver(problem) && { uploadId: undefined, offset: 0 };
+      dispatch(uploadsChanged({ ids: [upload.id], problem, ...lost }));
+    });
     running.delete(upload.id);
     dispatch(advanceUploads());
   };
@@ -120,9 +130,10 @@ export const cancelUploads =
   (uploads: QueuedUpload[]): Thunk =>
   (dispatch, _, { api }) => {
     dispatch(uploadsRemoved(idsOf(uploads)));
-    for (const { id, uploadId } of uploads) {
+    for (const upload of uploads) {
+      const { id, uploadId } = upload;
       running.get(id)?.abort();
-      blobs.delete(id);
+      letGo(upload);
       // If this does not arrive, the server clears the upload away in time.
       if (uploadId) api.call('cancelUpload', { id: uploadId }).catch(() => undefined);
     }

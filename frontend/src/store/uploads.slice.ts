@@ -31,7 +31,9 @@ export const goesTo = ({ target }: QueuedUpload, { call, jobId, editTaskId }: Up
 export const isPaused = ({ problem }: QueuedUpload) => problem?.code === 'UNREACHABLE';
 /** It needs the user. */
 export const hasFailed = (upload: QueuedUpload) => !!upload.problem && !isPaused(upload);
-export const needsFile = ({ problem }: QueuedUpload) => problem?.code === 'FILE_UNREADABLE';
+/** Choosing it again would carry it on. A photo library's files cannot be told apart that way. */
+export const needsFile = ({ problem, file }: QueuedUpload) =>
+  problem?.code === 'FILE_UNREADABLE' && !!file.modifiedAt;
 
 type Change = { ids: string[] } & Partial<QueuedUpload>;
 

@@ -35,6 +35,7 @@ export function ChipBar({ children }: { children: ReactNode }) {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
       contentContainerStyle={styles.chips}

@@ -1,3 +1,4 @@
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { createContext, use, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 import { useOwnLayer } from '../../hooks/useLayers';
@@ -20,7 +21,13 @@ interface Props {
 }
 
 /** Covers the app for as long as it is drawn. Toasts and questions still show above it. */
-export function Layer({ label, onClose, children }: Props) {
+export const Layer = (props: Props) =>
+  use(NavigationContext) ? <ScreenLayer {...props} /> : <OpenLayer {...props} />;
+
+// A browser's Back button can change the tab underneath it.
+const ScreenLayer = (props: Props) => useIsFocused() && <OpenLayer {...props} />;
+
+function OpenLayer({ label, onClose, children }: Props) {
   const id = useOwnLayer();
   const question = use(QuestionContext);
   return (
@@ -28,6 +35,7 @@ export function Layer({ label, onClose, children }: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
       onRequestClose={onClose}
     >

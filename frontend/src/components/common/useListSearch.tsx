@@ -1,18 +1,17 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDebounced } from '../../hooks/useDebounced';
+import { useSearchParam } from '../../hooks/useParam';
 import { space } from '../../styles/theme';
 import { centred } from './Page';
 import { SearchBox } from './SearchBox';
 
-/** The search box above a list, and what to ask the server for once typing pauses. */
+/** The search box above a list, and what it asks for. */
 export function useListSearch(label: string) {
-  const [typed, setTyped] = useState('');
+  const { q, box } = useSearchParam();
   return {
-    q: useDebounced(typed.trim()) || undefined,
+    q,
     searchBox: (
       <View style={styles.search}>
-        <SearchBox label={label} value={typed} onChange={setTyped} />
+        <SearchBox label={label} {...box} />
       </View>
     ),
   };

@@ -1,4 +1,5 @@
 import { taskDecline, taskPromise, type EditTask } from '@dormer/domain';
+import { useBothZones } from '../../hooks/useBothZones';
 import { useDraft } from '../../hooks/useDraft';
 import { usePerform, useToast } from '../../hooks/usePerform';
 import { useToday } from '../../hooks/useToday';
@@ -6,7 +7,6 @@ import { Fact } from '../common/Fact';
 import { WhenField } from '../form/DateFields';
 import { FormSheet } from '../form/FormFrames';
 import { TextField } from '../form/TextField';
-import { useBothZones } from './TaskFacts';
 
 interface Props {
   task: EditTask;

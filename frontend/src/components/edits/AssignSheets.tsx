@@ -20,6 +20,7 @@ import { showLoad } from './EditorLoads';
 
 interface Props {
   title: string;
+  call: 'createTask' | 'updateTask';
   submitLabel: string;
   initial: TaskDraft;
   onSave(values: TaskDraft): Promise<unknown>;
@@ -41,7 +42,7 @@ function TaskForm({ initial, onSave, ...sheet }: Props) {
   const today = useToday();
   const draft = useDraft(taskDraft, initial, (values) => onSave(values).then(sheet.onClose));
   return (
-    <FormSheet {...sheet} draft={draft} call="updateTask">
+    <FormSheet {...sheet} draft={draft}>
       <ChoiceField label="Editor" options={editors} {...draft.field('editorId')} />
       <WhenField label="Deadline" min={today} {...draft.field('deadline')} />
       <TextField label="Notes for the editor" kind="long" {...draft.field('notes')} />
@@ -55,6 +56,7 @@ export function NewTaskSheet({ job, onClose }: { job: Job; onClose(): void }) {
   return (
     <TaskForm
       title="New edit task"
+      call="createTask"
       submitLabel="Assign"
       initial={{ editorId: '', deadline, notes: '' }}
       onSave={(values) => perform('createTask', { id: job.id, ...values })}
@@ -69,6 +71,7 @@ export function ReassignSheet({ task, onClose }: { task: EditTask; onClose(): vo
   return (
     <TaskForm
       title={task.address}
+      call="updateTask"
       submitLabel={editorId ? 'Save' : 'Assign'}
       initial={{ editorId: editorId ?? '', deadline, notes }}
       onSave={(values) => perform('updateTask', { id, ...values })}

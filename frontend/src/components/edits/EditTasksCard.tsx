@@ -1,6 +1,7 @@
-import { showWhen, type EditTask, type JobDetail } from '@dormer/domain';
+import { type EditTask, type JobDetail } from '@dormer/domain';
 import { useState } from 'react';
-import { useMembership, usePermissions } from '../../hooks/useMembership';
+import { useBothZones } from '../../hooks/useBothZones';
+import { usePermissions } from '../../hooks/useMembership';
 import { useGo } from '../../navigation/screen';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
@@ -13,7 +14,7 @@ const titleOf = ({ editorName, revisionFileName }: EditTask) =>
 
 export function EditTasksCard({ job }: { job: JobDetail }) {
   const go = useGo();
-  const { timeZone } = useMembership().company;
+  const show = useBothZones();
   const { may, can } = usePermissions();
   const [isAdding, setAdding] = useState(false);
   const mayAdd = may('createTask') && job.stage !== 'cancelled';
@@ -42,7 +43,7 @@ export function EditTasksCard({ job }: { job: JobDetail }) {
         <Row
           key={task.id}
           title={titleOf(task)}
-          subtitle={`Due ${showWhen(task.deadline, timeZone)}`}
+          subtitle={`Due ${show(task.deadline)}`}
           trailing={<TaskPill task={task} />}
           onPress={() => go.navigate('Edit', { id: task.id })}
         />

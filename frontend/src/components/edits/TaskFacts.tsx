@@ -1,17 +1,8 @@
-import { isOwner, showWhen, showZone, type EditTask } from '@dormer/domain';
+import { isOwner, type EditTask } from '@dormer/domain';
+import { useBothZones } from '../../hooks/useBothZones';
 import { useMembership } from '../../hooks/useMembership';
 import { useNow } from '../../hooks/useNow';
-import { deviceTimeNote } from '../../utils/device';
 import { Fact } from '../common/Fact';
-
-/** Shows an instant in the company's zone, and in the device's too if that differs. */
-export function useBothZones() {
-  const zone = useMembership().company.timeZone;
-  return (at: string) => {
-    const here = deviceTimeNote(at, zone);
-    return here ? `${showWhen(at, zone)} ${showZone(at, zone)}\n${here}` : showWhen(at, zone);
-  };
-}
 
 export function TaskFacts({ task }: { task: EditTask }) {
   const { member } = useMembership();

@@ -1,8 +1,9 @@
-import { taskWorkProblem, worksTask, type EditTask, type JobDetail } from '@dormer/domain';
+import { plural, taskWorkProblem, worksTask, type EditTask, type JobDetail } from '@dormer/domain';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { usePerform, useToast } from '../../hooks/usePerform';
 import { useIsUploading } from '../../hooks/useUploads';
 import { Button } from '../common/Button';
+import { useConfirm } from '../common/Confirm';
 import { Section } from '../common/Section';
 import { Inline } from '../common/Stack';
 import { Txt } from '../common/Txt';
@@ -26,11 +27,25 @@ export function TaskFinalsCard({ task, job }: { task: EditTask; job: JobDetail }
 function CompleteButton({ task }: { task: EditTask }) {
   const perform = usePerform();
   const toast = useToast();
+  const confirm = useConfirm();
   const { can } = usePermissions();
   const isUploading = useIsUploading(task.id);
   const obstacle = isUploading
     ? 'Not every file has arrived yet.'
     : task.finalCount === 0 && 'Upload a final first.';
+
+  async function complete() {
+    const question = {
+      title: `Complete this edit with ${plural(task.finalCount, 'final')}?`,
+      message: 'The owners are told, and the edit is closed.',
+      action: 'Complete',
+      harmless: true,
+    };
+    if (!(await confirm(question))) return;
+    await perform('completeTask', { id: task.id });
+    toast('Edit completed');
+  }
+
   return (
     <Inline wrap gap="md">
       <Button
@@ -38,7 +53,7 @@ function CompleteButton({ task }: { task: EditTask }) {
         icon="check"
         label="Complete edit"
         disabled={!!obstacle || !can('completeTask')}
-        onPress={() => perform('completeTask', { id: task.id }).then(() => toast('Edit completed'))}
+        onPress={complete}
       />
       {obstacle && (
         <Txt kind="small" muted>

@@ -69,8 +69,9 @@ export function FormSheet({
   children,
   ...form
 }: Props & { title: string; onClose(): void }) {
-  const { isDirty, problem } = form.draft;
+  const { isDirty, isSubmitting, problem } = form.draft;
   const confirm = useConfirm();
+  useLeaveWarning(isDirty, isSubmitting);
 
   async function close() {
     if (!isDirty || (await confirm(DISCARD))) onClose();

@@ -1,6 +1,6 @@
 import { showWhen, type InboxItem } from '@dormer/domain';
-import { useMembership } from '../../hooks/useMembership';
 import type { Tone } from '../../styles/theme';
+import { deviceTimeZone } from '../../utils/device';
 import type { IconName } from '../common/Icon';
 import { IconCard } from '../common/IconCard';
 import { Pill } from '../common/Pill';
@@ -17,7 +17,6 @@ const LOOKS: Record<string, { icon: IconName; tone: Tone }> = {
 };
 
 export function InboxCard({ item, onPress }: { item: InboxItem; onPress(): void }) {
-  const { timeZone } = useMembership().company;
   const look = LOOKS[item.kind] ?? { icon: 'bell-outline', tone: 'neutral' };
   const isNew = !item.readAt;
   return (
@@ -28,7 +27,7 @@ export function InboxCard({ item, onPress }: { item: InboxItem; onPress(): void 
       </Txt>
       <Inline spread>
         <Txt kind="caption" muted>
-          {showWhen(item.createdAt, timeZone)}
+          {showWhen(item.createdAt, deviceTimeZone())}
         </Txt>
         {isNew && <Pill label="New" tone="info" />}
       </Inline>

@@ -4,6 +4,8 @@ import { useDraft } from '../../hooks/useDraft';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { useMoney } from '../../hooks/useMoney';
 import { usePerform, useToast } from '../../hooks/usePerform';
+import { useToday } from '../../hooks/useToday';
+import { useGo } from '../../navigation/screen';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { Inline } from '../common/Stack';
@@ -31,6 +33,7 @@ export function SendInvoiceButton({ invoice }: { invoice: Invoice }) {
 /** It also asks how the company is paid, for as long as that has not been said. */
 function SendSheet({ invoice, onClose }: { invoice: Invoice; onClose(): void }) {
   const { company } = useMembership();
+  const go = useGo();
   const money = useMoney();
   const perform = usePerform();
   const toast = useToast();
@@ -41,6 +44,13 @@ function SendSheet({ invoice, onClose }: { invoice: Invoice; onClose(): void }) 
     toast(`${number} is on its way to ${invoice.clientEmail}`);
     onClose();
   });
+  const isDueAtOnce = invoice.dueAt <= useToday() && invoice.total > 0;
+
+  function changeDate() {
+    onClose();
+    go.navigate('InvoiceForm', { id: invoice.id });
+  }
+
   return (
     <FormSheet
       title="Send this invoice?"
@@ -50,9 +60,16 @@ function SendSheet({ invoice, onClose }: { invoice: Invoice; onClose(): void }) 
       onClose={onClose}
     >
       <Txt>
-        {invoice.clientEmail} will be asked for {money(invoice.total)} by {showDay(invoice.dueAt)}.
+        {invoice.total > 0
+          ? `${invoice.clientEmail} will be asked for ${money(invoice.total)} by ${showDay(invoice.dueAt)}.`
+          : `Nothing is owed, so ${invoice.clientEmail} will get it marked as paid.`}{' '}
         Once sent, an invoice cannot be changed.
       </Txt>
+      {isDueAtOnce && (
+        <Notice tone="warning" action={{ label: 'Change date', onPress: changeDate }}>
+          Its due date has come, so a reminder will follow at once.
+        </Notice>
+      )}
       {asksHowToPay && (
         <>
           <Notice tone="info" icon="credit-card-outline">

@@ -2,7 +2,7 @@ import { dayOf, daysBetween, showDay, showWhen, type Job } from '@dormer/domain'
 import type { ReactNode } from 'react';
 import { useMembership } from '../../hooks/useMembership';
 import { useMoney } from '../../hooks/useMoney';
-import { useNow } from '../../hooks/useNow';
+import { useClock } from '../../hooks/useNow';
 import { useGo } from '../../navigation/screen';
 import { addressTitles } from '../../utils/addressTitles';
 import type { Action } from '../common/Button';
@@ -16,7 +16,7 @@ const FAR_DAYS = 180;
 /** When a shoot starts. Far from today, the year matters more than the hour. */
 export function useShootTime({ startAt }: Job) {
   const zone = useMembership().company.timeZone;
-  const isFar = Math.abs(daysBetween(useNow(), startAt)) > FAR_DAYS;
+  const isFar = useClock((now) => Math.abs(daysBetween(now, startAt)) > FAR_DAYS);
   return isFar ? showDay(dayOf(startAt, zone)) : showWhen(startAt, zone);
 }
 

@@ -24,7 +24,7 @@ const importedDraft = jobDraft.extend({ serviceIds: z.array(id) });
 interface Props {
   job?: JobDetail;
   initial: JobValues;
-  onSave(values: JobValues): Promise<void>;
+  onSave(values: JobValues, changes: Partial<JobValues>): Promise<void>;
 }
 
 export function JobForm({ job, initial, onSave }: Props) {
@@ -49,6 +49,7 @@ export function JobForm({ job, initial, onSave }: Props) {
   }
 
   const total = values.serviceIds.length > 0 ? quoteFor(values).total : (job?.quoteTotal ?? 0);
+  const pin = job?.address === values.address && { lat: job.lat, lng: job.lng };
   const booking = (
     <>
       <Section title="Services" icon="tag-outline">
@@ -68,7 +69,7 @@ export function JobForm({ job, initial, onSave }: Props) {
         <WhenField label="Start" {...field('startAt')} />
         <NumberField label="Duration" unit="min" {...field('durationMin')} />
         <ChoiceField label="Photographer" options={photographers} {...field('photographerId')} />
-        <DriveWarning jobId={job?.id} lat={job?.lat} lng={job?.lng} {...values} />
+        <DriveWarning jobId={job?.id} {...pin} {...values} />
       </Section>
     </>
   );

@@ -1,5 +1,5 @@
 import { STAGE_LABELS, type Job, type Stage } from '@dormer/domain';
-import { useIsWaiting } from '../../hooks/useMoves';
+import { useWaitingStage } from '../../hooks/useMoves';
 import type { Tone } from '../../styles/theme';
 import { Pill } from '../common/Pill';
 
@@ -13,10 +13,10 @@ export const STAGE_TONES: Record<Stage, Tone> = {
 };
 
 export function StagePill({ job }: { job: Pick<Job, 'id' | 'stage'> }) {
-  const label = STAGE_LABELS[job.stage];
-  return useIsWaiting(job.id) ? (
-    <Pill label={`${label}, waiting`} tone="warning" icon="cloud-clock-outline" />
+  const waiting = useWaitingStage(job.id);
+  return waiting ? (
+    <Pill label={`${STAGE_LABELS[waiting]}, waiting`} tone="warning" icon="cloud-clock-outline" />
   ) : (
-    <Pill label={label} tone={STAGE_TONES[job.stage]} />
+    <Pill label={STAGE_LABELS[job.stage]} tone={STAGE_TONES[job.stage]} />
   );
 }

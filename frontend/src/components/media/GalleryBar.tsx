@@ -1,4 +1,4 @@
-import { canBeCover, plural } from '@dormer/domain';
+import { awaitsPublishing, canBeCover, plural } from '@dormer/domain';
 import { usePermissions } from '../../hooks/useMembership';
 import { space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
@@ -7,7 +7,6 @@ import { useConfirm } from '../common/Confirm';
 import { Inline } from '../common/Stack';
 import { Txt } from '../common/Txt';
 import { holdsToDrag } from './dragging';
-import { awaitsPublishing } from './Publishing';
 import type { Arranging } from './useArranging';
 import { useFinalActions } from './useFinalActions';
 
@@ -59,7 +58,7 @@ export function GalleryBar({ jobId, arranging }: { jobId: string; arranging: Arr
   const tools: Action[] = [
     {
       label: 'Publish',
-      disabled: isLocked || waiting.length === 0,
+      disabled: !can('publishFiles') || waiting.length === 0,
       onPress: () => actions.publish(waiting),
     },
     {
@@ -75,7 +74,7 @@ export function GalleryBar({ jobId, arranging }: { jobId: string; arranging: Arr
     },
     {
       label: 'Delete',
-      disabled: isLocked || chosen.length === 0,
+      disabled: !can('removeFinals') || chosen.length === 0,
       onPress: () => actions.remove(chosen),
     },
   ];

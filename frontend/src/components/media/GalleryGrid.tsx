@@ -18,12 +18,11 @@ interface Props {
   arranging: Arranging;
   coverId: string | null;
   header: ReactNode;
-  footer: ReactNode;
   empty: ReactElement;
 }
 
 /** Every final as a square. It draws only the rows in view. */
-export function GalleryGrid({ arranging, coverId, header, footer, empty }: Props) {
+export function GalleryGrid({ arranging, coverId, header, empty }: Props) {
   const styles = useStyles();
   const { files, mode, picked } = arranging;
   const { view, viewer } = useViewer(files);
@@ -77,7 +76,6 @@ export function GalleryGrid({ arranging, coverId, header, footer, empty }: Props
         keyExtractor={({ id }) => id}
         renderItem={renderItem}
         ListHeaderComponent={header ? <Stack style={styles.header}>{header}</Stack> : null}
-        ListFooterComponent={<Stack style={styles.footer}>{footer}</Stack>}
         ListEmptyComponent={empty}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
@@ -91,7 +89,6 @@ export function GalleryGrid({ arranging, coverId, header, footer, empty }: Props
 const useStyles = themedStyles((palette) => ({
   list: { padding: MARGIN },
   header: { padding: GUTTER, paddingBottom: MARGIN },
-  footer: { padding: GUTTER, paddingTop: MARGIN },
   cell: { padding: GUTTER, borderRadius: radius.section },
   over: { backgroundColor: palette.primary },
   lifted: { opacity: 0.4 },

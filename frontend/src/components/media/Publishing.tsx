@@ -1,4 +1,4 @@
-import { plural, showFinalCounts, type JobDetail, type MediaFile } from '@dormer/domain';
+import { awaitsPublishing, plural, showFinalCounts, type JobDetail } from '@dormer/domain';
 import { StyleSheet } from 'react-native';
 import { usePermissions } from '../../hooks/useMembership';
 import { Button } from '../common/Button';
@@ -6,9 +6,6 @@ import { Pill } from '../common/Pill';
 import { Inline, Stack } from '../common/Stack';
 import { Txt } from '../common/Txt';
 import { useFinalActions } from './useFinalActions';
-
-export const awaitsPublishing = ({ status, published }: MediaFile) =>
-  status === 'ready' && !published;
 
 /** What the client can see of a job's finals, and the button that shows them the rest. */
 export function Publishing({ job }: { job: JobDetail }) {

@@ -6,6 +6,21 @@ import { useConfirm } from '../common/Confirm';
 const named = ([first, ...rest]: MediaFile[]) =>
   first && rest.length === 0 ? first.name : plural(rest.length + 1, 'file');
 
+const NAMES_SHOWN = 5;
+
+function listed(files: MediaFile[]) {
+  const names = files.slice(0, NAMES_SHOWN).map(({ name }) => name);
+  return (
+    names.join(', ') +
+    (files.length > names.length ? ` and ${files.length - names.length} more` : '')
+  );
+}
+
+const FIRST_PUBLISHING = {
+  message: 'The client will get an e-mail with a link to the gallery.',
+  action: 'Publish and e-mail',
+};
+
 /** What can be done to a job's finals, with the questions that go first. */
 export function useFinalActions(jobId: string) {
   const perform = usePerform();
@@ -16,13 +31,10 @@ export function useFinalActions(jobId: string) {
 
   return {
     async publish(files: MediaFile[]) {
-      const question = {
-        title: `Publish ${named(files)}?`,
-        message: 'The client will get an e-mail with a link to the gallery.',
-        action: 'Publish and e-mail',
-        harmless: true,
-      };
-      if (!gallery?.mailedAt && !(await confirm(question))) return;
+      const words = gallery?.mailedAt
+        ? { message: `The client will see ${listed(files)}.`, action: 'Publish now' }
+        : FIRST_PUBLISHING;
+      if (!(await confirm({ ...words, title: `Publish ${named(files)}?`, harmless: true }))) return;
       const { published, mailed } = await perform('publishFiles', these(files));
       toast(`Published ${plural(published, 'file')}${mailed ? ' and e-mailed the client' : ''}`);
     },

@@ -1,10 +1,11 @@
-import { dayOf, showDay, showTime, showWeekday, type TeamMessage } from '@dormer/domain';
+import { dayOf, showDayNear, showTime, type TeamMessage } from '@dormer/domain';
 import { memo, type ReactNode } from 'react';
 import { useMembership } from '../../hooks/useMembership';
 import { useAppDispatch } from '../../store/hooks';
 import { messageSettled, type UnsentMessage } from '../../store/unsentMessages.slice';
 import { radius, space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
+import { deviceTimeZone } from '../../utils/device';
 import { Button } from '../common/Button';
 import { useConfirm } from '../common/Confirm';
 import { Inline, Stack } from '../common/Stack';
@@ -27,11 +28,6 @@ function Bubble({ body, isOwn, children }: { body: string; isOwn: boolean; child
   );
 }
 
-export function showDayNear(day: string, today: string) {
-  if (day === today) return 'Today';
-  return day.slice(0, 4) === today.slice(0, 4) ? showWeekday(day) : showDay(day);
-}
-
 interface SentProps {
   message: TeamMessage;
   previous?: TeamMessage;
@@ -40,12 +36,13 @@ interface SentProps {
 
 export const SentBubble = memo(function SentBubble({ message, previous, today }: SentProps) {
   const styles = useStyles();
-  const { member, company } = useMembership();
-  const day = dayOf(message.sentAt, company.timeZone);
+  const { member } = useMembership();
+  const zone = deviceTimeZone();
+  const day = dayOf(message.sentAt, zone);
   const isOwn = message.memberId === member.id;
   return (
     <Stack gap="none" role="article">
-      {(!previous || dayOf(previous.sentAt, company.timeZone) !== day) && (
+      {(!previous || dayOf(previous.sentAt, zone) !== day) && (
         <Txt kind="caption" bold muted style={styles.day}>
           {showDayNear(day, today)}
         </Txt>
@@ -55,7 +52,7 @@ export const SentBubble = memo(function SentBubble({ message, previous, today }:
           {isOwn ? 'You' : message.memberName}
         </Txt>
         <Txt kind="caption" muted style={styles.time}>
-          {showTime(message.sentAt, company.timeZone)}
+          {showTime(message.sentAt, zone)}
         </Txt>
       </Bubble>
     </Stack>

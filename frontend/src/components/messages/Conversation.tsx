@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { usePermissions } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
+import { deviceTimeZone } from '../../utils/device';
 import { space } from '../../styles/theme';
 import { AboveKeyboard } from '../common/AboveKeyboard';
 import { Button } from '../common/Button';
@@ -21,7 +22,7 @@ const KEEP_PLACE = { minIndexForVisible: 0, autoscrollToTopThreshold: space.huge
 /** One thread, with its composer. It holds that thread's history, so it is keyed by the thread. */
 export function Conversation({ threadId, unread }: { threadId: string; unread?: number }) {
   const { can } = usePermissions();
-  const today = useToday();
+  const today = useToday(deviceTimeZone());
   const list = useRef<FlatList<TeamMessage>>(null);
   const history = useHistory(threadId);
   const messages = history.data;

@@ -1,16 +1,16 @@
-import { dayOf, GENERAL_THREAD, showTime, type MessageThread } from '@dormer/domain';
+import { dayOf, GENERAL_THREAD, showDayNear, showTime, type MessageThread } from '@dormer/domain';
 import { StyleSheet } from 'react-native';
-import { useMembership } from '../../hooks/useMembership';
 import { useToday } from '../../hooks/useToday';
+import { useAppSelector } from '../../store/hooks';
+import { deviceTimeZone } from '../../utils/device';
 import { IconCard } from '../common/IconCard';
 import { Pill } from '../common/Pill';
 import { Inline } from '../common/Stack';
 import { Txt } from '../common/Txt';
-import { showDayNear } from './Bubbles';
 
 function SentAt({ at }: { at: string }) {
-  const zone = useMembership().company.timeZone;
-  const [day, today] = [dayOf(at, zone), useToday()];
+  const zone = deviceTimeZone();
+  const [day, today] = [dayOf(at, zone), useToday(zone)];
   return (
     <Txt kind="caption" muted style={styles.time}>
       {day === today ? showTime(at, zone) : showDayNear(day, today)}
@@ -26,6 +26,9 @@ interface Props {
 
 export function ThreadCard({ thread: { id, title, unread, latest }, isOpen, onPress }: Props) {
   const icon = id === GENERAL_THREAD ? 'account-group-outline' : 'home-outline';
+  const hasUnsent = useAppSelector(({ unsentMessages }) =>
+    unsentMessages.written.some(({ threadId, hasFailed }) => threadId === id && hasFailed),
+  );
   return (
     <IconCard icon={icon} tone="info" selected={isOpen} onPress={onPress}>
       <Inline spread>
@@ -38,6 +41,7 @@ export function ThreadCard({ thread: { id, title, unread, latest }, isOpen, onPr
         <Txt kind="small" muted={unread === 0} numberOfLines={1}>
           {latest ? `${latest.memberName}: ${latest.body}` : 'For the whole team'}
         </Txt>
+        {hasUnsent && <Pill tone="danger" label="Unsent" />}
         {unread > 0 && <Pill tone="info" label={`${unread.toLocaleString('en-US')} new`} />}
       </Inline>
     </IconCard>

@@ -1,4 +1,4 @@
-import { evenPace, plural, yearOf, type Output } from '@dormer/domain';
+import { evenPace, goalPercent, plural, yearOf, type Output } from '@dormer/domain';
 import { useMoney } from '../../hooks/useMoney';
 import { FigureTile, Tiles } from '../common/Tiles';
 
@@ -12,7 +12,7 @@ export function GoalTiles({ figures }: { figures: Output<'getGoal'> }) {
       <FigureTile
         label="Paid to date"
         value={money(paid)}
-        note={goal ? `${Math.floor((100 * paid) / goal)}% of the goal` : undefined}
+        note={goal ? `${goalPercent({ goal, paidThisYear: paid })}% of the goal` : undefined}
       />
       {!!goal && (
         <>

@@ -1,6 +1,7 @@
 import { addDays, canShoot, dayOf, isOwner, type Company, type Member } from '@dormer/domain';
+import { useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { useNow } from '../../hooks/useNow';
+import { useClock } from '../../hooks/useNow';
 import { useRead } from '../../hooks/useRead';
 import { cache, type Call } from '../../store/cache';
 import { useAppSelector } from '../../store/hooks';
@@ -10,6 +11,17 @@ import { useReconnecting } from './useReconnecting';
 import { useSnapshots } from './useSnapshots';
 
 const MAX_KEPT_JOBS = 30;
+// The first screen goes first. By then the socket has joined too, which refetches every read.
+const OPENING_MS = 2000;
+
+function useHasOpened() {
+  const [hasOpened, setOpened] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setOpened(true), OPENING_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return hasOpened;
+}
 
 /** The cache fetches a read, and keeps it fresh, for as long as something subscribes to it. */
 function Kept(call: Call) {
@@ -22,10 +34,11 @@ const datedInCache = (state: State) =>
 
 /** A member's schedule and jobs for today and tomorrow. An owner also gets the crew's jobs. */
 function useComingDays(member: Member, { timeZone }: Company): Call[] {
-  const from = dayOf(useNow(), timeZone);
+  const from = useClock((now) => dayOf(now, timeZone));
   const to = addDays(from, 1);
   const memberId = isOwner(member) ? undefined : member.id;
-  const jobs = useRead('listJobs', { from, to, memberId, limit: 200 }).data?.items;
+  const coming = useHasOpened() ? { from, to, memberId, limit: 200 } : null;
+  const jobs = useRead('listJobs', coming).data?.items;
   const isBehind = useAppSelector((state) => state.connection.isBehind);
   const cached = useAppSelector(datedInCache, shallowEqual);
   // What is let go with no network cannot be fetched again, so then nothing is.

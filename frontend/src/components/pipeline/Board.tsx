@@ -47,6 +47,7 @@ export function Board({ columns: confirmed, filter }: { columns: Column[]; filte
       <ScrollView
         ref={pager}
         horizontal
+        keyboardShouldPersistTaps="handled"
         pagingEnabled={isPhone}
         scrollEnabled={!isDesk && !carried}
         showsHorizontalScrollIndicator={!isPhone}

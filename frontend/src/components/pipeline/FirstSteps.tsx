@@ -1,15 +1,18 @@
 import { usePermissions } from '../../hooks/useMembership';
+import { useRead } from '../../hooks/useRead';
 import { useGo } from '../../navigation/screen';
 import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
 import { Page } from '../common/Page';
 import { Section } from '../common/Section';
 import { EmptyState } from '../common/States';
 import { SetupChecklist } from './SetupChecklist';
 
 /** The pipeline before there is any job. */
-export function FirstSteps() {
+export function FirstSteps({ onHistory }: { onHistory(): void }) {
   const go = useGo();
   const { may, can } = usePermissions();
+  const past = useRead('listJobs', { history: true, stage: 'delivered', limit: 1 }).data?.items;
   if (!may('createJob')) {
     return (
       <EmptyState
@@ -21,6 +24,11 @@ export function FirstSteps() {
   }
   return (
     <Page>
+      {!!past?.length && (
+        <Notice tone="info" icon="history" action={{ label: 'Show them', onPress: onHistory }}>
+          Your past orders are imported, and stay off the pipeline.
+        </Notice>
+      )}
       <SetupChecklist />
       <Section>
         <EmptyState

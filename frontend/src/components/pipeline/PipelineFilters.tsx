@@ -1,7 +1,5 @@
-import type { JobFilter } from '@dormer/domain';
-import { Suspense, useMemo, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDebounced } from '../../hooks/useDebounced';
 import { useRead } from '../../hooks/useRead';
 import { useWidth } from '../../hooks/useWidth';
 import { later } from '../../navigation/later';
@@ -9,59 +7,32 @@ import { space } from '../../styles/theme';
 import { Chip, ChipBar } from '../common/Chips';
 import { OptionSheet } from '../common/OptionSheet';
 import { SearchBox } from '../common/SearchBox';
-import type { Dates } from './DatesSheet';
-
-interface Filters {
-  search: string;
-  dates?: Dates;
-  memberId?: string;
-  cancelled?: boolean;
-  history?: boolean;
-}
-
-export const NO_FILTERS: Filters = { search: '' };
-
-export function useJobFilter({ search, dates, memberId, history }: Filters): JobFilter {
-  const q = useDebounced(search.trim()) || undefined;
-  return useMemo(
-    () => ({ q, from: dates?.from, to: dates?.to, memberId, history: history || undefined }),
-    [q, dates, memberId, history],
-  );
-}
+import type { Filters } from './usePipelineFilters';
 
 const DatesSheet = later((rest) => rest.DatesSheet);
 
-export function PipelineFilters({
-  filters,
-  onChange,
-}: {
-  filters: Filters;
-  onChange(filters: Filters): void;
-}) {
+export function PipelineFilters({ filters }: { filters: Filters }) {
   const { isPhone } = useWidth();
   const team = useRead('listMembers', {}).data?.items ?? [];
   const [open, setOpen] = useState<'dates' | 'person'>();
-  const { dates, memberId, cancelled = false, history = false } = filters;
+  const { period, cancelled } = filters;
+  const { memberId, history = false } = filters.filter;
 
-  function change(changes: Partial<Filters>) {
+  function pickDates(name?: string) {
     setOpen(undefined);
-    onChange({ ...filters, ...changes });
+    filters.setDates(name);
   }
 
   return (
     <View style={[styles.bar, !isPhone && styles.inOneRow]}>
       <View style={isPhone ? styles.searchAbove : styles.searchBeside}>
-        <SearchBox
-          label="Search address or client"
-          value={filters.search}
-          onChange={(search) => change({ search })}
-        />
+        <SearchBox label="Search address or client" {...filters.box} />
       </View>
       <ChipBar>
         <Chip
           icon="calendar-outline"
-          label={dates?.label ?? 'Any date'}
-          selected={!!dates}
+          label={period?.label ?? 'Any date'}
+          selected={!!period}
           onPress={() => setOpen('dates')}
         />
         <Chip
@@ -73,17 +44,17 @@ export function PipelineFilters({
         <Chip
           label="Cancelled"
           selected={cancelled}
-          onPress={() => change({ cancelled: !cancelled })}
+          onPress={() => filters.setCancelled(!cancelled)}
         />
         <Chip
           label="Imported history"
           selected={history}
-          onPress={() => change({ history: !history })}
+          onPress={() => filters.setHistory(!history)}
         />
       </ChipBar>
       {open === 'dates' && (
         <Suspense>
-          <DatesSheet value={dates} onPick={(picked) => change({ dates: picked })} />
+          <DatesSheet value={period} onPick={pickDates} />
         </Suspense>
       )}
       {open === 'person' && (
@@ -94,7 +65,7 @@ export function PipelineFilters({
             { value: undefined, label: 'Everyone' },
             ...team.map(({ id, name }) => ({ value: id, label: name })),
           ]}
-          onPick={(picked) => change({ memberId: picked })}
+          onPick={filters.setMemberId}
           onClose={() => setOpen(undefined)}
         />
       )}

@@ -1,5 +1,5 @@
 import { SETUP_STEPS, type SetupStep } from '@dormer/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useCopy } from '../../hooks/useCopy';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { usePerform } from '../../hooks/usePerform';
@@ -19,7 +19,7 @@ const WORDS: Record<SetupStep, { title: string; subtitle: string }> = {
   portal: { title: 'Copy your portal’s link', subtitle: 'Clients book and download there' },
 };
 
-/** Which steps are done, or nothing once the checklist has no more to say. */
+/** Which steps are done, or nothing once the checklist has been put away. */
 function useProgress() {
   const { setupDone } = useMembership().company;
   const input =
@@ -36,8 +36,7 @@ function useProgress() {
     import: clients.items.length > 0,
     portal: false,
   };
-  const done = SETUP_STEPS.filter((step) => seen[step] || setupDone.includes(step));
-  return done.length < SETUP_STEPS.length ? done : undefined;
+  return SETUP_STEPS.filter((step) => seen[step] || setupDone.includes(step));
 }
 
 /** Leads a new owner through setting up. Above a board it is one line, which opens the list. */
@@ -48,7 +47,13 @@ export function SetupChecklist({ folded }: { folded?: boolean }) {
   const { portalUrl } = useMembership().company;
   const [isOpen, setOpen] = useState(false);
   const done = useProgress();
-  if (!done) return null;
+  const isFinished = done?.length === SETUP_STEPS.length;
+  useEffect(() => {
+    // If this fails, the next visit finds the same and tries again.
+    if (isFinished)
+      perform('updateCompany', { setupDone: [...SETUP_STEPS] }).catch(() => undefined);
+  }, [isFinished, perform]);
+  if (!done || isFinished) return null;
 
   const tick = (steps: readonly SetupStep[]) =>
     perform('updateCompany', { setupDone: [...new Set([...done, ...steps])] });

@@ -5,6 +5,7 @@ import { useWidth } from '../../hooks/useWidth';
 import { radius, space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 import type { Column } from '../../utils/board';
+import { Button } from '../common/Button';
 import { FOOT_ROOM } from '../common/Page';
 import { Pill } from '../common/Pill';
 import { Inline } from '../common/Stack';
@@ -31,7 +32,7 @@ export const StageColumn = memo(function StageColumn({
 }: Props) {
   const styles = useStyles();
   const { isPhone } = useWidth();
-  const paging = useColumnPaging(column, filter);
+  const { isFetching, readOn, rest } = useColumnPaging(column, filter);
   return (
     <View style={[styles.column, !isPhone && styles.well, !isPhone && isTarget && styles.target]}>
       {!isPhone && (
@@ -55,7 +56,14 @@ export const StageColumn = memo(function StageColumn({
             No jobs here
           </Txt>
         }
-        {...paging}
+        ListFooterComponent={
+          column.nextCursor && column.items.length < column.count ? (
+            <Button kind="text" label="Show more" busy={isFetching} onPress={readOn} />
+          ) : null
+        }
+        onStartReached={rest}
+        onEndReached={readOn}
+        keyboardShouldPersistTaps="handled"
         initialNumToRender={5}
         windowSize={3}
         nestedScrollEnabled

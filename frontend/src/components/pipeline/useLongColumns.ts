@@ -19,13 +19,14 @@ const wholeColumn = (stage: Stage, filter: JobFilter) => ({
 /** Reads on at a column's end. Back at its top, it stops keeping those pages fresh. */
 export function useColumnPaging({ stage, nextCursor }: Column, filter: JobFilter) {
   const [isScrolled, setScrolled] = useState(false);
-  const { loadMore } = usePages(
+  const { loadMore, isFetching } = usePages(
     'listJobs',
     isScrolled && nextCursor ? wholeColumn(stage, filter) : null,
   );
   return {
-    onStartReached: () => setScrolled(false),
-    onEndReached: () => (isScrolled ? loadMore() : setScrolled(!!nextCursor)),
+    isFetching,
+    rest: () => setScrolled(false),
+    readOn: () => (isScrolled ? loadMore() : setScrolled(!!nextCursor)),
   };
 }
 

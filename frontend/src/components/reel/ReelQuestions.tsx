@@ -52,7 +52,8 @@ export function ReelQuestions({ brief, hasScript }: Pick<ReelWriter, 'brief' | '
   );
 }
 
-function QuestionFields({ brief: { field, set, values } }: Pick<ReelWriter, 'brief'>) {
+function QuestionFields({ brief }: Pick<ReelWriter, 'brief'>) {
+  const { field } = brief;
   return (
     <>
       <TextField
@@ -71,21 +72,27 @@ function QuestionFields({ brief: { field, set, values } }: Pick<ReelWriter, 'bri
         hint="Leave it empty for your usual brand voice, or try “more playful”."
         {...field('tone')}
       />
-      <Stack gap="none" role="group" aria-label="Reel length">
-        <Txt kind="small" muted>
-          Reel length
-        </Txt>
-        <Inline wrap>
-          {REEL_LENGTHS.map((length) => (
-            <Chip
-              key={length}
-              label={`${length} s`}
-              selected={length === values.seconds}
-              onPress={() => set('seconds', length)}
-            />
-          ))}
-        </Inline>
-      </Stack>
+      <ReelLength brief={brief} />
     </>
+  );
+}
+
+export function ReelLength({ brief: { set, values } }: Pick<ReelWriter, 'brief'>) {
+  return (
+    <Stack gap="none" role="group" aria-label="Reel length">
+      <Txt kind="small" muted>
+        Reel length
+      </Txt>
+      <Inline wrap>
+        {REEL_LENGTHS.map((length) => (
+          <Chip
+            key={length}
+            label={`${length} s`}
+            selected={length === values.seconds}
+            onPress={() => set('seconds', length)}
+          />
+        ))}
+      </Inline>
+    </Stack>
   );
 }

@@ -10,6 +10,7 @@ import { Section } from '../common/Section';
 import { Inline, Stack } from '../common/Stack';
 import { Txt } from '../common/Txt';
 import { FlagNotice } from './FlagNotice';
+import { useHasAssistant } from './useReelWriter';
 
 const DELETE = {
   title: 'Delete this script?',
@@ -20,6 +21,7 @@ const DELETE = {
 export function ReelScriptsCard({ job }: { job: JobDetail }) {
   const go = useGo();
   const { can } = usePermissions();
+  const hasAssistant = useHasAssistant();
   const mayWrite = runsShoot(useMembership().member, job);
   if (!mayWrite && job.reelScripts.length === 0) return null;
   return (
@@ -37,7 +39,8 @@ export function ReelScriptsCard({ job }: { job: JobDetail }) {
     >
       {job.reelScripts.length === 0 && (
         <Txt kind="small" muted>
-          Answer four questions to get a hook and a shot list.
+          {hasAssistant ? 'Answer four questions to get' : 'Plan a reel with'} a hook and a shot
+          list.
         </Txt>
       )}
       {job.reelScripts.map((script) => (
@@ -52,7 +55,7 @@ function SavedScript({ script, mayWrite }: { script: ReelScript; mayWrite: boole
   const copy = useCopy();
   const perform = usePerform();
   const confirm = useConfirm();
-  const disabled = !usePermissions().can('updateReelScript');
+  const { can } = usePermissions();
   const { id, jobId, hook, shots, answers } = script;
   const remove = async () => (await confirm(DELETE)) && perform('removeReelScript', { id });
   return (
@@ -90,13 +93,13 @@ function SavedScript({ script, mayWrite }: { script: ReelScript; mayWrite: boole
             <IconButton
               icon="pencil-outline"
               label="Edit script"
-              disabled={disabled}
+              disabled={!can('updateReelScript')}
               onPress={() => go.navigate('ReelWriter', { id: jobId, scriptId: id })}
             />
             <IconButton
               icon="delete-outline"
               label="Delete script"
-              disabled={disabled}
+              disabled={!can('removeReelScript')}
               onPress={remove}
             />
           </>

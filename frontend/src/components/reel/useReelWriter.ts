@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { useDraft } from '../../hooks/useDraft';
 import { usePerform, useToast } from '../../hooks/usePerform';
 import { useGo } from '../../navigation/screen';
+import { useAppSelector } from '../../store/hooks';
 import { useConfirm } from '../common/Confirm';
 
 const NO_ANSWERS = { highlights: '', targetBuyer: '', tone: '', seconds: 30 } as const;
@@ -24,6 +25,9 @@ const REPLACE = {
   action: 'Write again',
 };
 
+export const useHasAssistant = () =>
+  useAppSelector((state) => state.session.me?.hasAssistant !== false);
+
 export type ReelWriter = ReturnType<typeof useReelWriter>;
 
 /** Two forms: submitting `brief` writes a script into `script`, and submitting that saves it. */
@@ -32,16 +36,18 @@ export function useReelWriter(jobId: string, saved?: ReelScript) {
   const perform = usePerform();
   const toast = useToast();
   const confirm = useConfirm();
+  const hasAssistant = useHasAssistant();
   const [asWritten, setAsWritten] = useState<string>();
 
   const brief = useDraft(reelBrief, saved?.answers ?? NO_ANSWERS, async (answers) => {
     const hasOwnWork = hasScript && reelAsText(script.values) !== asWritten;
-    if (hasOwnWork && !(await confirm(REPLACE))) return;
+    if (hasOwnWork && !(await confirm(REPLACE))) return false;
     fill(await perform('draftReelScript', { id: jobId, answers }));
   });
+  const blankShots = fitShots(FIRST_SHOTS, brief.values.seconds);
   const script = useDraft(
     reelWording,
-    { hook: saved?.hook ?? '', shots: saved?.shots ?? [] },
+    { hook: saved?.hook ?? '', shots: saved?.shots ?? (hasAssistant ? [] : blankShots) },
     save,
   );
   const hasScript = script.values.shots.length > 0;
@@ -56,10 +62,11 @@ export function useReelWriter(jobId: string, saved?: ReelScript) {
     const content = { ...wording, answers: brief.values };
     if (saved) await perform('updateReelScript', { id: saved.id, ...content });
     else await perform('createReelScript', { id: jobId, ...content });
+    brief.markSaved();
     toast('Script saved to the job');
     go.popTo('Job', { id: jobId });
   }
 
-  const writeByHand = () => fill({ hook: '', shots: fitShots(FIRST_SHOTS, brief.values.seconds) });
-  return { brief, script, hasScript, writeByHand };
+  const writeByHand = () => fill({ hook: '', shots: blankShots });
+  return { brief, script, hasScript, hasAssistant, writeByHand };
 }

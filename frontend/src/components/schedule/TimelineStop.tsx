@@ -8,6 +8,7 @@ import {
 } from '@dormer/domain';
 import { StyleSheet, View } from 'react-native';
 import { useMembership } from '../../hooks/useMembership';
+import { useWaitingMoves } from '../../hooks/useMoves';
 import { useGo } from '../../navigation/screen';
 import { radius, space, usePalette } from '../../styles/theme';
 import { Touchable } from '../common/Touchable';
@@ -20,7 +21,7 @@ const LINE_HEIGHT = 17;
 export function TimelineStop({ stop, axis }: { stop: RouteStop; axis: TimeAxis }) {
   const go = useGo();
   const { timeZone } = useMembership().company;
-  const { leg, stage } = stop;
+  const { leg, stage } = useWaitingMoves()(stop);
   const isTight = !!leg?.shortByMin;
   const tone = isTight ? 'danger' : stage === 'pending' ? 'info' : 'success';
   const { text, tint } = usePalette().tones[tone];

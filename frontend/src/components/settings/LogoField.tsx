@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { usePerform } from '../../hooks/usePerform';
-import { pickFromLibrary } from '../../services/files/pickFiles';
+import { pickPicture } from '../../services/files/pickFiles';
 import { uploadFile } from '../../services/files/uploadFile';
 import { useServices } from '../../services/services';
 import { Avatar } from '../common/Avatar';
@@ -19,7 +19,7 @@ export function LogoField() {
   const confirm = useConfirm();
 
   async function choose() {
-    const [picture] = await pickFromLibrary({ mediaTypes: ['images'] });
+    const [picture] = await pickPicture();
     if (picture) await perform('updateCompany', { logoKey: await uploadFile(api, picture) });
   }
 

@@ -1,4 +1,4 @@
-import { canShoot, isOwner, ROLE_LABELS, type Member } from '@dormer/domain';
+import { canShoot, ROLE_LABELS, type Member } from '@dormer/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
@@ -11,6 +11,7 @@ import { useConfirm } from '../common/Confirm';
 import { Row } from '../common/Row';
 import { Inline } from '../common/Stack';
 import { MemberSheet } from './MemberSheet';
+import { roleLosses } from './roleLosses';
 
 export function MemberRow({ member }: { member: Member }) {
   const go = useGo();
@@ -22,9 +23,7 @@ export function MemberRow({ member }: { member: Member }) {
   const { id, name } = member;
 
   async function remove() {
-    const message =
-      'They lose access at once. Their history stays, and their coming shoots and open edits become unassigned.' +
-      (isOwner(member) ? ' Open invites are revoked.' : '');
+    const message = `They lose access at once, and their history stays. ${roleLosses(member)}`;
     if (await confirm({ title: `Remove ${name}?`, message, action: 'Remove' }))
       await perform('removeMember', { id });
   }

@@ -1,15 +1,16 @@
 import { canShoot, ROLE_LABELS } from '@dormer/domain';
 import { useState } from 'react';
 import { useMembership } from '../../hooks/useMembership';
+import { useSignOut } from '../../hooks/useSignOut';
 import { useGo } from '../../navigation/screen';
 import { Avatar } from '../common/Avatar';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
 import { MemberSheet } from './MemberSheet';
-import { SignOutRow } from './SignOutRow';
 
 export function OwnSection() {
   const go = useGo();
+  const signOut = useSignOut();
   const { member } = useMembership();
   const [isRenaming, setRenaming] = useState(false);
   return (
@@ -32,7 +33,7 @@ export function OwnSection() {
           onPress={() => go.navigate('Availability', { memberId: member.id })}
         />
       )}
-      <SignOutRow />
+      <Row icon="logout" title="Sign out" onPress={signOut} />
       {isRenaming && <MemberSheet member={member} onClose={() => setRenaming(false)} />}
     </Section>
   );

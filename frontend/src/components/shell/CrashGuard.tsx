@@ -2,7 +2,7 @@ import { Component, type ContextType, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { ServicesContext } from '../../services/services';
 import { outdateAll } from '../../store/cache';
-import { useAppStore } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { themedStyles } from '../../styles/themedStyles';
 import { Stack } from '../common/Stack';
 import { EmptyState } from '../common/States';
@@ -29,10 +29,10 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crash?: Err
 
 function Crashed({ crash, onRetry }: { crash: Error; onRetry(): void }) {
   const styles = useStyles();
-  const { dispatch, getState } = useAppStore();
+  const dispatch = useAppDispatch();
 
   function retryWithFreshData() {
-    dispatch(outdateAll(getState()));
+    dispatch(outdateAll());
     onRetry();
   }
 

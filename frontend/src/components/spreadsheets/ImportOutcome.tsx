@@ -38,7 +38,7 @@ export function ImportOutcome({ result, onRestart }: { result: ImportResult; onR
   return (
     <Page>
       <Txt kind="headline" role="heading" aria-level={2}>
-        {clientsCreated + ordersCreated > 0 ? 'Import finished' : 'Nothing new to add'}
+        Import finished
       </Txt>
       <Tiles>
         <CountTile label="Clients created" count={clientsCreated} tone="success" />
@@ -55,7 +55,7 @@ export function ImportOutcome({ result, onRestart }: { result: ImportResult; onR
       </Tiles>
       {ordersCreated > 0 && (
         <Notice tone="info">
-          Coming shoots are on the pipeline, waiting for a photographer. Past orders are on each
+          Any coming shoots are on the pipeline, waiting for a photographer. Past orders are on each
           client’s page.
         </Notice>
       )}

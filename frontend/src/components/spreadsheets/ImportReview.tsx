@@ -19,10 +19,14 @@ interface Props {
 }
 
 export function ImportReview({ file, onImported, onRestart }: Props) {
-  const { choices, choose, reading, preview, summary, commit } = useImportReview(file, onImported);
+  const { choices, choose, mayDiscard, reading, preview, summary, commit } = useImportReview(
+    file,
+    onImported,
+  );
   const { acceptedCount, rejected, questions } = preview;
   const toReject =
     rejected.length > 0 ? `, ${rejected.length.toLocaleString('en-US')} to be rejected` : '';
+  const restart = async () => (await mayDiscard()) && onRestart();
   return (
     <>
       <Page width="wide">
@@ -31,7 +35,7 @@ export function ImportReview({ file, onImported, onRestart }: Props) {
             icon="file-table-outline"
             title={file.fileName}
             subtitle={`${plural(acceptedCount, 'row')} ready${toReject}`}
-            control={<IconButton icon="close" label="Choose another file" onPress={onRestart} />}
+            control={<IconButton icon="close" label="Choose another file" onPress={restart} />}
           />
           {!!file.sheetName && (
             <Notice tone="info">

@@ -6,7 +6,7 @@ import {
   type Output,
 } from '@dormer/domain';
 import { useState } from 'react';
-import { useLeaveWarning } from '../../hooks/useLeaveWarning';
+import { DISCARD, useLeaveWarning } from '../../hooks/useLeaveWarning';
 import { usePermissions } from '../../hooks/useMembership';
 import { usePerform } from '../../hooks/usePerform';
 import { useRead } from '../../hooks/useRead';
@@ -53,6 +53,7 @@ export function useImportReview(
   return {
     choices: input,
     choose: (changes: ImportChoices) => setChoices({ ...choices, ...changes }),
+    mayDiscard: async () => !choices || confirm(DISCARD),
     reading,
     preview,
     summary: isAsking ? 'Answer the question above to go on' : contents,

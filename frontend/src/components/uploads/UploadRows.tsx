@@ -6,10 +6,10 @@ import { useAppDispatch } from '../../store/hooks';
 import { cancelUploads, resumeUploads, retryUploads } from '../../store/uploadQueue';
 import { hasFailed, isPaused, needsFile, type QueuedUpload } from '../../store/uploads.slice';
 import { IconButton } from '../common/Button';
+import { Meter } from '../common/Meter';
 import { Notice } from '../common/Notice';
 import { Inline, Stack } from '../common/Stack';
 import { Txt } from '../common/Txt';
-import { UploadBar } from './UploadBar';
 
 function statusOf(upload: QueuedUpload) {
   const { file, offset, uploadId, fileKey, problem } = upload;
@@ -31,7 +31,7 @@ const UploadRow = memo(function UploadRow({ upload }: { upload: QueuedUpload }) 
         <Txt kind="small" bold numberOfLines={1}>
           {name}
         </Txt>
-        {!isRefused && <UploadBar label={name} share={upload.offset / bytes} />}
+        {!isRefused && <Meter label={name} share={upload.offset / bytes} />}
         <Txt kind="caption" muted {...(isRefused && { tone: 'danger', role: 'alert' })}>
           {statusOf(upload)}
         </Txt>

@@ -1,6 +1,6 @@
 import { plural, showBytes } from '@dormer/domain';
 import { useState } from 'react';
-import { useUploads, useUploadUpkeep } from '../../hooks/useUploads';
+import { useUploads } from '../../hooks/useUploads';
 import { useAppDispatch } from '../../store/hooks';
 import { cancelUploads, retryUploads } from '../../store/uploadQueue';
 import { hasFailed, isPaused, needsFile, type QueuedUpload } from '../../store/uploads.slice';
@@ -27,11 +27,6 @@ function summaryOf(uploads: QueuedUpload[]) {
 /** A strip under every screen for as long as there are uploads. */
 export function UploadTray() {
   const uploads = useUploads();
-  useUploadUpkeep();
-  return uploads.length > 0 && <Tray uploads={uploads} />;
-}
-
-function Tray({ uploads }: { uploads: QueuedUpload[] }) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const [isOpen, setOpen] = useState(false);

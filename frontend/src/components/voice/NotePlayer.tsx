@@ -1,9 +1,10 @@
 import { showWhen, type VoiceNote } from '@dormer/domain';
 import { View } from 'react-native';
 import { useMembership } from '../../hooks/useMembership';
-import { radius, space, usePalette } from '../../styles/theme';
+import { radius, usePalette } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 import { IconButton } from '../common/Button';
+import { Meter } from '../common/Meter';
 import { Inline, Stack } from '../common/Stack';
 import { Txt } from '../common/Txt';
 import { showClock } from './showClock';
@@ -38,16 +39,7 @@ export function NotePlayer({ note, playback, locate, disabled }: Props) {
         <Txt kind="small" bold numberOfLines={1}>
           {note.memberName}
         </Txt>
-        <View
-          role="progressbar"
-          aria-label="Played"
-          aria-valuemin={0}
-          aria-valuemax={note.seconds}
-          aria-valuenow={Math.floor(at)}
-          style={styles.track}
-        >
-          <View style={[styles.played, { width: `${(at / note.seconds) * 100}%` }]} />
-        </View>
+        <Meter label="Played" share={at / note.seconds} />
         <Inline spread>
           <Txt kind="caption" muted>
             {when}
@@ -61,8 +53,6 @@ export function NotePlayer({ note, playback, locate, disabled }: Props) {
   );
 }
 
-const useStyles = themedStyles(({ tones, divider, primary }) => ({
+const useStyles = themedStyles(({ tones }) => ({
   disc: { borderRadius: radius.pill, backgroundColor: tones.info.tint },
-  track: { borderRadius: radius.pill, backgroundColor: divider, overflow: 'hidden' },
-  played: { height: space.xs, backgroundColor: primary },
 }));

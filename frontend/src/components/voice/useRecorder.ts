@@ -6,6 +6,7 @@ import {
   useAudioRecorder,
 } from 'expo-audio';
 import { useEffect, useRef, useState } from 'react';
+import { useAwakeWhile } from '../../hooks/useAwakeWhile';
 import { useMembership } from '../../hooks/useMembership';
 import { useToast } from '../../hooks/usePerform';
 import { useAppDispatch } from '../../store/hooks';
@@ -75,6 +76,7 @@ export function useRecorder(job: Job) {
     return () => clearInterval(timer);
   }, [isRecording]);
   useEndings(seconds, save);
+  useAwakeWhile(isRecording);
 
   return {
     seconds,

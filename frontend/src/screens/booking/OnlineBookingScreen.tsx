@@ -4,10 +4,7 @@ import { BrandColorField } from '../../components/booking/BrandColorField';
 import { Section } from '../../components/common/Section';
 import { FormPage } from '../../components/form/FormFrames';
 import { NumberField } from '../../components/form/NumberField';
-import { useDraft } from '../../hooks/useDraft';
-import { useMembership } from '../../hooks/useMembership';
-import { usePerform, useToast } from '../../hooks/usePerform';
-import type { ScreenProps } from '../../navigation/screen';
+import { useCompanyDraft } from '../../hooks/useCompanyDraft';
 
 const schema = companySettings.pick({
   brandColor: true,
@@ -16,14 +13,8 @@ const schema = companySettings.pick({
   defaultDriveMin: true,
 });
 
-export function OnlineBookingScreen({ navigation }: ScreenProps<'OnlineBooking'>) {
-  const perform = usePerform();
-  const toast = useToast();
-  const draft = useDraft(schema, useMembership().company, async (values) => {
-    await perform('updateCompany', values);
-    toast('Settings saved');
-    navigation.goBack();
-  });
+export function OnlineBookingScreen() {
+  const draft = useCompanyDraft(schema);
 
   return (
     <FormPage

@@ -1,12 +1,11 @@
 import {
+  id,
   OPEN_TASK_GROUPS,
   TASK_STATE_LABELS,
+  taskGroup,
   taskGroupOf,
-  type EditorLoad,
   type EditTask,
-  type TaskGroup,
 } from '@dormer/domain';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip, ChipBar } from '../../components/common/Chips';
 import { ListBeside } from '../../components/common/Page';
@@ -16,6 +15,7 @@ import { EmptyState } from '../../components/common/States';
 import { Txt } from '../../components/common/Txt';
 import { EditorLoads } from '../../components/edits/EditorLoads';
 import { useOpenTask } from '../../components/edits/useOpenTask';
+import { useParam } from '../../hooks/useParam';
 import { usePages, useRead } from '../../hooks/useRead';
 import type { ScreenProps } from '../../navigation/screen';
 import { space } from '../../styles/theme';
@@ -23,21 +23,26 @@ import { space } from '../../styles/theme';
 const groupOf = (task?: EditTask) => task && taskGroupOf(task.state);
 
 export function EditQueueScreen({ navigation }: ScreenProps<'EditQueue'>) {
-  const [group, setGroup] = useState<TaskGroup>();
-  const [editor, setEditor] = useState<EditorLoad>();
+  const [group, setGroup] = useParam('group', taskGroup);
+  const [editorId, setEditorId] = useParam('editor', id);
+  const editor = useRead('listMembers', {}).data?.items.find((each) => each.id === editorId);
   const queue = useRead('getEditQueue', {}).data;
-  const tasks = usePages('listTasks', { group, editorId: editor?.id });
-  const { cardFor, detail } = useOpenTask(tasks, `${group} ${editor?.id}`);
+  const tasks = usePages('listTasks', { group, editorId });
+  const { cardFor, detail } = useOpenTask(tasks, `${group} ${editorId}`);
 
-  const isFiltered = !!(group ?? editor);
+  const isFiltered = !!(group ?? editorId);
   const loads = isFiltered ? [] : (queue?.editors ?? []);
-  const counts = editor ? undefined : queue?.counts;
+  const counts = editorId ? undefined : queue?.counts;
   const groupStarts = tasks.data?.filter((task, at, all) => groupOf(task) !== groupOf(all[at - 1]));
 
   const list = (
     <PagedList
       from={tasks}
-      header={loads.length > 0 ? <EditorLoads editors={loads} onPick={setEditor} /> : undefined}
+      header={
+        loads.length > 0 ? (
+          <EditorLoads editors={loads} onPick={(load) => setEditorId(load.id)} />
+        ) : undefined
+      }
       renderItem={(task) => (
         <Stack gap="sm">
           {groupStarts?.includes(task) && (
@@ -66,8 +71,13 @@ export function EditQueueScreen({ navigation }: ScreenProps<'EditQueue'>) {
   return (
     <Stack fill gap="none" style={styles.screen}>
       <ChipBar>
-        {editor && (
-          <Chip selected icon="close" label={editor.name} onPress={() => setEditor(undefined)} />
+        {editorId && (
+          <Chip
+            selected
+            icon="close"
+            label={editor?.name ?? 'One editor'}
+            onPress={() => setEditorId(undefined)}
+          />
         )}
         <Chip label="All open" selected={!group} onPress={() => setGroup(undefined)} />
         {OPEN_TASK_GROUPS.map((each) => (

@@ -1,4 +1,4 @@
-import { day as plainDay, dayOf, showWeekday } from '@dormer/domain';
+import { dayOf, showWeekday } from '@dormer/domain';
 import { DayPager } from '../../components/calendar/DayPager';
 import { Button } from '../../components/common/Button';
 import { ListBeside } from '../../components/common/Page';
@@ -6,15 +6,14 @@ import { PagedList } from '../../components/common/PagedList';
 import { EmptyState } from '../../components/common/States';
 import { useOpenTask } from '../../components/edits/useOpenTask';
 import { useMembership } from '../../hooks/useMembership';
+import { useDayParam } from '../../hooks/useParam';
 import { usePages, useRead } from '../../hooks/useRead';
 import { useToday } from '../../hooks/useToday';
-import type { ScreenProps } from '../../navigation/screen';
 
-export function EditorDayScreen({ navigation, route }: ScreenProps<'EditorDay'>) {
+export function EditorDayScreen() {
   const { member, company } = useMembership();
   const today = useToday();
-  const day = plainDay.catch(today).parse(route.params?.day);
-  const setDay = (picked: string) => navigation.setParams({ day: picked });
+  const [day, setDay] = useDayParam();
   const tasks = usePages('listTasks', { editorId: member.id, day });
   const { cardFor, detail } = useOpenTask(tasks, day);
 

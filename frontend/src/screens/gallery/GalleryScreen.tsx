@@ -1,5 +1,6 @@
-import { isOwner, type JobDetail, type JobGallery } from '@dormer/domain';
+import { isOwner, queryFlag, type JobDetail, type JobGallery } from '@dormer/domain';
 import { StyleSheet, View } from 'react-native';
+import { Chip, ChipBar } from '../../components/common/Chips';
 import { Page } from '../../components/common/Page';
 import { Section } from '../../components/common/Section';
 import { Inline } from '../../components/common/Stack';
@@ -13,6 +14,7 @@ import { useArranging } from '../../components/media/useArranging';
 import { ShareLinkCard } from '../../components/share/ShareLinkCard';
 import { UploadFinals } from '../../components/uploads/UploadFinals';
 import { useMembership } from '../../hooks/useMembership';
+import { useParam } from '../../hooks/useParam';
 import { useRead } from '../../hooks/useRead';
 import { useWidth } from '../../hooks/useWidth';
 import type { ScreenProps } from '../../navigation/screen';
@@ -36,6 +38,7 @@ function Gallery({ job, gallery }: { job: JobDetail; gallery: JobGallery }) {
   const { isDesk } = useWidth();
   const owns = isOwner(useMembership().member);
   const arranging = useArranging(job);
+  const [wantsDelivery = false, setWantsDelivery] = useParam('delivery', queryFlag);
 
   const above = (
     <>
@@ -50,15 +53,33 @@ function Gallery({ job, gallery }: { job: JobDetail; gallery: JobGallery }) {
       <ShareLinkCard job={job} />
     </>
   );
+  const views = !isDesk && (
+    <ChipBar>
+      <Chip label="Files" selected={!wantsDelivery} onPress={() => setWantsDelivery(false)} />
+      <Chip
+        label="Delivery and links"
+        selected={wantsDelivery}
+        onPress={() => setWantsDelivery(true)}
+      />
+    </ChipBar>
+  );
+  if (views && wantsDelivery) {
+    return (
+      <>
+        {views}
+        <Page>{below}</Page>
+      </>
+    );
+  }
   return (
     <>
+      {views}
       {owns && job.files.length > 0 && <GalleryBar jobId={job.id} arranging={arranging} />}
       <Inline fill gap="none" style={styles.panes}>
         <GalleryGrid
           arranging={arranging}
           coverId={gallery.coverId}
           header={!isDesk && above}
-          footer={!isDesk && below}
           empty={
             <EmptyState
               icon="image-multiple-outline"

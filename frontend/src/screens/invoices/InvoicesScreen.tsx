@@ -1,5 +1,4 @@
-import { INVOICE_STATE_LABELS, invoiceState, type InvoiceState } from '@dormer/domain';
-import { useState } from 'react';
+import { INVOICE_STATE_LABELS, invoiceState } from '@dormer/domain';
 import { Chip, ChipBar } from '../../components/common/Chips';
 import { ListBeside } from '../../components/common/Page';
 import { PagedList } from '../../components/common/PagedList';
@@ -9,6 +8,7 @@ import { InvoiceListCard } from '../../components/invoices/InvoiceListCard';
 import { InvoiceView } from '../../components/invoices/InvoiceView';
 import { UnpaidTiles } from '../../components/invoices/UnpaidTiles';
 import { useOpenItem } from '../../hooks/useOpenItem';
+import { useParam } from '../../hooks/useParam';
 import { usePages } from '../../hooks/useRead';
 import type { ScreenProps } from '../../navigation/screen';
 
@@ -23,7 +23,7 @@ const NONE_OPEN = (
 
 export function InvoicesScreen({ navigation }: ScreenProps<'Invoices'>) {
   const { q, searchBox } = useListSearch('Search number, client or address');
-  const [state, setState] = useState<InvoiceState>();
+  const [state, setState] = useParam('show', invoiceState);
   const invoices = usePages('listInvoices', { state, q }, { keepPrevious: true });
   const { openId, open } = useOpenItem('Invoice', invoices, `${state} ${q}`);
 

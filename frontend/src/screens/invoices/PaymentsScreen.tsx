@@ -4,22 +4,12 @@ import { Txt } from '../../components/common/Txt';
 import { FormPage } from '../../components/form/FormFrames';
 import { SwitchField } from '../../components/form/SwitchField';
 import { paymentDetails, PaymentFields } from '../../components/invoices/PaymentFields';
-import { useDraft } from '../../hooks/useDraft';
-import { useMembership } from '../../hooks/useMembership';
-import { usePerform, useToast } from '../../hooks/usePerform';
-import type { ScreenProps } from '../../navigation/screen';
+import { useCompanyDraft } from '../../hooks/useCompanyDraft';
 
 const schema = paymentDetails.extend({ holdDownloads: companySettings.shape.holdDownloads });
 
-export function PaymentsScreen({ navigation }: ScreenProps<'Payments'>) {
-  const { company } = useMembership();
-  const perform = usePerform();
-  const toast = useToast();
-  const draft = useDraft(schema, company, async (values) => {
-    await perform('updateCompany', values);
-    toast('Settings saved');
-    navigation.goBack();
-  });
+export function PaymentsScreen() {
+  const draft = useCompanyDraft(schema);
 
   return (
     <FormPage draft={draft} call="updateCompany" submitLabel="Save">

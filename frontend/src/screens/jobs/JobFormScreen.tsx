@@ -1,5 +1,5 @@
 import { day as plainDay, instantAt, type JobDetail } from '@dormer/domain';
-import { useState } from 'react';
+import { useConfirm } from '../../components/common/Confirm';
 import { Loaded } from '../../components/common/States';
 import { JobForm, type JobValues } from '../../components/jobs/JobForm';
 import { useMembership } from '../../hooks/useMembership';
@@ -38,13 +38,21 @@ export function JobFormScreen({ route }: ScreenProps<'JobForm'>) {
   );
 }
 
-/** Sends only what was changed here, so that it cannot undo what someone else changed meanwhile. */
+const SAME_PLACE = {
+  title: 'Is it still the same property?',
+  message: 'Its pin, which drive times are worked out from, was set for the old address.',
+  action: 'Keep the pin',
+  dismiss: 'Remove the pin',
+  harmless: true,
+};
+
 function JobChanges({ job }: { job: JobDetail }) {
   const go = useGo();
   const perform = usePerform();
   const { clientId, address, accessNotes, sqft, serviceIds, startAt, durationMin, photographerId } =
     job;
-  const [initial] = useState<JobValues>({
+  const confirm = useConfirm();
+  const initial = {
     clientId,
     address,
     accessNotes,
@@ -53,16 +61,15 @@ function JobChanges({ job }: { job: JobDetail }) {
     startAt,
     durationMin,
     photographerId,
-  });
+  };
 
-  async function save(values: JobValues) {
-    const changed = Object.entries(values).filter(
-      ([name, value]) => String(value) !== String(initial[name as keyof JobValues]),
-    );
-    // The duration always goes, or new services would replace the one that the form shows.
+  async function save(values: JobValues, changes: Partial<JobValues>) {
+    const keepsPin = !!changes.address && job.lat !== null && (await confirm(SAME_PLACE));
     await perform('updateJob', {
-      ...Object.fromEntries(changed),
-      durationMin: values.durationMin,
+      ...changes,
+      // Or a new quote would replace the duration that the form shows.
+      ...(('serviceIds' in changes || 'sqft' in changes) && { durationMin: values.durationMin }),
+      ...(keepsPin && { lat: job.lat, lng: job.lng }),
       id: job.id,
       updatedAt: job.updatedAt,
     });

@@ -1,33 +1,57 @@
-import { useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { BriefingStrip } from '../../components/briefing/BriefingStrip';
 import { CreateButton } from '../../components/common/Button';
+import { Notice } from '../../components/common/Notice';
 import { Stack } from '../../components/common/Stack';
 import { EmptyState, Loaded } from '../../components/common/States';
 import { Board } from '../../components/pipeline/Board';
 import { CancelledJobs } from '../../components/pipeline/CancelledJobs';
 import { FirstSteps } from '../../components/pipeline/FirstSteps';
-import {
-  NO_FILTERS,
-  PipelineFilters,
-  useJobFilter,
-} from '../../components/pipeline/PipelineFilters';
+import { PipelineFilters } from '../../components/pipeline/PipelineFilters';
 import { SetupChecklist } from '../../components/pipeline/SetupChecklist';
+import { usePipelineFilters } from '../../components/pipeline/usePipelineFilters';
 import { usePermissions } from '../../hooks/useMembership';
 import { useRead } from '../../hooks/useRead';
 import type { ScreenProps } from '../../navigation/screen';
 
 // In a shorter window the whole screen scrolls, or the strips above would leave the cards no room.
 const MIN_HEIGHT = 500;
+const EVERY_JOB = {};
 
 export function PipelineScreen({ navigation }: ScreenProps<'Pipeline'>) {
   const { may, can } = usePermissions();
   const minHeight = MIN_HEIGHT * useWindowDimensions().fontScale;
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const filter = useJobFilter(filters);
-  const pipeline = useRead('getPipeline', filter, { keepPrevious: true });
+  const filters = usePipelineFilters();
+  const { filter, isNarrowed } = filters;
+  const asked = useRead('getPipeline', filter, { keepPrevious: true });
+  const isOutOfReach = !asked.data && asked.error?.code === 'UNREACHABLE';
+  const kept = useRead('getPipeline', isOutOfReach ? EVERY_JOB : null);
+  const pipeline = kept.data ? kept : asked;
   const hasJobs = pipeline.data?.columns.some(({ count }) => count > 0);
-  const isNarrowed = !!(filter.q || filter.from || filter.memberId);
+
+  const noMatch = (
+    <EmptyState
+      icon="magnify"
+      title="No jobs match"
+      message="Try another search, or widen the filters."
+      action={{ label: 'Clear filters', onPress: filters.clear }}
+    />
+  );
+  const board = (
+    <>
+      {kept.data && (
+        <Notice banner tone="warning">
+          Search and filters need a connection. These are all the jobs.
+        </Notice>
+      )}
+      <Loaded from={pipeline}>
+        {({ columns }) => {
+          if (hasJobs) return <Board columns={columns} filter={kept.data ? EVERY_JOB : filter} />;
+          return isNarrowed ? noMatch : <FirstSteps onHistory={() => filters.setHistory(true)} />;
+        }}
+      </Loaded>
+    </>
+  );
 
   return (
     <Stack fill gap="none">
@@ -38,25 +62,8 @@ export function PipelineScreen({ navigation }: ScreenProps<'Pipeline'>) {
       >
         {(hasJobs || isNarrowed) && <SetupChecklist folded />}
         <BriefingStrip />
-        <PipelineFilters filters={filters} onChange={setFilters} />
-        {filters.cancelled ? (
-          <CancelledJobs filter={filter} />
-        ) : (
-          <Loaded from={pipeline}>
-            {({ columns }) => {
-              if (hasJobs) return <Board columns={columns} filter={filter} />;
-              if (!isNarrowed) return <FirstSteps />;
-              return (
-                <EmptyState
-                  icon="magnify"
-                  title="No jobs match"
-                  message="Try another search, or widen the filters."
-                  action={{ label: 'Clear filters', onPress: () => setFilters(NO_FILTERS) }}
-                />
-              );
-            }}
-          </Loaded>
-        )}
+        <PipelineFilters filters={filters} />
+        {filters.cancelled ? <CancelledJobs filter={filter} /> : board}
       </ScrollView>
       {may('createJob') && (
         <CreateButton

@@ -1,10 +1,11 @@
 import type { JobDetail } from '@dormer/domain';
 import { Button } from '../../components/common/Button';
 import { Fact } from '../../components/common/Fact';
+import { Section } from '../../components/common/Section';
 import { Inline } from '../../components/common/Stack';
 import { Loaded } from '../../components/common/States';
 import { FormPage } from '../../components/form/FormFrames';
-import { ReelQuestions } from '../../components/reel/ReelQuestions';
+import { ReelLength, ReelQuestions } from '../../components/reel/ReelQuestions';
 import { RunningTime, ScriptFields } from '../../components/reel/ScriptFields';
 import { useReelWriter } from '../../components/reel/useReelWriter';
 import { useRead } from '../../hooks/useRead';
@@ -21,7 +22,7 @@ export function ReelWriterScreen({ route }: ScreenProps<'ReelWriter'>) {
 
 function ReelForm({ job, scriptId }: { job: JobDetail; scriptId?: string }) {
   const saved = job.reelScripts.find(({ id }) => id === scriptId);
-  const { brief, script, hasScript, writeByHand } = useReelWriter(job.id, saved);
+  const { brief, script, hasScript, hasAssistant, writeByHand } = useReelWriter(job.id, saved);
   const asking = {
     draft: brief,
     call: 'draftReelScript',
@@ -39,7 +40,7 @@ function ReelForm({ job, scriptId }: { job: JobDetail; scriptId?: string }) {
   } as const;
   const editing = {
     draft: { ...script, isDirty: script.isDirty || brief.isDirty },
-    call: 'createReelScript',
+    call: saved ? 'updateReelScript' : 'createReelScript',
     submitLabel: 'Save to job',
     summary: <RunningTime script={script} brief={brief} />,
   } as const;
@@ -47,7 +48,13 @@ function ReelForm({ job, scriptId }: { job: JobDetail; scriptId?: string }) {
   return (
     <FormPage {...(hasScript ? editing : asking)}>
       <Fact icon="map-marker-outline">{job.address}</Fact>
-      <ReelQuestions brief={brief} hasScript={hasScript} />
+      {hasAssistant ? (
+        <ReelQuestions brief={brief} hasScript={hasScript} />
+      ) : (
+        <Section>
+          <ReelLength brief={brief} />
+        </Section>
+      )}
       {hasScript && <ScriptFields script={script} />}
     </FormPage>
   );

@@ -16,8 +16,8 @@ export function HomeBaseScreen({ navigation }: ScreenProps<'HomeBase'>) {
   const perform = usePerform();
   const toast = useToast();
   const where = useServices().push ? 'on this device' : `by e-mail to ${email}`;
-  const draft = useDraft(memberChanges, { homeBase, pushEnabled }, async (values) => {
-    await perform('updateMember', { ...values, id });
+  const draft = useDraft(memberChanges, { homeBase, pushEnabled }, async (_, changes) => {
+    await perform('updateMember', { ...changes, id });
     toast('Saved');
     navigation.goBack();
   });

@@ -1,6 +1,7 @@
-import { day as plainDay, isOwner } from '@dormer/domain';
+import { id, isOwner } from '@dormer/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import * as z from 'zod';
 import { DayPager } from '../../components/calendar/DayPager';
 import { CreateButton } from '../../components/common/Button';
 import { Chip, ChipBar } from '../../components/common/Chips';
@@ -12,20 +13,23 @@ import { MonthCard } from '../../components/schedule/MonthCard';
 import { ScheduleLinks } from '../../components/schedule/ScheduleLinks';
 import { useShootCounts } from '../../components/schedule/useShootCounts';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
-import { useToday } from '../../hooks/useToday';
+import { useDayParam, useParam } from '../../hooks/useParam';
 import { useWidth } from '../../hooks/useWidth';
 import type { ScreenProps } from '../../navigation/screen';
 import { space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 
-export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
+const EVERYONE = 'everyone';
+const crewChoice = id.or(z.literal(EVERYONE));
+
+export function ScheduleScreen({ navigation }: ScreenProps<'Schedule'>) {
   const styles = useStyles();
   const { member } = useMembership();
   const { may, can } = usePermissions();
   const { isDesk } = useWidth();
-  const day = plainDay.catch(useToday()).parse(route.params?.day);
-  const pick = (picked: string) => navigation.setParams({ day: picked });
-  const [photographerId, setPhotographerId] = useState(isOwner(member) ? undefined : member.id);
+  const [day, pick] = useDayParam();
+  const [crew = isOwner(member) ? EVERYONE : member.id, setCrew] = useParam('crew', crewChoice);
+  const photographerId = crew === EVERYONE ? undefined : crew;
   const [wantsMonth, setWantsMonth] = useState(false);
   const counts = useShootCounts(day, photographerId);
   const countOn = (asked: string) => counts.find((each) => each.day === asked)?.shoots ?? 0;
@@ -52,7 +56,7 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>) {
                 onPress={() => setWantsMonth(!wantsMonth)}
               />
             )}
-            <CrewChips value={photographerId} onChange={setPhotographerId} />
+            <CrewChips value={photographerId} onChange={(picked = EVERYONE) => setCrew(picked)} />
           </ChipBar>
         </View>
         <DayPager day={day} onChange={pick} countOn={countOn}>

@@ -9,11 +9,9 @@ import { NumberField } from '../../components/form/NumberField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { LogoField } from '../../components/settings/LogoField';
+import { useCompanyDraft } from '../../hooks/useCompanyDraft';
 import { useCopy } from '../../hooks/useCopy';
-import { useDraft } from '../../hooks/useDraft';
 import { useMembership } from '../../hooks/useMembership';
-import { usePerform, useToast } from '../../hooks/usePerform';
-import type { ScreenProps } from '../../navigation/screen';
 
 const schema = companySettings.pick({
   name: true,
@@ -27,16 +25,10 @@ const schema = companySettings.pick({
   hidePrices: true,
 });
 
-export function CompanyScreen({ navigation }: ScreenProps<'Company'>) {
+export function CompanyScreen() {
   const { company } = useMembership();
-  const perform = usePerform();
-  const toast = useToast();
   const copy = useCopy();
-  const draft = useDraft(schema, company, async (values) => {
-    await perform('updateCompany', values);
-    toast('Settings saved');
-    navigation.goBack();
-  });
+  const draft = useCompanyDraft(schema);
   const { field, values } = draft;
 
   const timeAndMoney = (

@@ -34,9 +34,9 @@ export function ServiceFormScreen({ route }: ScreenProps<'ServiceForm'>) {
 function ServiceForm({ service }: { service?: Service }) {
   const go = useGo();
   const perform = usePerform();
-  const draft = useDraft(serviceDraft, service ?? NEW_SERVICE, async (values) => {
+  const draft = useDraft(serviceDraft, service ?? NEW_SERVICE, async (values, changes) => {
     await (service
-      ? perform('updateService', { ...values, id: service.id })
+      ? perform('updateService', { ...changes, id: service.id })
       : perform('createService', values));
     go.goBack();
   });
@@ -44,7 +44,7 @@ function ServiceForm({ service }: { service?: Service }) {
   return (
     <FormPage
       draft={draft}
-      call="updateService"
+      call={service ? 'updateService' : 'createService'}
       submitLabel={service ? 'Save service' : 'Add service'}
       side={<TiersSection draft={draft} />}
     >

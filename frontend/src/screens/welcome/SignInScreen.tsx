@@ -8,7 +8,6 @@ import { usePerform, useToast } from '../../hooks/usePerform';
 import { useServices } from '../../services/services';
 import { useAppDispatch } from '../../store/hooks';
 import { signedIn } from '../../store/session.slice';
-import { useInviteCode } from './useInviteCode';
 import { WelcomeForm } from './WelcomeForm';
 import { WelcomeFrame } from './WelcomeFrame';
 
@@ -21,11 +20,10 @@ function useAskForCode() {
     name ? perform('signUp', { email, name }) : perform('signIn', { email });
 }
 
-export function SignInScreen() {
+export function SignInScreen({ isInvited }: { isInvited: boolean }) {
   const { SignInFooter } = useServices();
   const dispatch = useAppDispatch();
   const askForCode = useAskForCode();
-  const isInvited = useInviteCode() !== undefined;
   const [wantsAccount, setWantsAccount] = useState<boolean>();
   const [sentTo, setSentTo] = useState<Applicant>();
 

@@ -6,11 +6,10 @@ import { TextField } from '../../components/form/TextField';
 import { useDeleteAccount } from '../../hooks/useDeleteAccount';
 import { useDraft } from '../../hooks/useDraft';
 import { usePerform } from '../../hooks/usePerform';
+import { useSignOut } from '../../hooks/useSignOut';
 import { useAppDispatch } from '../../store/hooks';
-import { signOut } from '../../store/session';
 import { identified } from '../../store/session.slice';
 import { deviceCurrency, deviceTimeZone } from '../../utils/device';
-import { useInviteCode } from './useInviteCode';
 import { WelcomeForm } from './WelcomeForm';
 import { WelcomeFrame } from './WelcomeFrame';
 
@@ -18,10 +17,16 @@ interface FormProps {
   onJoined(membership: Output<'createCompany'>): void;
 }
 
-export function StartOrJoinScreen({ account }: { account: Account }) {
+export function StartOrJoinScreen({
+  account,
+  inviteCode,
+}: {
+  account: Account;
+  inviteCode?: string;
+}) {
   const dispatch = useAppDispatch();
   const deleteAccount = useDeleteAccount();
-  const inviteCode = useInviteCode();
+  const signOut = useSignOut();
   const [wantsToJoin, setWantsToJoin] = useState<boolean>();
   const isJoining = wantsToJoin ?? inviteCode !== undefined;
   const onJoined: FormProps['onJoined'] = (membership) =>
@@ -46,11 +51,7 @@ export function StartOrJoinScreen({ account }: { account: Account }) {
         label={isJoining ? 'Set up a new company' : 'I have an invite code'}
         onPress={() => setWantsToJoin(!isJoining)}
       />
-      <Button
-        kind="text"
-        label={`Sign out of ${account.email}`}
-        onPress={() => dispatch(signOut())}
-      />
+      <Button kind="text" label={`Sign out of ${account.email}`} onPress={signOut} />
       <Button kind="text" label="Delete my account" onPress={deleteAccount} />
     </WelcomeFrame>
   );

@@ -19,9 +19,7 @@ export function describeFile(
 }
 
 /** Empty if the user backs out. */
-export async function pickFromLibrary(
-  options: Pick<ImagePicker.ImagePickerOptions, 'mediaTypes' | 'allowsMultipleSelection'>,
-) {
+export async function pickFromLibrary(options: ImagePicker.ImagePickerOptions) {
   if (!(await ImagePicker.requestMediaLibraryPermissionsAsync()).granted) {
     throw new Refusal(
       'LIBRARY_DENIED',
@@ -31,6 +29,14 @@ export async function pickFromLibrary(
   const { assets } = await ImagePicker.launchImageLibraryAsync({ ...options, quality: 1 });
   return (assets ?? []).map((asset) => describeFile(asset, asset.fileName));
 }
+
+/** One picture, in a format that the server reads: an iPhone's own is HEIC. */
+export const pickPicture = () =>
+  pickFromLibrary({
+    mediaTypes: ['images'],
+    preferredAssetRepresentationMode:
+      ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
 
 /** Empty if the user backs out. Any type can be chosen, since phones misreport them. */
 export async function pickDocuments(options: { multiple: boolean }) {

@@ -3,6 +3,8 @@ import type { LocalFile } from './localFile';
 
 export const sizeOf = (file: Pick<LocalFile, 'uri' | 'blob'>) => file.blob?.size ?? 0;
 
+export const releaseFile = ({ uri }: LocalFile) => URL.revokeObjectURL(uri);
+
 // Read before it is sent, so that a file that has gone is not taken for a network failure.
 export async function readChunk(
   { blob }: LocalFile,

@@ -1,4 +1,4 @@
-import { isTransient, problemOf, Refusal } from '@dormer/domain';
+import { isTransient, problemOf, Refusal, type Problem } from '@dormer/domain';
 import { backoffMs } from '../../utils/backoff';
 import type { ApiClient, Chunk } from '../apiClient';
 import type { LocalFile } from './localFile';
@@ -10,7 +10,10 @@ const QUICK_CHUNK_MS = 2000;
 const CHUNK_TIMEOUT_MS = 60_000;
 const MAX_FAILURES_IN_A_ROW = 4;
 
-export interface UploadOptions {
+/** The server has lost part of the file, so there is nothing to continue. */
+export const mustStartOver = ({ code }: Problem) => code === 'UPLOAD_DAMAGED';
+
+interface UploadOptions {
   /** An earlier try at the same file, to continue from its last confirmed byte. */
   uploadId?: string;
   signal?: AbortSignal;

@@ -1,23 +1,28 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { Refusal } from '@dormer/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { createFakeApi } from '../../../../test/support/fakeApi';
 import { aJob, meAs, pipelineOf } from '../../../../test/support/records';
 import { openApp } from '../../../jest/openApp';
+import { identify } from '../session';
 import { signedOut } from '../session.slice';
 import { createStore } from '../store';
-import { cancelUploads, queueUploads, unpauseUploads } from '../uploadQueue';
+import { saveUnfinished, unfinishedOf } from '../unfinished';
+import { cancelUploads, queueUploads, retryUploads, unpauseUploads } from '../uploadQueue';
 import { isPaused, needsFile, uploadsAdded } from '../uploads.slice';
 
 const MB = 2 ** 20;
 const mockDisk = new Map<string, Buffer>();
+const mockDeleted: string[] = [];
 const mockReads: { offset: number; length: number }[] = [];
 
 jest.mock('../../utils/backoff', () => ({ backoffMs: () => 0 }));
 jest.mock('expo-image-picker');
 jest.mock('expo-file-system', () => ({
   FileMode: { ReadOnly: 'r' },
+  Paths: { cache: { uri: 'file:///cache/' } },
   File: function (uri: string) {
     const content = mockDisk.get(uri);
     const handle = {
@@ -28,7 +33,12 @@ jest.mock('expo-file-system', () => ({
         return content.subarray(handle.offset, handle.offset + length);
       },
     };
-    return { size: content.length, open: () => handle };
+    return {
+      size: content?.length,
+      exists: !!content,
+      open: () => handle,
+      delete: () => mockDeleted.push(uri),
+    };
   },
 }));
 
@@ -120,6 +130,59 @@ test('a file that has gone resumes when chosen again, but a new export of it sta
   await untilEmpty();
   expect([mockReads.length, arrivedWhole(file)]).toEqual([1, true]);
 });
+
+test('a picker’s copy is deleted once it has arrived, and any other file is left alone', async () => {
+  const [copy, original] = [
+    onDisk('copy.jpg', 10),
+    { ...onDisk('own.jpg', 10), uri: 'file:///own' },
+  ];
+  mockDisk.set(original.uri, randomBytes(10));
+  mockDeleted.length = 0;
+  store.dispatch(queueUploads([copy, original], target));
+  await untilEmpty();
+  expect(mockDeleted).toEqual([copy.uri]);
+});
+
+test('a file that the server finds damaged is sent again from its start', async () => {
+  const file = onDisk('front.jpg', 10);
+  const { addFinal } = api.answers;
+  api.answers.addFinal = () => Promise.reject(new Refusal('UPLOAD_DAMAGED', 'Upload it afresh.'));
+  store.dispatch(queueUploads([file], target));
+  await waitFor(() => expect(queue()[0].problem).toBeDefined());
+  for (const { content } of api.uploads.values()) content.fill(0);
+
+  api.answers.addFinal = addFinal;
+  store.dispatch(retryUploads(queue()));
+  await untilEmpty();
+  expect(arrivedWhole(file)).toBe(true);
+});
+
+test.each([
+  ['this release', () => store.dispatch(saveUnfinished())],
+  [
+    '0.1.0',
+    (me) => {
+      const snapshot = { format: 1, me, reads: [], slices: unfinishedOf(store.getState()) };
+      return AsyncStorage.setItem('dormer/snapshot', JSON.stringify(snapshot));
+    },
+  ],
+])(
+  'an upload that %s left unfinished is there once, however often the app opens',
+  async (_, save) => {
+    const me = meAs('editor');
+    api.answers.getMe = () => me;
+    await AsyncStorage.clear();
+    await store.dispatch(identify());
+    await interrupt(onDisk('tour.mp4', 4.5 * MB));
+    await save(me);
+
+    for (let openings = 0; openings < 2; openings++) {
+      store = createStore({ api });
+      await store.dispatch(identify());
+      expect(queue()).toMatchObject([{ file: { name: 'tour.mp4' }, offset: 2 * MB }]);
+    }
+  },
+);
 
 test('a refused file says why, and holds up no other', async () => {
   const accept = api.answers.addFinal;

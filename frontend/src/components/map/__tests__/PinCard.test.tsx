@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { Linking } from 'react-native';
 import { aJob, meAs, pipelineOf } from '../../../../../test/support/records';
@@ -21,7 +21,8 @@ async function pressUseMyLocation(status: string) {
     setJobPin: ({ pin }) => (job = { ...job, ...pin }),
   });
   fireEvent.press(await screen.findByText('Set pin'));
-  fireEvent.press(await screen.findByText('Use my location'));
+  const locate = await screen.findByText('Use my location');
+  await act(async () => fireEvent.press(locate));
 }
 
 test('a phone pins where it stands, and draws the map in a web view without scripts', async () => {

@@ -42,6 +42,19 @@ test.each(['down', 'reply lost'] as const)(
   },
 );
 
+test('a message that could not be sent goes by itself when the connection is back', async () => {
+  const { api, messages } = openGeneral();
+  await screen.findByText('No messages yet');
+  api.network = () => 'down';
+  fireEvent.changeText(screen.getByLabelText('Message'), 'The lockbox code is wrong');
+  fireEvent.press(screen.getByLabelText('Send'));
+  await screen.findByText('Your message will go once you are connected.');
+
+  api.network = () => 'up';
+  await act(() => jest.advanceTimersByTimeAsync(11_000));
+  expect(messages).toMatchObject([{ body: 'The lockbox code is wrong' }]);
+});
+
 test('a new message reads only the latest page again', async () => {
   const { api, realtime, post } = openGeneral(9);
   fireEvent.press(await screen.findByText('Show earlier messages'));

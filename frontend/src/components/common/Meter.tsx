@@ -3,7 +3,7 @@ import { radius, space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 
 // Paper's progress bar tells a browser's screen reader no value.
-export function UploadBar({ label, share }: { label: string; share: number }) {
+export function Meter({ label, share }: { label: string; share: number }) {
   const styles = useStyles();
   const percent = Math.floor(share * 100) || 0;
   return (
