@@ -2,7 +2,7 @@ import { Refusal, showDuration } from '@dormer/domain';
 import type { Request } from 'express';
 import { ipKeyGenerator, rateLimit, type Store } from 'express-rate-limit';
 import type { Context } from '../context';
-import { hitCounter } from '../services/guard.service';
+import { hitCounter } from '../services/rateLimit.service';
 import { digest } from '../utils/signing';
 
 export interface Limit {

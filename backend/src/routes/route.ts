@@ -6,7 +6,7 @@ import { admit, subjectOf } from '../middleware/access.middleware';
 import { sendFile } from '../middleware/file.middleware';
 import { readInput } from '../middleware/input.middleware';
 import { limiter, type Limit } from '../middleware/limit.middleware';
-import { once, onceAfterwards } from '../services/guard.service';
+import { once, onceAfterwards } from '../services/idempotency.service';
 
 const MAX_JSON_BYTES = '256kb';
 const MAX_KEY_LENGTH = 200;

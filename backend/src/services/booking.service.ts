@@ -1,9 +1,9 @@
 import { DAY_MINUTES, Refusal, showMoney, type Parsed } from '@dormer/domain';
 import type { ClientContext } from '../context';
 import { confirmConversation, getOpenConversation } from './conversation.service';
-import { hitCounter } from './guard.service';
 import { createJob, holdSchedule } from './job.service';
 import { getClientJob } from './portalJob.service';
+import { hitCounter } from './rateLimit.service';
 import { photographersFor, quoteShoot } from './slot.service';
 import { write } from './write';
 

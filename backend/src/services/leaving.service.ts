@@ -2,7 +2,7 @@ import { isOwner, Refusal } from '@dormer/domain';
 import type { AccountContext, MemberContext } from '../context';
 import * as accountModel from '../models/account.model';
 import * as companyModel from '../models/company.model';
-import * as guardModel from '../models/guard.model';
+import * as idempotencyModel from '../models/idempotency.model';
 import * as sessionModel from '../models/session.model';
 import { asMember } from './caller.service';
 import { holdSchedule } from './job.service';
@@ -34,10 +34,10 @@ export function deleteCompany(ctx: MemberContext, typedName: string) {
       throw new Refusal('OTHER_OWNERS', 'Only a company’s last owner can delete it.');
     }
     for (const { id, authSubject } of members) {
-      await guardModel.forgetReplies(tx, authSubject);
+      await idempotencyModel.forgetReplies(tx, authSubject);
       await announce(tx, 'member.access_changed', { memberId: id });
     }
-    await guardModel.forgetClientsReplies(tx);
+    await idempotencyModel.forgetClientsReplies(tx);
     await sessionModel.removeAll(tx, 'realm', tx.company.id);
     await companyModel.remove(tx);
     for (const delaySeconds of [0, SECOND_SWEEP_SECONDS]) {

@@ -9,7 +9,7 @@ import {
   type Role,
 } from '@dormer/domain';
 import type { CompanyContext, MemberContext } from '../context';
-import * as guardModel from '../models/guard.model';
+import * as idempotencyModel from '../models/idempotency.model';
 import * as inviteModel from '../models/invite.model';
 import * as memberModel from '../models/member.model';
 import * as notificationModel from '../models/notification.model';
@@ -82,7 +82,7 @@ export function removeMember(ctx: CompanyContext, id: string) {
   return write(ctx, async (tx) => {
     const member = await getMember(tx, id);
     await changeAccess(tx, id, null);
-    await guardModel.forgetReplies(tx, member.authSubject);
+    await idempotencyModel.forgetReplies(tx, member.authSubject);
     return member;
   });
 }

@@ -1,6 +1,6 @@
 import { clearOldBriefings } from '../services/briefingRun.service';
 import { retireConversations } from '../services/conversation.service';
-import { clearExpired } from '../services/guard.service';
+import { clearExpired } from '../services/expiry.service';
 import { clearOldImports } from '../services/import.service';
 import { clearOldNotifications } from '../services/inbox.service';
 import { clearGivenUpWork } from '../services/operations.service';

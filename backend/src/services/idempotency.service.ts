@@ -1,6 +1,6 @@
 import { addMinutes, DAY_MINUTES, Refusal } from '@dormer/domain';
 import type { Context } from '../context';
-import * as guardModel from '../models/guard.model';
+import * as idempotencyModel from '../models/idempotency.model';
 import { takeTurn } from '../models/query';
 import { write } from './write';
 
@@ -14,7 +14,7 @@ interface KeyedCall {
 }
 
 async function findEarlier(ctx: Context, { subject, key, call }: KeyedCall) {
-  const earlier = await guardModel.findReply(ctx, subject, key);
+  const earlier = await idempotencyModel.findReply(ctx, subject, key);
   if (!earlier || earlier.call === call) return earlier;
   throw new Refusal('INVALID_INPUT', 'That Idempotency-Key was for another call.');
 }
@@ -32,7 +32,7 @@ export function once<C extends Context>(
 
     const reply = await run(tx);
     const expiresAt = addMinutes(tx.now(), REPLY_KEPT_MINUTES);
-    await guardModel.saveReply(tx, { ...request, expiresAt }, reply);
+    await idempotencyModel.saveReply(tx, { ...request, expiresAt }, reply);
     return reply;
   });
 }
@@ -42,14 +42,3 @@ export const onceAfterwards: typeof once = async (ctx, request, run) => {
   const reply = (await findEarlier(ctx, request))?.reply ?? (await run(ctx));
   return once(ctx, request, () => Promise.resolve(reply));
 };
-
-/** The counters behind a rate limit. They are in the database, so every process shares them. */
-export const hitCounter = (ctx: Context, minutes: number) => ({
-  count: (key: string) => guardModel.countHit(ctx, key, ctx.now(), addMinutes(ctx.now(), minutes)),
-  uncount: (key: string) => guardModel.uncountHit(ctx, key),
-  forget: (key: string) => guardModel.forgetHits(ctx, key),
-});
-
-// A day late, so that an expired code can still be told from a wrong one.
-export const clearExpired = (ctx: Context) =>
-  guardModel.removeExpired(ctx, addMinutes(ctx.now(), -DAY_MINUTES));
