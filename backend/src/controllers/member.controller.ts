@@ -1,7 +1,8 @@
 import { isOwner, wholeList, type Member } from '@dormer/domain';
 import type { MemberContext } from '../context';
 import type { MemberRow } from '../models/member.model';
-import { listMembers, removeMember, updateMember } from '../services/member.service';
+import { removeMember, updateMember } from '../services/member.service';
+import { listMembers } from '../services/memberLookup.service';
 import type { Controller } from './controller';
 
 const showMember = (ctx: MemberContext, { homeBase, ...member }: MemberRow): Member =>

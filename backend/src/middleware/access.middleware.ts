@@ -2,7 +2,7 @@ import { blockedByPlan, Refusal, type Contract, type Role } from '@dormer/domain
 import type { Request } from 'express';
 import type { AccountContext, ClientContext, Context, MemberContext } from '../context';
 import { asAccount, asClient, asCompany, asMember, asPortal } from '../services/caller.service';
-import { findMember } from '../services/member.service';
+import { findMember } from '../services/memberLookup.service';
 import { TEAM_REALM } from '../services/session.service';
 import { linkExpired, readAccessToken, readSignedLink } from '../utils/signing';
 

@@ -11,7 +11,7 @@ import { once, onceAfterwards } from '../services/idempotency.service';
 const MAX_JSON_BYTES = '256kb';
 const MAX_KEY_LENGTH = 200;
 
-export interface Route {
+interface Route {
   name: CallName;
   controller: (ctx: never, input: never, http: Parameters<Controller<CallName>>[2]) => unknown;
   limits: Limit[];

@@ -3,7 +3,7 @@ import { createFileNamer } from '@dormer/domain';
 import { ZipFile } from 'yazl';
 import type { Context } from '../context';
 
-export interface ArchiveEntry {
+interface ArchiveEntry {
   name: string;
   bytes: number;
   open(): Promise<Readable>;

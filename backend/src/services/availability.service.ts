@@ -9,7 +9,7 @@ import {
 } from '@dormer/domain';
 import type { CompanyContext, MemberContext } from '../context';
 import * as availabilityModel from '../models/availability.model';
-import { getMember, listMembers } from './member.service';
+import { getMember, listMembers } from './memberLookup.service';
 import { announce, write } from './write';
 
 /** Every member's weekly hours, with their time off from `fromDay` through `toDay`. */

@@ -3,7 +3,7 @@ import type { CompanyContext } from '../context';
 import * as bookingModel from '../models/booking.model';
 import { availabilityOf } from './availability.service';
 import { holdSchedule } from './job.service';
-import { getMember, listMembers } from './member.service';
+import { getMember, listMembers } from './memberLookup.service';
 import { listServices } from './service.service';
 import { announce, write } from './write';
 

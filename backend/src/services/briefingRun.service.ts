@@ -3,7 +3,7 @@ import type { CompanyContext, Context } from '../context';
 import * as briefingModel from '../models/briefing.model';
 import { prepareBriefings } from './briefing.service';
 import { asCompany } from './caller.service';
-import { listMembers } from './member.service';
+import { listMembers } from './memberLookup.service';
 import { notifyMember } from './notify.service';
 import { enqueue, write, type Work } from './write';
 

@@ -10,19 +10,19 @@ import {
 import type { Context, MemberContext } from '../context';
 import { shootCalendar } from '../documents/shootCalendar';
 import * as feedModel from '../models/calendarFeed.model';
-import * as memberModel from '../models/member.model';
 import * as scheduleModel from '../models/schedule.model';
-import { digest } from '../utils/signing';
+import { digest, matchesDigest } from '../utils/signing';
 import { asCompany } from './caller.service';
+import { findMember } from './memberLookup.service';
 import { announce, write } from './write';
 
 const DAYS_BACK = 60;
 const DAYS_AHEAD = 365;
-
-const keyOf = (ctx: Context, value: string) => digest(ctx, 'calendar feed', value);
+const KEY_PURPOSE = 'calendar feed';
 
 const urlOf = (ctx: Context, { id }: { id: string }) =>
-  ctx.settings.PUBLIC_URL + requestFor(contracts.readCalendarFeed, { id, key: keyOf(ctx, id) }).url;
+  ctx.settings.PUBLIC_URL +
+  requestFor(contracts.readCalendarFeed, { id, key: digest(ctx, KEY_PURPOSE, id) }).url;
 
 export async function findFeedUrl(ctx: MemberContext) {
   const feed = await feedModel.findForMember(ctx, ctx.member.id);
@@ -48,12 +48,10 @@ export function revokeFeed(ctx: MemberContext) {
 
 /** A feed follows its member: it shows what their role may see now, and ends when they leave. */
 async function asSubscriber(ctx: Context, id: string, key: string) {
-  // Both sides are hashed again, so the time that comparing takes says nothing about the key.
-  const isSigned = keyOf(ctx, key) === keyOf(ctx, keyOf(ctx, id));
-  const feed = isSigned && (await feedModel.find(ctx, id));
+  const feed = matchesDigest(ctx, KEY_PURPOSE, id, key) && (await feedModel.find(ctx, id));
   if (!feed) return undefined;
   const inCompany = await asCompany(ctx, feed.companyId);
-  const member = await memberModel.find(inCompany, feed.memberId);
+  const member = await findMember(inCompany, feed.memberId);
   return member && canShoot(member) ? { ...inCompany, member } : undefined;
 }
 

@@ -1,14 +1,14 @@
 import { isOwner, type Parsed, type TaskGroup } from '@dormer/domain';
 import type { CompanyContext, Context, MemberContext } from '../context';
-import * as memberModel from '../models/member.model';
-import * as taskModel from '../models/task.model';
+import * as editTaskModel from '../models/task.model';
 import { companyToday, periodOf } from '../utils/companyDays';
 import { asCompany } from './caller.service';
+import { listMembers } from './memberLookup.service';
 import { saveTask } from './task.service';
 import { showDeadline, tellOwners } from './taskNotice.service';
 import { write } from './write';
 
-type Tally = Awaited<ReturnType<typeof taskModel.tally>>;
+type Tally = Awaited<ReturnType<typeof editTaskModel.tally>>;
 
 function addUp(tally: Tally) {
   const sum = (rows: Tally, figure: 'open' | 'due') =>
@@ -33,15 +33,15 @@ function addUp(tally: Tally) {
 export function listTasks(ctx: MemberContext, { day, ...filter }: Parsed<'listTasks'>) {
   const editorId = isOwner(ctx.member) ? filter.editorId : ctx.member.id;
   const due = day ? periodOf(ctx, day) : undefined;
-  return taskModel.page(ctx, { ...filter, editorId, due }, ctx.now());
+  return editTaskModel.page(ctx, { ...filter, editorId, due }, ctx.now());
 }
 
 /** An owner is listed among the editors only while they have edits of their own. */
 export async function getEditQueue(ctx: CompanyContext) {
   const today = periodOf(ctx, companyToday(ctx));
   const [team, tally] = await Promise.all([
-    memberModel.list(ctx),
-    taskModel.tally(ctx, today, ctx.now()),
+    listMembers(ctx),
+    editTaskModel.tally(ctx, today, ctx.now()),
   ]);
   const editors = team.flatMap(({ id, name, role }) => {
     const { open, due, counts } = addUp(tally.filter((row) => row.editorId === id));
@@ -53,17 +53,17 @@ export async function getEditQueue(ctx: CompanyContext) {
 
 /** A member's open edits for a day, soonest first. Today's include what is overdue. */
 export const listEditsDue = (ctx: CompanyContext, editorId: string, day: string) =>
-  taskModel.listOpen(ctx, { editorId, due: periodOf(ctx, day) }, ctx.now());
+  editTaskModel.listOpen(ctx, { editorId, due: periodOf(ctx, day) }, ctx.now());
 
 /** `due` is what is still to come on the day. The other two are as the queue stands now. */
 export async function countEdits(ctx: CompanyContext, day: string) {
-  const { due, counts } = addUp(await taskModel.tally(ctx, periodOf(ctx, day), ctx.now()));
+  const { due, counts } = addUp(await editTaskModel.tally(ctx, periodOf(ctx, day), ctx.now()));
   return { due, overdue: counts.overdue, unassigned: counts.unassigned };
 }
 
 async function reportMiss(tx: CompanyContext, id: string) {
   // It may have been finished, moved, removed or reported since it was listed.
-  const [held] = await taskModel.lock(tx, id);
+  const [held] = await editTaskModel.lock(tx, id);
   if (!held || held.missReported || held.state === 'done' || held.deadline > tx.now()) return;
 
   const task = await saveTask(tx, id, { missReported: true });
@@ -75,7 +75,7 @@ async function reportMiss(tx: CompanyContext, id: string) {
 }
 
 export async function reportMissedDeadlines(ctx: Context) {
-  for (const { id, companyId } of await taskModel.listUnreportedMisses(ctx, ctx.now())) {
+  for (const { id, companyId } of await editTaskModel.listUnreportedMisses(ctx, ctx.now())) {
     await write(await asCompany(ctx, companyId), (tx) => reportMiss(tx, id));
   }
 }

@@ -20,10 +20,10 @@ import {
 import type { CompanyContext, MemberContext } from '../context';
 import * as jobModel from '../models/job.model';
 import type { JobRow } from '../models/job.model';
-import * as memberModel from '../models/member.model';
 import { takeTurn } from '../models/query';
 import { getClient } from './client.service';
 import { followJobChange } from './jobChange.service';
+import { getMember } from './memberLookup.service';
 import { notify } from './notify.service';
 import { listServices } from './service.service';
 import { announce, write } from './write';
@@ -80,10 +80,7 @@ async function checkDraft(
     throw Refusal.ofField('INVALID_INPUT', 'lat', 'Give both lat and lng, and not 0, 0.');
   }
   if (clientId) await getClient(tx, clientId);
-  if (
-    photographerId &&
-    !canShoot(found(await memberModel.find(tx, photographerId), 'photographer'))
-  ) {
+  if (photographerId && !canShoot(await getMember(tx, photographerId, 'photographer'))) {
     throw Refusal.ofField(
       'NOT_A_PHOTOGRAPHER',
       'photographerId',

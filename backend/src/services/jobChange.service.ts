@@ -3,7 +3,7 @@ import type { CompanyContext } from '../context';
 import type { JobRow } from '../models/job.model';
 import * as galleryModel from '../models/jobGallery.model';
 import * as shareLinkModel from '../models/shareLink.model';
-import * as taskModel from '../models/task.model';
+import * as editTaskModel from '../models/task.model';
 import { findInvoiceOfJob, lockInvoice } from './invoice.service';
 import { notify } from './notify.service';
 import { tellClients, tellPhotographers } from './shootNotice.service';
@@ -28,7 +28,7 @@ async function changeHands(tx: CompanyContext, job: JobRow) {
 
 async function followCancelOrRestore(tx: CompanyContext, job: JobRow) {
   const isCancelled = job.stage === 'cancelled';
-  for (const task of await taskModel.listForJob(tx, job.id)) {
+  for (const task of await editTaskModel.listForJob(tx, job.id)) {
     if (task.state === 'done') continue;
     const shelved = { ...task, editorId: null };
     await (isCancelled ? tellEditors(tx, task, shelved) : tellEditors(tx, shelved, task));

@@ -6,7 +6,8 @@ import * as idempotencyModel from '../models/idempotency.model';
 import * as sessionModel from '../models/session.model';
 import { asMember } from './caller.service';
 import { holdSchedule } from './job.service';
-import { listMembers, removeMember } from './member.service';
+import { removeMember } from './member.service';
+import { listMembers } from './memberLookup.service';
 import { removeFolderWork } from './storedFile.service';
 import { announce, enqueue, write } from './write';
 

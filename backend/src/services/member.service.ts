@@ -1,7 +1,6 @@
 import {
   canEdit,
   canShoot,
-  found,
   isOwner,
   Refusal,
   type Account,
@@ -14,14 +13,9 @@ import * as inviteModel from '../models/invite.model';
 import * as memberModel from '../models/member.model';
 import * as notificationModel from '../models/notification.model';
 import { holdSchedule, releaseShoots } from './job.service';
+import { getMember, listMembers } from './memberLookup.service';
 import { releaseTasks } from './task.service';
 import { announce, write } from './write';
-
-export const listMembers = memberModel.list;
-export const findMember = memberModel.find;
-
-export const getMember = async (ctx: CompanyContext, id: string) =>
-  found(await memberModel.find(ctx, id), 'team member');
 
 export async function addMember(tx: CompanyContext, account: Account, role: Role) {
   const added = await memberModel.insert(tx, { authSubject: account.id, name: account.name, role });

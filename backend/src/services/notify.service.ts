@@ -1,8 +1,8 @@
 import { isOwner } from '@dormer/domain';
 import type { CompanyContext, MemberContext } from '../context';
-import * as memberModel from '../models/member.model';
 import type { MemberRow } from '../models/member.model';
 import * as notificationModel from '../models/notification.model';
+import { listMembers } from './memberLookup.service';
 import { announce, enqueue, type Work } from './write';
 
 export interface Notice {
@@ -36,7 +36,7 @@ export async function notify(
   notice: Notice,
 ) {
   const actorId = 'member' in tx ? tx.member.id : undefined;
-  for (const member of await memberModel.list(tx)) {
+  for (const member of await listMembers(tx)) {
     const isNamed = to === 'owners' ? isOwner(member) : to.includes(member.id);
     if (isNamed && member.id !== actorId) await notifyMember(tx, member, notice);
   }

@@ -20,7 +20,7 @@ import * as scheduleModel from '../models/schedule.model';
 import { periodOf } from '../utils/companyDays';
 import { availabilityOf } from './availability.service';
 import { driveTimes } from './drive.service';
-import { getMember, listMembers } from './member.service';
+import { getMember, listMembers } from './memberLookup.service';
 
 const WEEK_DAYS = 7;
 const DAYS_COUNTED = WEEK_DAYS + 31 + WEEK_DAYS;

@@ -3,9 +3,9 @@ import type { CompanyContext } from '../context';
 import { bookingLetter } from '../mails/booking.mail';
 import * as bookingModel from '../models/booking.model';
 import type { JobRow } from '../models/job.model';
-import * as memberModel from '../models/member.model';
 import { getClient } from './client.service';
 import { queueMail } from './mail.service';
+import { listMembers } from './memberLookup.service';
 import { notify, notifyMember } from './notify.service';
 
 const crewOf = (job?: JobRow) => (job?.stage === 'cancelled' ? null : job?.photographerId);
@@ -41,7 +41,7 @@ export async function tellPhotographers(
 }
 
 async function tellWhatClientDid(tx: CompanyContext, change: BookingChange, job: JobRow) {
-  for (const owner of (await memberModel.list(tx)).filter(isOwner)) {
+  for (const owner of (await listMembers(tx)).filter(isOwner)) {
     await notifyMember(tx, owner, {
       kind: 'booking',
       title: `${job.clientName} ${change} a shoot`,

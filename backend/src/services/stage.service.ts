@@ -10,9 +10,9 @@ import {
 import type { CompanyContext, MemberContext } from '../context';
 import * as jobModel from '../models/job.model';
 import type { JobRow } from '../models/job.model';
-import * as memberModel from '../models/member.model';
 import * as stageEventModel from '../models/stageEvent.model';
 import { checkFresh, checkNoClash, getJob, holdSchedule, saveJob } from './job.service';
+import { findMember } from './memberLookup.service';
 import { write } from './write';
 
 export const listStageEvents = stageEventModel.listForJob;
@@ -45,7 +45,7 @@ async function prepareRestore(tx: CompanyContext, job: JobRow, to: Stage) {
   }
   if (!job.photographerId) return job;
 
-  const photographer = await memberModel.find(tx, job.photographerId);
+  const photographer = await findMember(tx, job.photographerId);
   if (to === 'pending' && !(photographer && canShoot(photographer))) {
     return saveJob(tx, job, { photographerId: null });
   }

@@ -12,23 +12,23 @@ import {
   type Stage,
 } from '@dormer/domain';
 import type { CompanyContext } from '../context';
-import * as memberModel from '../models/member.model';
-import * as taskModel from '../models/task.model';
+import * as editTaskModel from '../models/task.model';
 import type { TaskChanges } from '../models/task.model';
 import { changeFiles, getFinal } from './final.service';
 import { holdSchedule, lockJob } from './job.service';
+import { getMember } from './memberLookup.service';
 import { notify } from './notify.service';
 import { tellEditors, tellOwners } from './taskNotice.service';
 import { announce, write } from './write';
 
-export const listTasksOfJob = taskModel.listForJob;
+export const listTasksOfJob = editTaskModel.listForJob;
 
 export const getTask = async (ctx: CompanyContext, id: string) =>
-  found(await taskModel.find(ctx, id), 'edit');
+  found(await editTaskModel.find(ctx, id), 'edit');
 
 /** Reads a task and keeps others from changing it until the transaction ends. */
 export async function lockTask(tx: CompanyContext, id: string) {
-  await taskModel.lock(tx, id);
+  await editTaskModel.lock(tx, id);
   return getTask(tx, id);
 }
 
@@ -40,7 +40,7 @@ async function announced(tx: CompanyContext, taskId: string) {
 
 /** Saves changes to a locked task, and tells the team's devices. */
 export async function saveTask(tx: CompanyContext, id: string, changes: TaskChanges) {
-  await taskModel.update(tx, id, changes);
+  await editTaskModel.update(tx, id, changes);
   return announced(tx, id);
 }
 
@@ -56,16 +56,16 @@ function checkDeadline(tx: CompanyContext, deadline: string) {
 async function checkEditor(tx: CompanyContext, editorId: string) {
   // Roles change under the same lock, so nobody is given work while they are being removed.
   await holdSchedule(tx);
-  if (canEdit(found(await memberModel.find(tx, editorId), 'editor'))) return;
+  if (canEdit(await getMember(tx, editorId, 'editor'))) return;
   throw Refusal.ofField('NOT_AN_EDITOR', 'editorId', 'A photographer cannot be given an edit.');
 }
 
-async function addTask(tx: CompanyContext, values: Parameters<typeof taskModel.insert>[1]) {
+async function addTask(tx: CompanyContext, values: Parameters<typeof editTaskModel.insert>[1]) {
   checkNotCancelled(await lockJob(tx, values.jobId));
   if ((await listTasksOfJob(tx, values.jobId)).length >= MAX_TASKS_PER_JOB) {
     throw new Refusal('TOO_MANY_TASKS', `A job can have at most ${MAX_TASKS_PER_JOB} edits.`);
   }
-  return announced(tx, (await taskModel.insert(tx, values)).id);
+  return announced(tx, (await editTaskModel.insert(tx, values)).id);
 }
 
 export function createTask(ctx: CompanyContext, { id: jobId, ...draft }: Parsed<'createTask'>) {
@@ -105,7 +105,7 @@ export function updateTask(ctx: CompanyContext, { id, ...draft }: Parsed<'update
 export async function removeTask(ctx: CompanyContext, id: string) {
   await changeFiles(ctx, (await getTask(ctx, id)).jobId, async (tx) => {
     const task = await lockTask(tx, id);
-    await taskModel.remove(tx, id);
+    await editTaskModel.remove(tx, id);
     if (task.state !== 'done') await tellEditors(tx, task, { ...task, editorId: null });
     await announce(tx, 'task.updated', { taskId: id, jobId: task.jobId });
   });
@@ -137,8 +137,8 @@ export function requestRevision(
 
 /** Returns an editor's open tasks to the owner, for when they can no longer do them. */
 export async function releaseTasks(tx: CompanyContext, editorId: string) {
-  const inQueue = await taskModel.listOpen(tx, { editorId }, tx.now());
-  for (const released of await taskModel.unassignOpen(tx, editorId)) {
+  const inQueue = await editTaskModel.listOpen(tx, { editorId }, tx.now());
+  for (const released of await editTaskModel.unassignOpen(tx, editorId)) {
     await announce(tx, 'task.updated', released);
   }
   if (!inQueue[0]) return;

@@ -15,6 +15,12 @@ const signingKey = (ctx: Context) => createSecretKey(ctx.settings.JWT_SECRET, 'u
 export const digest = (ctx: Context, purpose: string, value: string) =>
   createHmac('sha256', ctx.settings.JWT_SECRET).update(`${purpose}\n${value}`).digest('base64url');
 
+/** The time that it takes says nothing about the right digest. */
+export function matchesDigest(ctx: Context, purpose: string, value: string, claimed: string) {
+  const [given, right] = [Buffer.from(claimed), Buffer.from(digest(ctx, purpose, value))];
+  return given.length === right.length && timingSafeEqual(given, right);
+}
+
 export const notSignedIn = () => new Refusal('NOT_SIGNED_IN', 'Please sign in again.');
 
 export const linkExpired = () =>
@@ -61,8 +67,7 @@ export function readSignedLink(ctx: Context, url: string) {
   const [, unsigned = '', companyId, memberId, role, expires, signature = ''] =
     /^(.*[?&]grant=([\da-f-]{36})(?:\.([\da-f-]{36})\.(\w+))?\.(\d+))\.([\w-]{43})$/.exec(url) ??
     [];
-  const expected = Buffer.from(digest(ctx, 'link', unsigned));
-  if (companyId && timingSafeEqual(Buffer.from(signature), expected)) {
+  if (companyId && matchesDigest(ctx, 'link', unsigned, signature)) {
     if (Number(expires) > secondsNow(ctx)) return { companyId, memberId, role };
   }
   throw linkExpired();

@@ -10,7 +10,7 @@ import type { Topic } from './events';
  * - `link`: whoever holds an address that the server signed
  * - `anyone`
  */
-export type Access = readonly Role[] | 'account' | 'client' | 'visitor' | 'link' | 'anyone';
+type Access = readonly Role[] | 'account' | 'client' | 'visitor' | 'link' | 'anyone';
 
 export const TEAM = ['owner', 'photographer', 'editor'] as const;
 export const OWNERS = ['owner'] as const;

@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import { noInput, OWNERS, type ContractTable } from '../api/contract';
 import { id } from '../schemas/common.schema';
-
-const tally = z.object({ count: z.int(), total: z.int() });
+import { invoiceTally } from '../schemas/invoice.schema';
 
 const report = { method: 'GET', access: OWNERS, input: noInput } as const;
 
@@ -18,7 +17,7 @@ export const numbersContracts = {
       monthsLeft: z.int(),
       neededPerMonth: z.int().nullable(),
       today: z.iso.date(),
-      paidByDay: z.array(tally.extend({ day: z.iso.date() })),
+      paidByDay: z.array(invoiceTally.extend({ day: z.iso.date() })),
     }),
     topics: ['invoice', 'company'],
   },
@@ -27,9 +26,9 @@ export const numbersContracts = {
     path: '/numbers/unpaid',
     summary: 'What clients owe, in all and by age',
     output: z.object({
-      outstanding: tally,
-      overdue: tally,
-      ages: z.array(tally.extend({ label: z.string() })),
+      outstanding: invoiceTally,
+      overdue: invoiceTally,
+      ages: z.array(invoiceTally.extend({ label: z.string() })),
     }),
     topics: ['invoice', 'company'],
   },
@@ -38,8 +37,8 @@ export const numbersContracts = {
     path: '/numbers/year',
     summary: 'This year’s best services and clients, and the time from shoot to delivery',
     output: z.object({
-      services: z.array(tally.extend({ label: z.string() })),
-      clients: z.array(tally.extend({ id, name: z.string() })),
+      services: z.array(invoiceTally.extend({ label: z.string() })),
+      clients: z.array(invoiceTally.extend({ id, name: z.string() })),
       turnaround: z.object({
         jobs: z.int(),
         withinOneDay: z.int(),

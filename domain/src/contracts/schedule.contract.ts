@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { noInput, noOutput, SHOOTERS, type ContractTable } from '../api/contract';
+import { noInput, noOutput, OWNERS, SHOOTERS, type ContractTable } from '../api/contract';
 import {
   byId,
   day,
@@ -38,7 +38,7 @@ export const scheduleContracts = {
     method: 'GET',
     path: '/schedule/check',
     summary: 'What speaks against a shoot: too little time to drive, or its photographer’s hours',
-    access: ['owner'],
+    access: OWNERS,
     input: z.object({
       /** The job that is being changed, which is not its own neighbour. */
       jobId: id.optional(),

@@ -27,7 +27,7 @@ export function finalKindOf(contentType: string) {
   );
 }
 
-export interface Dimensions {
+interface Dimensions {
   width: number;
   height: number;
 }

@@ -1,4 +1,5 @@
 import type { Company } from '../schemas/company.schema';
+import type { InvoiceTally } from '../schemas/invoice.schema';
 import { daysBetween } from './instants';
 import { sum } from './money';
 
@@ -23,12 +24,6 @@ export function evenPace(goal: number, day: string) {
   const start = newYearsDay(yearOf(day));
   const daysInYear = daysBetween(start, newYearsDay(yearOf(day) + 1));
   return Math.round((goal * (daysBetween(start, day) + 1)) / daysInYear);
-}
-
-/** A number of invoices and what they add up to. */
-export interface InvoiceTally {
-  count: number;
-  total: number;
 }
 
 export const addTallies = (tallies: InvoiceTally[]): InvoiceTally => ({

@@ -45,11 +45,8 @@ export function showTotals({ subtotal, taxPercent, tax, total }: InvoiceTotals, 
 export const showQuantity = ({ qty, unit }: InvoiceLine, currency: string) =>
   qty > 1 ? `${qty} × ${showMoney(unit, currency)}` : undefined;
 
-/** An imported order may have an amount and no services. */
-export const invoiceLinesFor = (job: { lines: JobLine[]; quoteTotal: number }): InvoiceLine[] =>
-  job.lines.length > 0
-    ? job.lines.map(({ name, price }) => ({ label: name, qty: 1, unit: price }))
-    : [{ label: 'Shoot', qty: 1, unit: job.quoteTotal }];
+export const invoiceLinesFor = (job: { lines: JobLine[] }): InvoiceLine[] =>
+  job.lines.map(({ name, price }) => ({ label: name, qty: 1, unit: price }));
 
 export const invoiceNumber = (serial: number) => `INV-${String(serial).padStart(4, '0')}`;
 

@@ -7,7 +7,7 @@ const MIN_JOB_MINUTES = 15;
 
 type Sellable = Omit<Service, 'companyId' | 'description'>;
 
-export interface Quote {
+interface Quote {
   lines: JobLine[];
   total: number;
   durationMin: number;

@@ -15,13 +15,13 @@ type Order = Stop & { lines: Pick<JobLine, 'serviceId'>[] };
 export type WantedShoot = Order & { durationMin: number };
 export type BookableMember = Availability & { homeBase: Point | null; skippedServiceIds: string[] };
 
-export interface Slot {
+interface Slot {
   startAt: string;
   /** Who can take it, from the least added driving to the most. */
   photographerIds: string[];
 }
 
-export interface SlotQuestion {
+interface SlotQuestion {
   day: string;
   now: string;
   company: Pick<Company, 'timeZone' | 'bookingNoticeHours' | 'defaultDriveMin'>;

@@ -41,7 +41,7 @@ export function moveProblem(role: Role, from: Stage, to: Stage): Problem | undef
   };
 }
 
-export interface JobProgress {
+interface JobProgress {
   hasOpenEdits: boolean;
   hasSentInvoice: boolean;
   hasPublishedFiles: boolean;

@@ -1,16 +1,15 @@
 import * as z from 'zod';
 import { day } from './common.schema';
+import { invoiceTally } from './invoice.schema';
 import { routeStop } from './schedule.schema';
 import { editTask } from './task.schema';
-
-const invoices = z.object({ count: z.int(), total: z.int() });
 
 const ownerNumbers = z.object({
   shoots: z.int(),
   unassignedShoots: z.int(),
   edits: z.object({ due: z.int(), overdue: z.int(), unassigned: z.int() }),
-  paidYesterday: invoices,
-  overdue: invoices,
+  paidYesterday: invoiceTally,
+  overdue: invoiceTally,
   goal: z.int().nullable(),
   paidThisYear: z.int(),
   neededPerMonth: z.int().nullable(),

@@ -13,7 +13,7 @@ import {
   wholeNumber,
 } from './common.schema';
 
-export const plan = z.enum(['trial', 'active', 'expired']);
+const plan = z.enum(['trial', 'active', 'expired']);
 export type Plan = z.infer<typeof plan>;
 
 export const portalSlug = text(60)

@@ -17,6 +17,10 @@ export const MAX_INVOICE_LINES = 100;
 export const invoiceState = z.enum(['draft', 'sent', 'overdue', 'paid', 'void']);
 export type InvoiceState = z.infer<typeof invoiceState>;
 
+/** A number of invoices and what they add up to. */
+export const invoiceTally = z.object({ count: z.int(), total: z.int() });
+export type InvoiceTally = z.infer<typeof invoiceTally>;
+
 /** A discount is a line whose `unit` is below zero. */
 const invoiceLine = z.object({ label: z.string(), qty: z.int(), unit: z.int() });
 export type InvoiceLine = z.infer<typeof invoiceLine>;

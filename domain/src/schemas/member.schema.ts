@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { blankOr, email, id, point, requiredText, timestamp } from './common.schema';
 
-export const role = z.enum(['owner', 'photographer', 'editor'], 'Choose a role');
+const role = z.enum(['owner', 'photographer', 'editor'], 'Choose a role');
 export type Role = z.infer<typeof role>;
 
 export const ROLE_LABELS: Record<Role, string> = {

@@ -6,7 +6,7 @@ export const MIN_SHOTS = 3;
 export const MAX_SHOTS = 30;
 export const MAX_SCRIPTS_PER_JOB = 50;
 
-export const reelAnswers = z.object({
+const reelAnswers = z.object({
   highlights: text(2000).default(''),
   targetBuyer: text(500).default(''),
   tone: text(500).default(''),

@@ -24,7 +24,7 @@ const dayHours = z
 export type DayHours = z.infer<typeof dayHours>;
 
 /** In company time. Null is a day off. */
-export const weeklyHours = z.array(dayHours.nullable()).length(WEEKDAY_NAMES.length);
+const weeklyHours = z.array(dayHours.nullable()).length(WEEKDAY_NAMES.length);
 export type WeeklyHours = z.infer<typeof weeklyHours>;
 
 export const USUAL_DAY_HOURS: DayHours = { from: '08:00', to: '18:00' };

@@ -8,7 +8,7 @@ export const sqft = wholeNumber(1, 1_000_000);
 const durationMin = wholeNumber(0, MAX_JOB_MINUTES);
 
 /** From `minSqft` up, this price and duration replace the service's own. */
-export const tier = z.object({ minSqft: sqft, price: amount, durationMin });
+const tier = z.object({ minSqft: sqft, price: amount, durationMin });
 export type Tier = z.infer<typeof tier>;
 
 export const serviceDraft = z.object({

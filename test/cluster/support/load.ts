@@ -18,7 +18,7 @@ async function insist<T>(attempt: () => Promise<T>, tries = MAX_TRIES): Promise<
   }
 }
 
-export function callOnce(person: Actor, name: CallName, input: object) {
+function callOnce(person: Actor, name: CallName, input: object) {
   const key = randomUUID();
   return insist(async () =>
     unwrap((await person.send(name, input).set('Idempotency-Key', key).timeout(15_000)).body),

@@ -15,7 +15,7 @@ const FILLER = /^((mon|tue|wed|thu|fri|sat|sun).*|st|nd|rd|th|er|of|at|de)$/;
 /** Digits that could be a day and a month either way round. */
 const NEEDS_ORDER = /^\D*\d\d?\D+\d\d?\D+\d+/;
 
-export interface SheetDate {
+interface SheetDate {
   /** The day's midnight in UTC, in milliseconds. */
   midnight: number;
   time?: SheetTime;
