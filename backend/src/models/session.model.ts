@@ -39,21 +39,26 @@ export const takeCode = ({ db }: Connection, { realm, email }: Addressee, codeHa
 export const insertToken = ({ db }: Connection, values: Insertable<DB['refreshTokens']>) =>
   db.insertInto('refreshTokens').values(values).execute();
 
-/** Finds a live refresh token and cuts its life short. */
-export const retireToken = (
+export const findLiveToken = (
   { db }: Connection,
   token: { realm: string; tokenHash: string },
   now: string,
-  graceEndsAt: string,
 ) =>
   db
-    .updateTable('refreshTokens')
-    .set({ expiresAt: sql`least(expires_at, ${graceEndsAt})` })
+    .selectFrom('refreshTokens')
+    .selectAll()
     .where('tokenHash', '=', token.tokenHash)
     .where('realm', '=', token.realm)
     .where('expiresAt', '>', now)
-    .returning(['sessionId', 'subject'])
     .executeTakeFirst();
+
+export const retireToken = ({ db }: Connection, tokenHash: string, expiresAt: string) =>
+  db
+    .updateTable('refreshTokens')
+    .set({ expiresAt })
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', expiresAt)
+    .execute();
 
 export const removeSessionOf = ({ db }: Connection, tokenHash: string) =>
   db

@@ -17,12 +17,13 @@ export async function startSession(
   ctx: Context,
   realm: string,
   subject: string,
-  sessionId: string = randomUUID(),
+  parent?: { sessionId: string; tokenHash: string },
 ) {
   const refreshToken = randomBytes(32).toString('base64url');
   await sessionModel.insertToken(ctx, {
     tokenHash: hashOf(ctx, refreshToken),
-    sessionId,
+    parentHash: parent?.tokenHash,
+    sessionId: parent?.sessionId ?? randomUUID(),
     realm,
     subject,
     expiresAt: addMinutes(ctx.now(), SESSION_MINUTES),
@@ -30,13 +31,15 @@ export async function startSession(
   return { accessToken: signAccessToken(ctx, realm, subject), refreshToken };
 }
 
+/** A reply may be lost, so a token is retired only when its successor's use shows that it arrived. */
 export function renewSession(ctx: Context, realm: string, refreshToken = '') {
   return write(ctx, async (tx) => {
-    const token = { realm, tokenHash: hashOf(tx, refreshToken) };
+    const tokenHash = hashOf(tx, refreshToken);
+    const token = await sessionModel.findLiveToken(tx, { realm, tokenHash }, tx.now());
+    if (!token) throw notSignedIn();
     const graceEndsAt = addMinutes(tx.now(), ROTATION_GRACE_MINUTES);
-    const session = await sessionModel.retireToken(tx, token, tx.now(), graceEndsAt);
-    if (!session) throw notSignedIn();
-    return startSession(tx, realm, session.subject, session.sessionId);
+    if (token.parentHash) await sessionModel.retireToken(tx, token.parentHash, graceEndsAt);
+    return startSession(tx, realm, token.subject, token);
   });
 }
 
