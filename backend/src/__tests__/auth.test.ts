@@ -1,5 +1,5 @@
 import { actor } from '../../../test/support/actor';
-import { freshEmail } from '../../../test/support/studio';
+import { freshEmail, sessionCookieFor } from '../../../test/support/studio';
 import { refusalOf, testServer } from './support/server';
 
 const server = testServer();
@@ -78,6 +78,34 @@ describe('asking for a code', () => {
     expect(await signIn({ email })).toEqual({});
   });
 
+  test('counts only codes that were issued, and each portal’s apart', async () => {
+    const { owner, visitor } = await server.studio();
+    const { email } = owner;
+    for (let count = 0; count < 8; count++) {
+      await server.anyone.send('signUp', { email });
+      await server.anyone.send('signInClient', { slug: 'no-such-portal', email });
+    }
+    await Promise.all(Array.from({ length: 8 }, () => visitor.call('signInClient', { email })));
+    expect((await visitor.send('signInClient', { email })).status).toBe(429);
+    expect(await signIn({ email })).toEqual({});
+  });
+
+  test('is limited per caller, who can still use a code that they have', async () => {
+    const asked = await askForCode();
+    for (let count = 1; count < 300; count++) await server.anyone.send('signUp');
+    expect((await refusalOf(askForCode())).code).toBe('TOO_MANY_REQUESTS');
+    const signedIn = await server.anyone.send('signIn', asked);
+    expect([signedIn.status, signedIn.headers['x-ratelimit-remaining']]).toEqual([200, '599']);
+  });
+
+  test('for an address that does not exist is the caller’s mistake', async () => {
+    server.mail.refuse('mara@exmaple.com');
+    expect(await refusalOf(askForCode('mara@exmaple.com'))).toMatchObject({
+      code: 'INVALID_INPUT',
+      details: { fields: { email: expect.any(String) } },
+    });
+  });
+
   test('says so when the mail server is down', async () => {
     server.mail.setDown(true);
     server.ctx.log.silent = true;
@@ -97,12 +125,37 @@ describe('tokens', () => {
     expect(await whoIs((await renew(refreshToken)).accessToken)).toHaveProperty('account');
   });
 
-  test('a refresh token rotates, with a short grace for parallel calls', async () => {
+  test('a refresh token outlasts a lost reply, and ends two minutes after a successor is used', async () => {
     const { refreshToken } = await signIn(await askForCode());
-    const renewed = await Promise.all([1, 2, 3, 4, 5].map(() => renew(refreshToken)));
-    server.passMinutes(2);
+    await renew(refreshToken);
+    server.passMinutes(3 * 24 * 60);
+    await renew((await renew(refreshToken)).refreshToken);
+    server.passMinutes(1);
+    expect(await renew(refreshToken)).toHaveProperty('accessToken');
+    server.passMinutes(1);
     expect((await refusalOf(renew(refreshToken))).code).toBe('NOT_SIGNED_IN');
-    expect(await renew(renewed[2].refreshToken)).toHaveProperty('accessToken');
+  });
+
+  test('parallel refreshes sign nobody out, whichever reply is kept', async () => {
+    const { refreshToken } = await signIn(await askForCode());
+    for (const kept of await Promise.all([1, 2, 3, 4, 5].map(() => renew(refreshToken)))) {
+      server.passMinutes(15);
+      expect(await renew(kept.refreshToken)).toHaveProperty('accessToken');
+    }
+  });
+
+  test('a client’s tokens renew no team session and open no socket', async () => {
+    const { client } = await server.studio();
+    const { value } = await sessionCookieFor(server, client);
+    expect((await refusalOf(renew(value))).code).toBe('NOT_SIGNED_IN');
+    expect(await (await server.listen(client)).closed).toBe(4401);
+  });
+
+  test('a socket closes when its token expires', async () => {
+    const token = (await server.studio()).owner.token();
+    server.setTime('2027-06-01T12:14:59Z');
+    const { heard, closed } = await server.listen(actor(server.origin, () => token));
+    expect([heard, await closed]).toEqual([[{ type: 'joined' }], 4401]);
   });
 
   test('signing out ends every token of the session', async () => {

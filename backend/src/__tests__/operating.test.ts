@@ -3,9 +3,12 @@ import { readdirSync, truncateSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { Writable } from 'node:stream';
 import { text } from 'node:stream/consumers';
+import { inspect } from 'node:util';
 import { sql } from 'kysely';
+import { SMTPServer } from 'smtp-server';
 import { transports } from 'winston';
 import { storageSuite } from '../../../test/support/storageSuite';
+import { smtpMailer } from '../adapters/mail.adapter';
 import { startCrashReports } from '../config/crashReports';
 import { logFault } from '../config/logger';
 import { readSettings } from '../config/settings';
@@ -90,6 +93,22 @@ test('the log has each request’s id, and no token, code, address or access not
     .join();
   for (const secret of [code, ...Object.values(tokens), owner.token(), owner.email, 'Lockbox'])
     expect(withoutIds).not.toContain(secret);
+});
+
+test('a mail server’s refusal is passed on without the address that it quotes', async () => {
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    onRcptTo: ({ address }, _session, done) => done(new Error(`<${address}> is over quota`)),
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  const error = await smtpMailer(`smtp://127.0.0.1:${smtp.server.address().port}`, 'a@example.com')
+    .send({ to: 'mara@example.com', text: 'Hello' })
+    .catch((thrown) => thrown);
+  smtp.close();
+
+  expect(error.message).toContain('is over quota');
+  expect(inspect(error)).not.toContain('mara');
 });
 
 test('a crash report says where the fault arose, and nothing about anyone', async () => {

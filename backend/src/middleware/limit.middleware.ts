@@ -1,17 +1,11 @@
-import { Refusal, showDuration } from '@dormer/domain';
 import type { Request } from 'express';
 import { ipKeyGenerator, rateLimit, type Store } from 'express-rate-limit';
 import type { Context } from '../context';
-import { hitCounter } from '../services/rateLimit.service';
+import { hitCounter, tooOften, type Rate } from '../services/rateLimit.service';
 import { digest } from '../utils/signing';
 
-export interface Limit {
-  /** Routes that give the same name share one count. */
-  name: string;
-  max: number;
-  minutes: number;
-  /** What is counted. The default is the caller's network address. */
-  by?: (req: Request) => string;
+/** Counted for the caller's network address, before anything else is known of the request. */
+export interface Limit extends Rate {
   when?: (req: Request) => boolean;
 }
 
@@ -27,18 +21,12 @@ function sharedStore(ctx: Context, minutes: number): Store {
   };
 }
 
-export const limiter = (ctx: Context, { name, max, minutes, by, when }: Limit) =>
+export const limiter = (ctx: Context, { when, ...rate }: Limit) =>
   rateLimit({
-    limit: max,
-    windowMs: minutes * 60_000,
-    store: sharedStore(ctx, minutes),
+    limit: rate.max,
+    windowMs: rate.minutes * 60_000,
+    store: sharedStore(ctx, rate.minutes),
     skip: (req) => when?.(req) === false,
-    keyGenerator: (req) => digest(ctx, name, by ? by(req) : ipKeyGenerator(req.ip ?? '')),
-    handler: (_req, _res, next) =>
-      next(
-        new Refusal(
-          'TOO_MANY_REQUESTS',
-          `Too many tries. Please wait up to ${showDuration(minutes)}.`,
-        ),
-      ),
+    keyGenerator: (req) => digest(ctx, rate.name, ipKeyGenerator(req.ip ?? '')),
+    handler: (_req, _res, next) => next(tooOften(rate)),
   });

@@ -3,21 +3,17 @@ import type { ClientContext } from '../context';
 import { confirmConversation, getOpenConversation } from './conversation.service';
 import { createJob, holdSchedule } from './job.service';
 import { getClientJob } from './portalJob.service';
-import { hitCounter } from './rateLimit.service';
+import { checkRate, type Rate } from './rateLimit.service';
 import { photographersFor, quoteShoot } from './slot.service';
 import { write } from './write';
 
 const MAX_BOOKINGS_A_DAY = 100;
-
-/** Counted in the transaction, so only a booking that is made counts. */
-async function checkBookingRate(tx: ClientContext) {
-  const { hits } = await hitCounter(tx, DAY_MINUTES).count(`bookings ${tx.client.id}`);
-  if (hits <= MAX_BOOKINGS_A_DAY) return;
-  throw new Refusal(
-    'TOO_MANY_REQUESTS',
-    `You can book ${MAX_BOOKINGS_A_DAY} shoots a day online. Please contact us for more.`,
-  );
-}
+const BOOKINGS: Rate = {
+  name: 'bookings',
+  max: MAX_BOOKINGS_A_DAY,
+  minutes: DAY_MINUTES,
+  message: `You can book ${MAX_BOOKINGS_A_DAY} shoots a day online. Please contact us for more.`,
+};
 
 function checkPrice({ company }: ClientContext, quoted: number, quoteTotal: number) {
   if (quoted === quoteTotal) return;
@@ -32,7 +28,7 @@ export function confirmBooking(
 ) {
   return write(ctx, async (tx) => {
     await holdSchedule(tx);
-    await checkBookingRate(tx);
+    await checkRate(tx, BOOKINGS, tx.client.id);
     const wanted = await quoteShoot(tx, draft);
     checkPrice(tx, quoteTotal, wanted.total);
     const [photographerId] = await photographersFor(tx, wanted, draft.startAt);

@@ -14,11 +14,14 @@ import * as scheduleModel from '../models/schedule.model';
 import { digest, matchesDigest } from '../utils/signing';
 import { asCompany } from './caller.service';
 import { findMember } from './memberLookup.service';
+import { checkRate, type Rate } from './rateLimit.service';
 import { announce, write } from './write';
 
 const DAYS_BACK = 60;
 const DAYS_AHEAD = 365;
 const KEY_PURPOSE = 'calendar feed';
+// Counted by feed, because Google fetches everyone's from a few addresses.
+const READS: Rate = { name: 'calendar-feed', max: 240, minutes: 60 };
 
 const urlOf = (ctx: Context, { id }: { id: string }) =>
   ctx.settings.PUBLIC_URL +
@@ -58,6 +61,7 @@ async function asSubscriber(ctx: Context, id: string, key: string) {
 /** An owner's feed has the whole company's shoots, and a photographer's their own. */
 export async function readFeed(base: Context, id: string, key: string) {
   const ctx = found(await asSubscriber(base, id, key), 'calendar');
+  await checkRate(ctx, READS, id);
   const shoots = await scheduleModel.listShoots(ctx, {
     from: addMinutes(ctx.now(), -DAYS_BACK * DAY_MINUTES),
     to: addMinutes(ctx.now(), DAYS_AHEAD * DAY_MINUTES),

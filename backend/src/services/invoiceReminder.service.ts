@@ -6,7 +6,7 @@ import {
   reminderDue,
   timeOf,
 } from '@dormer/domain';
-import { isUndeliverable } from '../adapters/mail.adapter';
+import { isMailServerAway, isUndeliverable } from '../adapters/mail.adapter';
 import type { CompanyContext, Context } from '../context';
 import { reminderLetter } from '../mails/invoice.mail';
 import { clientLetter } from '../mails/letter';
@@ -22,9 +22,6 @@ const PAGE_SIZE = 500;
 const SENDERS = 4;
 /** After this many in a row, a run does not wait out a time-out for every other invoice. */
 const MAX_UNANSWERED = 8;
-
-// Nodemailer names the step at which it failed.
-const isMailServerAway = (error: unknown) => (error as { command?: string }).command === 'CONN';
 
 export const listReminders = reminderModel.listForInvoice;
 

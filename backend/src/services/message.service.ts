@@ -4,9 +4,11 @@ import * as messageModel from '../models/message.model';
 import * as threadModel from '../models/thread.model';
 import type { ThreadRow } from '../models/thread.model';
 import { getJob } from './job.service';
+import { checkRate, type Rate } from './rateLimit.service';
 import { announce, write } from './write';
 
 const GENERAL_TITLE = 'General';
+const MESSAGES: Rate = { name: 'messages', max: 600, minutes: 1 };
 
 /** Refuses a thread that is not the company's. */
 const jobOfThread = async (ctx: MemberContext, threadId: string) =>
@@ -47,6 +49,7 @@ export function sendMessage(ctx: MemberContext, draft: Parsed<'sendMessage'>) {
   const { threadId } = draft;
   return write(ctx, async (tx) => {
     const jobId = (await jobOfThread(tx, threadId))?.id ?? null;
+    await checkRate(tx, MESSAGES, tx.member.id);
     const place = await threadModel.takeNumber(tx, { id: threadId, jobId }, tx.now());
     const message = await messageModel.insert(tx, { ...draft, ...place, memberId: tx.member.id });
     await threadModel.deliver(tx, message);

@@ -1,19 +1,25 @@
 import { randomInt } from 'node:crypto';
-import { addMinutes, Refusal } from '@dormer/domain';
-import type { Mail } from '../adapters/mail.adapter';
+import { addMinutes, DAY_MINUTES, Refusal } from '@dormer/domain';
+import { isUndeliverable, type Mail } from '../adapters/mail.adapter';
 import { logFault } from '../config/logger';
 import type { Context } from '../context';
 import * as sessionModel from '../models/session.model';
 import { digest } from '../utils/signing';
+import { checkRate, type Rate } from './rateLimit.service';
 
 export const CODE_MINUTES = 10;
 const MAX_TRIES = 5;
+const CODE_RATES: Rate[] = [
+  { name: 'codes-per-address', max: 8, minutes: 15 },
+  { name: 'codes-per-address-daily', max: 40, minutes: DAY_MINUTES },
+];
 
 const hashOf = (ctx: Context, email: string, code: string) => digest(ctx, 'code', email + code);
 const refuse = (message: string) => Refusal.ofField('NOT_SIGNED_IN', 'code', message);
 const wrongCode = () => refuse('That code is not right. Check the latest e-mail.');
 
 export async function issueCode(ctx: Context, realm: string, email: string, name?: string) {
+  for (const rate of CODE_RATES) await checkRate(ctx, rate, `${realm} ${email}`);
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const saved = await sessionModel.saveCode(ctx, {
     realm,
@@ -30,6 +36,13 @@ export async function mailCode(ctx: Context, mail: Mail) {
   try {
     await ctx.mailer.send(mail);
   } catch (error) {
+    if (isUndeliverable(error)) {
+      throw Refusal.ofField(
+        'INVALID_INPUT',
+        'email',
+        'That address takes no mail. Check its spelling.',
+      );
+    }
     logFault(ctx.log, 'Could not mail a sign-in code', error);
     throw new Refusal(
       'MAIL_UNAVAILABLE',
