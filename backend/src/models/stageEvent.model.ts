@@ -1,6 +1,5 @@
-import type { Insertable } from 'kysely';
+import { inserterOf } from './inserter';
 import type { Tenant } from './query';
-import type { DB } from './tables';
 
 export const listForJob = ({ db, company }: Tenant, jobId: string) =>
   db
@@ -20,11 +19,4 @@ export const listForJob = ({ db, company }: Tenant, jobId: string) =>
     .orderBy('stageEvents.position')
     .execute();
 
-export const insert = (
-  { db, company }: Tenant,
-  values: Omit<Insertable<DB['stageEvents']>, 'companyId'>,
-) =>
-  db
-    .insertInto('stageEvents')
-    .values({ ...values, companyId: company.id })
-    .execute();
+export const insert = inserterOf('stageEvents');

@@ -1,4 +1,5 @@
-import { sql, type Insertable, type Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
+import { inserterOf } from './inserter';
 import type { Connection, Tenant } from './query';
 import type { DB } from './tables';
 
@@ -18,15 +19,15 @@ export const find = (tenant: Tenant, id: string) =>
 export const findOwn = (tenant: Tenant, memberId: string, id: string) =>
   ofCompany(tenant).where('id', '=', id).where('memberId', '=', memberId).executeTakeFirst();
 
-export const insert = (
-  { db, company }: Tenant,
-  values: Omit<Insertable<DB['uploads']>, 'companyId'>,
-) =>
-  db
-    .insertInto('uploads')
-    .values({ ...values, companyId: company.id })
-    .returningAll()
+export const unclaimedOf = (tenant: Tenant, memberId: string) =>
+  ofCompany(tenant)
+    .clearSelect()
+    .select(sql<number>`coalesce(sum(bytes), 0)`.as('bytes'))
+    .where('memberId', '=', memberId)
+    .where(sql<boolean>`NOT claimed`)
     .executeTakeFirstOrThrow();
+
+export const insert = inserterOf('uploads');
 
 /** Of several tries at the same offset, only the first to get here counts. */
 export const appendChunk = (

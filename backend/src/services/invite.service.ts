@@ -1,5 +1,13 @@
 import { randomInt } from 'node:crypto';
-import { addMinutes, DAY_MINUTES, found, planAt, Refusal, type Parsed } from '@dormer/domain';
+import {
+  addMinutes,
+  DAY_MINUTES,
+  found,
+  planAt,
+  plural,
+  Refusal,
+  type Parsed,
+} from '@dormer/domain';
 import type { AccountContext, MemberContext } from '../context';
 import { teamLetter } from '../mails/letter';
 import * as inviteModel from '../models/invite.model';
@@ -9,6 +17,7 @@ import { addMember } from './member.service';
 import { announce, write } from './write';
 
 const INVITE_DAYS = 7;
+const MAX_OPEN_INVITES = 1000;
 // Without the letters and digits that are mistaken for each other.
 const ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 const CODE_LENGTH = 10;
@@ -20,6 +29,10 @@ export const listInvites = (ctx: MemberContext) => inviteModel.listOpen(ctx, ctx
 
 export function createInvite(ctx: MemberContext, draft: Parsed<'createInvite'>) {
   return write(ctx, async (tx) => {
+    if ((await listInvites(tx)).length >= MAX_OPEN_INVITES) {
+      const most = plural(MAX_OPEN_INVITES, 'open invite');
+      throw new Refusal('TOO_MANY_INVITES', `A company can have at most ${most}.`);
+    }
     const code = newCode();
     const expiresAt = addMinutes(tx.now(), INVITE_DAYS * DAY_MINUTES);
     const invite = await inviteModel.insert(tx, { ...draft, code, expiresAt });

@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { invoiceTitle, isAddressRefused, type Invoice } from '@dormer/domain';
+import { DAY_MINUTES, invoiceTitle, isAddressRefused, type Invoice } from '@dormer/domain';
 import { isUndeliverable } from '../adapters/mail.adapter';
 import type { CompanyContext } from '../context';
 import { drawInvoice } from '../documents/invoicePdf';
@@ -8,12 +8,22 @@ import { clientLetter } from '../mails/letter';
 import { getInvoice, lockInvoice, saveInvoice } from './invoice.service';
 import { openLogo } from './logo.service';
 import { notify } from './notify.service';
+import { checkRate, type Rate } from './rateLimit.service';
 import { enqueue, write, type Work } from './write';
 
 export const mailInvoiceWork: Work<{ companyId: string; id: string }> = { name: 'mail_invoice' };
 
-export const queueInvoiceMail = (tx: CompanyContext, id: string) =>
-  enqueue(tx, mailInvoiceWork, { companyId: tx.company.id, id }, { key: `mail_invoice ${id}` });
+const INVOICE_MAIL: Rate = { name: 'invoice mail', max: 5000, minutes: DAY_MINUTES };
+
+export async function queueInvoiceMail(tx: CompanyContext, id: string) {
+  await checkRate(tx, INVOICE_MAIL, tx.company.id);
+  await enqueue(
+    tx,
+    mailInvoiceWork,
+    { companyId: tx.company.id, id },
+    { key: `mail_invoice ${id}` },
+  );
+}
 
 export async function invoiceFile(ctx: CompanyContext, invoice: Invoice) {
   const logo = ctx.company.logoKey ? await buffer(await openLogo(ctx)) : undefined;

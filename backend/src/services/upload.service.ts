@@ -9,6 +9,7 @@ import { write } from './write';
 export const CHUNK_BYTES = 8 * 2 ** 20;
 // Enough for the largest file in the smallest chunks that the app sends.
 const MAX_CHUNKS = 10_000;
+const MAX_UNCLAIMED_BYTES = 100 * 2 ** 30;
 
 const wrongOffset = (offset: number) =>
   new Refusal('WRONG_OFFSET', `The upload continues from byte ${offset}.`, { offset });
@@ -18,10 +19,18 @@ const alreadyUsed = () => new Refusal('FILE_ALREADY_USED', 'That upload has alre
 export const getUpload = async (ctx: MemberContext, id: string) =>
   found(await uploadModel.findOwn(ctx, ctx.member.id, id), 'upload');
 
-export function startUpload(ctx: MemberContext, file: Parsed<'startUpload'>) {
+export async function startUpload(ctx: MemberContext, file: Parsed<'startUpload'>) {
   if (file.bytes > MAX_FILE_BYTES) {
     throw new Refusal('TOO_LARGE', `A file can be at most ${showBytes(MAX_FILE_BYTES)}.`);
   }
+  const unclaimed = await uploadModel.unclaimedOf(ctx, ctx.member.id);
+  if (unclaimed.bytes + file.bytes > MAX_UNCLAIMED_BYTES) {
+    throw new Refusal(
+      'TOO_LARGE',
+      `You can have at most ${showBytes(MAX_UNCLAIMED_BYTES)} of unfinished uploads. Finish or cancel some.`,
+    );
+  }
+
   return uploadModel.insert(ctx, { ...file, memberId: ctx.member.id, touchedAt: ctx.now() });
 }
 

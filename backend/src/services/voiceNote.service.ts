@@ -11,6 +11,7 @@ import { announce, write } from './write';
 
 // Above five minutes of uncompressed 48 kHz stereo.
 const MAX_RECORDING_BYTES = 64 * 2 ** 20;
+const MAX_NOTES_PER_JOB = 500;
 const HEAD = { start: 0, end: 4099 };
 
 // The first bytes of these do not say whether there is a picture. Android's recorder writes MP4.
@@ -33,6 +34,12 @@ export function addVoiceNote(
 ) {
   return write(ctx, async (tx) => {
     await getOwnShoot(tx, id);
+    if ((await listVoiceNotes(tx, id)).length >= MAX_NOTES_PER_JOB) {
+      throw new Refusal(
+        'TOO_MANY_NOTES',
+        `A job can have at most ${MAX_NOTES_PER_JOB} voice notes.`,
+      );
+    }
     const upload = await claimUpload(tx, fileKey);
     if (upload.bytes > MAX_RECORDING_BYTES) {
       const limit = showBytes(MAX_RECORDING_BYTES);
