@@ -1,5 +1,5 @@
 import type { Studio } from '../../../test/support/studio';
-import { refusalOf, testServer } from './support/server';
+import { eventually, refusalOf, testServer } from './support/server';
 
 const server = testServer();
 let studio: Studio;
@@ -78,6 +78,42 @@ describe('a job’s details', () => {
       durationMin: 90,
     });
     expect((await refusalOf(studio.book())).code).toBe('SERVICE_RETIRED');
+  });
+
+  test('keep a duration that was set by hand, until the services take another time', async () => {
+    const tiers = [{ minSqft: 3000, price: 30_000, durationMin: 90 }];
+    await studio.owner.call('updateService', { id: studio.service.id, tiers });
+    const job = await change(await studio.book({ sqft: 1500, durationMin: 180 }), { sqft: 1600 });
+    expect(job.durationMin).toBe(180);
+    expect((await change(job, { sqft: 3500 })).durationMin).toBe(90);
+  });
+
+  test.each([
+    [{ address: '9 Elm St' }, { lat: null, lng: null }],
+    [
+      { address: '9 Elm St', lat: 41, lng: -73 },
+      { lat: 41, lng: -73 },
+    ],
+    [
+      { address: '1 Oak St', sqft: 900 },
+      { lat: 40, lng: -74 },
+    ],
+  ])('changed by %j leave the pin at %j', async (changes, pin) => {
+    expect(await change(await studio.book({ lat: 40, lng: -74 }), changes)).toMatchObject(pin);
+  });
+
+  test('saved as they are keep their updatedAt, and nobody is told', async () => {
+    const job = await studio.book({ lat: 40, lng: -74 });
+    const { heard } = await server.listen(studio.editor);
+    expect(await change(job, {})).toEqual(job);
+    expect(await change(job, job)).toEqual(job);
+    expect(
+      await studio.owner.call('setJobPin', { id: job.id, pin: { lat: 40, lng: -74 } }),
+    ).toEqual(job);
+
+    await studio.owner.call('updateCompany', { brandVoice: 'Warm' });
+    await eventually(() => expect(heard.at(-1).type).toBe('company.updated'));
+    expect(heard).toHaveLength(2);
   });
 
   test('show access notes only to owners and the job’s photographer', async () => {

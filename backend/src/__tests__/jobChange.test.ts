@@ -50,6 +50,18 @@ test('the client’s calendar follows what the team does to a coming shoot', asy
   expect(restored).not.toContain('Lockbox');
 });
 
+test('the photographer hears of a new time or address, once for each change', async () => {
+  const job = await studio.book();
+  await change(job, { address: '9 Elm St' });
+  await change(job, { sqft: 900 });
+  await change(job, { address: '3 Ash St', startAt: at('14:00') });
+  expect(await subjectsFor(studio.photographer)).toEqual([
+    'New shoot for you',
+    'Shoot address changed',
+    'Shoot moved',
+  ]);
+});
+
 test('the client hears nothing of a past shoot or an imported one', async () => {
   const { owner, client } = studio;
   await studio.book({ startAt: at('10:00', '2027-05-20') });

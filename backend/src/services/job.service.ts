@@ -1,6 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   addMinutes,
   canShoot,
+  durationOf,
   found,
   JOB_CHANGED,
   minutesBetween,
@@ -29,6 +31,8 @@ import { listServices } from './service.service';
 import { announce, write } from './write';
 
 type JobChanges = Parameters<typeof jobModel.update>[2];
+
+const NO_PIN = { lat: null, lng: null };
 
 export const getJob = async (ctx: CompanyContext, id: string) =>
   found(await jobModel.find(ctx, id), 'job');
@@ -115,8 +119,14 @@ export function createJob(ctx: CompanyContext, draft: JobDraft, source: JobRow['
   });
 }
 
+const leavesAsIs = (job: JobRow, changes: JobChanges) =>
+  Object.entries(changes).every(
+    ([name, value]) => value === undefined || isDeepStrictEqual(value, job[name as keyof JobRow]),
+  );
+
 /** Saves changes to a job, unless someone else's came first, and tells the team. */
 export async function saveJob(tx: CompanyContext, before: JobRow, changes: JobChanges) {
+  if (leavesAsIs(before, changes)) return before;
   const job = await jobModel.update(tx, before, changes, tx.now());
   if (!job) throw Refusal.of(JOB_CHANGED);
   const { id: jobId, stage, updatedAt } = job;
@@ -144,9 +154,14 @@ export function updateJob(ctx: CompanyContext, { id, updatedAt, ...draft }: Pars
     await checkDraft(tx, isSameCrew ? { ...draft, photographerId: undefined } : draft);
 
     const priced = await reprice(tx, job, draft);
-    const minutes = durationMin ?? priced?.durationMin ?? minutesBetween(job.startAt, job.endAt);
+    // A duration that was set by hand stands for as long as the services take the same time.
+    const isRetimed = priced && priced.durationMin !== durationOf(job.lines);
+    const minutes =
+      durationMin ?? (isRetimed ? priced.durationMin : minutesBetween(job.startAt, job.endAt));
+    const isElsewhere = (draft.address ?? job.address) !== job.address;
     const changes = {
       ...fields,
+      ...(isElsewhere && draft.lat === undefined && NO_PIN),
       ...(priced && { lines: priced.lines, quoteTotal: priced.total }),
       endAt: addMinutes(draft.startAt ?? job.startAt, minutes),
     };
@@ -158,7 +173,7 @@ export function updateJob(ctx: CompanyContext, { id, updatedAt, ...draft }: Pars
 export function setPin(ctx: MemberContext, id: string, pin: Point | null) {
   return write(ctx, async (tx) => {
     await jobModel.lock(tx, id);
-    return saveJob(tx, await getOwnShoot(tx, id), pin ?? { lat: null, lng: null });
+    return saveJob(tx, await getOwnShoot(tx, id), pin ?? NO_PIN);
   });
 }
 

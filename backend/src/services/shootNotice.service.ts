@@ -15,7 +15,7 @@ const aboutShoot = ({ company }: CompanyContext, job: JobRow) => ({
   path: `/jobs/${job.id}`,
 });
 
-/** Tells photographers when a coming shoot is given to them, moved or taken away. */
+/** Tells photographers when a coming shoot is given to them, taken away, or at a new time or place. */
 export async function tellPhotographers(
   tx: CompanyContext,
   before: JobRow | undefined,
@@ -38,6 +38,7 @@ export async function tellPhotographers(
     );
   if (is && was !== is) await tell(is, 'New shoot for you');
   else if (is && before?.startAt !== job.startAt) await tell(is, 'Shoot moved');
+  else if (is && before?.address !== job.address) await tell(is, 'Shoot address changed');
 }
 
 async function tellWhatClientDid(tx: CompanyContext, change: BookingChange, job: JobRow) {

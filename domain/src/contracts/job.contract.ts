@@ -80,7 +80,8 @@ export const jobContracts = {
   updateJob: {
     method: 'PATCH',
     path: '/jobs/:id',
-    summary: 'Change a job, if it has not changed since `updatedAt`',
+    summary:
+      'Change a job, if it has not changed since `updatedAt`. A new address without `lat` and `lng` clears the pin',
     access: OWNERS,
     input: jobDraft.partial().extend({ id, updatedAt: instant }),
     output: job,

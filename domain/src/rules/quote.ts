@@ -28,6 +28,9 @@ export function lineFor(service: Sellable, sqft?: number | null): JobLine {
   return { serviceId: service.id, name: service.name, price, durationMin };
 }
 
+export const durationOf = (lines: JobLine[]) =>
+  Math.min(sum(lines.map((line) => line.durationMin)) || MIN_JOB_MINUTES, MAX_JOB_MINUTES);
+
 /**
  * The one quote, for the app, the portal and the assistant. When a job is changed, what was
  * `booked` keeps its price unless the new size falls in another tier.
@@ -44,11 +47,10 @@ export function quote(
       ? { ...line, ...sold }
       : line;
   });
-  const minutes = sum(lines.map((line) => line.durationMin)) || MIN_JOB_MINUTES;
   return {
     lines,
     total: sum(lines.map((line) => line.price)),
-    durationMin: Math.min(minutes, MAX_JOB_MINUTES),
+    durationMin: durationOf(lines),
   };
 }
 
