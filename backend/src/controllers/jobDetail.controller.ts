@@ -2,7 +2,7 @@ import { isOwner } from '@dormer/domain';
 import { getClient } from '../services/client.service';
 import { findInvoiceOfJob } from '../services/invoice.service';
 import { getJob } from '../services/job.service';
-import { listStageEvents } from '../services/stage.service';
+import { findRestoreStage, listStageEvents } from '../services/stage.service';
 import type { Controller } from './controller';
 import { showJob } from './job.controller';
 import { filesOfJob } from './media.controller';
@@ -26,6 +26,7 @@ export const get: Controller<'getJob'> = async (ctx, { id }) => {
     ...showJob(ctx, job),
     client,
     stageEvents,
+    restoreTo: await findRestoreStage(ctx, job),
     voiceNotes,
     reelScripts,
     editTasks,

@@ -72,6 +72,7 @@ export const turnaround = ({ db, company }: Tenant, { from, to }: Period) =>
         .where('jobs.companyId', '=', company.id)
         .where('stageEvents.companyId', '=', company.id)
         .where('jobs.stage', '=', 'delivered')
+        .where('jobs.historical', '=', false)
         .where('jobs.startAt', '>=', from)
         .where('jobs.startAt', '<', to)
         .where('toStage', '=', 'delivered')

@@ -1,9 +1,12 @@
 import {
   canShoot,
+  furthestRestore,
+  hasRequirement,
   moveProblem,
   nextStage,
   readinessProblem,
   Refusal,
+  restoreProblem,
   type Parsed,
   type Stage,
 } from '@dormer/domain';
@@ -24,8 +27,9 @@ export async function recordMove(
   to: Stage,
   byMemberId: string | null,
 ) {
-  // An imported order that is moved is being worked on again.
-  const moved = await saveJob(tx, job, { stage: to, historical: false });
+  // An imported order that is moved back is being worked on again.
+  const historical = job.historical && (to === 'cancelled' || to === 'delivered');
+  const moved = await saveJob(tx, job, { stage: to, historical });
   await stageEventModel.insert(tx, {
     jobId: job.id,
     fromStage: job.stage,
@@ -36,13 +40,20 @@ export async function recordMove(
   return moved;
 }
 
-/** A cancelled job goes back to where it was, or to pending, if its slot is still free. */
+const withHistory = async (ctx: CompanyContext, job: JobRow) => ({
+  ...job,
+  ...(await jobModel.progressOf(ctx, job.id)),
+  stageEvents: await listStageEvents(ctx, job.id),
+});
+
+export const findRestoreStage = async (ctx: CompanyContext, job: JobRow) =>
+  job.stage === 'cancelled' ? furthestRestore(await withHistory(ctx, job)) : undefined;
+
+/** A cancelled job comes back only if its slot is still free. */
 async function prepareRestore(tx: CompanyContext, job: JobRow, to: Stage) {
   await holdSchedule(tx);
-  const cancelledFrom = (await listStageEvents(tx, job.id)).at(-1)?.from ?? 'pending';
-  if (to !== 'pending' && to !== cancelledFrom) {
-    throw new Refusal('STAGE_SKIPPED', `This job can only be restored to ${cancelledFrom}.`);
-  }
+  const problem = restoreProblem(await withHistory(tx, job), to);
+  if (problem) throw Refusal.of(problem);
   if (!job.photographerId) return job;
 
   const photographer = await findMember(tx, job.photographerId);
@@ -60,7 +71,7 @@ export function moveJob(ctx: MemberContext, { id, to, updatedAt }: Parsed<'moveJ
 
     const problem =
       moveProblem(tx.member.role, job.stage, to) ??
-      (to === nextStage(job.stage) && to !== 'shot'
+      (to === nextStage(job.stage) && hasRequirement(to)
         ? readinessProblem(to, await jobModel.progressOf(tx, id))
         : undefined);
     if (problem) throw Refusal.of(problem);

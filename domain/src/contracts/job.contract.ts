@@ -19,6 +19,8 @@ import { voiceNote } from '../schemas/voiceNote.schema';
 const jobDetail = job.extend({
   client,
   stageEvents: z.array(stageEvent),
+  /** On a cancelled job: the furthest stage that it can be restored to, if its time is free. */
+  restoreTo: stage.optional(),
   voiceNotes: z.array(voiceNote),
   reelScripts: z.array(reelScript),
   editTasks: z.array(editTask),

@@ -47,18 +47,53 @@ interface JobProgress {
   hasPublishedFiles: boolean;
 }
 
+interface Requirement {
+  code: string;
+  lack: string;
+  isMet: (progress: JobProgress) => boolean;
+}
+
+const REQUIREMENTS: Partial<Record<Stage, Requirement>> = {
+  edited: { code: 'EDITS_NOT_DONE', lack: 'edits not done', isMet: (job) => !job.hasOpenEdits },
+  invoiced: {
+    code: 'INVOICE_NOT_SENT',
+    lack: 'no invoice has been sent',
+    isMet: (job) => job.hasSentInvoice,
+  },
+  delivered: {
+    code: 'NOTHING_PUBLISHED',
+    lack: 'no file is published',
+    isMet: (job) => job.hasPublishedFiles,
+  },
+};
+
+/** Whether a job's progress has any bearing on a move into this stage. */
+export const hasRequirement = (stage: Stage) => stage in REQUIREMENTS;
+
 /** What the job still lacks to move forward into a stage. */
 export function readinessProblem(to: Stage, progress: JobProgress): Problem | undefined {
-  const lacking = (code: string, reason: string) => ({
-    code,
-    message: `Cannot move to ${to}: ${reason}.`,
-  });
-  if (to === 'edited' && progress.hasOpenEdits) return lacking('EDITS_NOT_DONE', 'edits not done');
-  if (to === 'invoiced' && !progress.hasSentInvoice) {
-    return lacking('INVOICE_NOT_SENT', 'no invoice has been sent');
-  }
-  if (to === 'delivered' && !progress.hasPublishedFiles) {
-    return lacking('NOTHING_PUBLISHED', 'no file is published');
-  }
-  return undefined;
+  const requirement = REQUIREMENTS[to];
+  if (!requirement || requirement.isMet(progress)) return undefined;
+  return { code: requirement.code, message: `Cannot move to ${to}: ${requirement.lack}.` };
 }
+
+interface CancelledJob extends JobProgress {
+  historical: boolean;
+  stageEvents: { from: Stage }[];
+}
+
+/** A cancelled job may return to any stage that it had reached, and is still ready for. */
+export function restoreProblem(job: CancelledJob, to: Stage): Problem | undefined {
+  const cancelledFrom = job.stageEvents.at(-1)?.from ?? 'pending';
+  if (rank(to) > rank(cancelledFrom)) {
+    return {
+      code: 'STAGE_SKIPPED',
+      message: `This job can be restored no further than ${cancelledFrom}.`,
+    };
+  }
+  // Imported history was delivered elsewhere.
+  return job.historical && to === 'delivered' ? undefined : readinessProblem(to, job);
+}
+
+export const furthestRestore = (job: CancelledJob) =>
+  PIPELINE_STAGES.findLast((to) => !restoreProblem(job, to));
