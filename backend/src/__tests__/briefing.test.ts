@@ -24,7 +24,7 @@ const mailedTo = ({ email }) =>
 
 async function runAt(time: string) {
   server.setTime(at(time));
-  await queueBriefings(server.ctx);
+  await server.runScheduled('queue_briefings');
   await server.work();
 }
 

@@ -224,3 +224,19 @@ test('the file goes as soon as it is read, and its rows a day later', async () =
     expect((await owner.send('previewImport', { id })).status).toBe(status);
   }
 });
+
+test('a file is read outside any transaction, also under an Idempotency-Key', async () => {
+  const { owner } = await server.studio();
+  const { storage, db } = server.ctx;
+  const fileKey = await owner.upload('a.csv', Buffer.from(orders('1 Oak St,2027-02-01,,')));
+  const waiting = [];
+  const reading = jest.spyOn(storage, 'get').mockImplementationOnce(async (...asked) => {
+    const { rows } = await sql`SELECT FROM pg_stat_activity
+      WHERE datname = current_database() AND state = 'idle in transaction'`.execute(db);
+    waiting.push(rows.length);
+    return storage.get(...asked);
+  });
+  await owner.send('startImport', { fileKey }).set('Idempotency-Key', 'a').expect(200);
+  reading.mockRestore();
+  expect(waiting).toEqual([0]);
+});

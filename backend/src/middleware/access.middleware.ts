@@ -24,7 +24,8 @@ async function asLinkHolder(base: Context, url: string) {
   return ctx;
 }
 
-async function identify(ctx: Context, { access }: Contract, req: Request): Promise<Caller> {
+/** Finds out who is calling, and refuses them unless the contract lets them. */
+export async function admit(ctx: Context, { access }: Contract, req: Request): Promise<Caller> {
   const token = /^Bearer (.+)$/i.exec(req.get('Authorization') ?? '')?.[1];
   switch (access) {
     case 'anyone':
@@ -43,18 +44,14 @@ async function identify(ctx: Context, { access }: Contract, req: Request): Promi
   }
 }
 
-/** Finds out who is calling, and refuses them unless the contract lets them. */
-export async function admit(ctx: Context, contract: Contract, req: Request) {
-  const caller = await identify(ctx, contract, req);
-  if (caller.company && blockedByPlan(contract, caller.company, ctx.now())) {
-    throw new Refusal(
-      'TRIAL_EXPIRED',
-      caller.member
-        ? 'The trial has ended, so Dormer is read-only. Subscribe to make changes.'
-        : `${caller.company.name} is not taking bookings or changes online at the moment.`,
-    );
-  }
-  return caller;
+export function checkPlan({ company, member, now }: Caller, contract: Contract) {
+  if (!company || !blockedByPlan(contract, company, now())) return;
+  throw new Refusal(
+    'TRIAL_EXPIRED',
+    member
+      ? 'The trial has ended, so Dormer is read-only. Subscribe to make changes.'
+      : `${company.name} is not taking bookings or changes online at the moment.`,
+  );
 }
 
 /** The same for an account before and after it joins a company. */

@@ -2,7 +2,7 @@ import { contracts, fileOutput, Refusal, type CallName, type Contract } from '@d
 import { json, Router, type Request, type RequestHandler } from 'express';
 import type { Context } from '../context';
 import type { Controller, FileReply } from '../controllers/controller';
-import { admit, subjectOf } from '../middleware/access.middleware';
+import { admit, checkPlan, subjectOf } from '../middleware/access.middleware';
 import { sendFile } from '../middleware/file.middleware';
 import { readInput } from '../middleware/input.middleware';
 import { limiter, type Limit } from '../middleware/limit.middleware';
@@ -36,8 +36,11 @@ function idempotencyKey(req: Request) {
 function serve(base: Context, contract: Contract, { controller }: Route): RequestHandler {
   return async (req, res) => {
     const ctx = await admit({ ...base, log: res.locals.log }, contract, req);
-    const input = readInput(contract, req);
-    const run = (within: Context) => controller(within as never, input as never, { req, res });
+    // The plan is checked behind the key, so that a success is still repeated after the trial.
+    const run = (within: Context) => {
+      checkPlan(within, contract);
+      return controller(within as never, readInput(contract, req) as never, { req, res });
+    };
     if (contract.output === fileOutput) return sendFile(req, res, (await run(ctx)) as FileReply);
 
     const reply = async (within: Context) => contract.output.parse(await run(within)) ?? null;
@@ -45,7 +48,7 @@ function serve(base: Context, contract: Contract, { controller }: Route): Reques
     const subject = subjectOf(ctx);
     const keyed = contract.notAtomic ? onceAfterwards : once;
     const data = await (key && subject
-      ? keyed(ctx, { subject, key, call: req.path }, reply)
+      ? keyed(ctx, { subject, key, call: req.path, keptDays: contract.replyKeptDays }, reply)
       : reply(ctx));
     res.set('Cache-Control', 'no-store').json({ success: true, data });
   };

@@ -5,12 +5,13 @@ import { takeTurn } from '../models/query';
 import { write } from './write';
 
 // Long enough for a phone that stayed offline through a holiday.
-const REPLY_KEPT_MINUTES = 60 * DAY_MINUTES;
+const USUAL_KEPT_DAYS = 60;
 
 interface KeyedCall {
   subject: string;
   key: string;
   call: string;
+  keptDays?: number;
 }
 
 async function findEarlier(ctx: Context, { subject, key, call }: KeyedCall) {
@@ -22,7 +23,7 @@ async function findEarlier(ctx: Context, { subject, key, call }: KeyedCall) {
 /** Runs a call once for a key. Its reply commits with its change, and a repeat gets that reply. */
 export function once<C extends Context>(
   ctx: C,
-  request: KeyedCall,
+  { keptDays = USUAL_KEPT_DAYS, ...request }: KeyedCall,
   run: (tx: C) => Promise<unknown>,
 ) {
   return write(ctx, async (tx) => {
@@ -31,7 +32,7 @@ export function once<C extends Context>(
     if (earlier) return earlier.reply;
 
     const reply = await run(tx);
-    const expiresAt = addMinutes(tx.now(), REPLY_KEPT_MINUTES);
+    const expiresAt = addMinutes(tx.now(), keptDays * DAY_MINUTES);
     await idempotencyModel.saveReply(tx, { ...request, expiresAt }, reply);
     return reply;
   });

@@ -32,6 +32,8 @@ export interface Contract {
   afterTrial?: true;
   /** It cannot be one transaction: it waits on something slow, or must count a failure. */
   notAtomic?: true;
+  /** For a reply that quotes short-lived data: how long an `Idempotency-Key` may keep it. */
+  replyKeptDays?: number;
   /** The body is raw bytes, not JSON. */
   rawBody?: true;
 }

@@ -19,6 +19,8 @@ export const importContracts = {
       /** A few of each column's values. */
       samples: z.array(z.array(z.string())),
     }),
+    notAtomic: true,
+    replyKeptDays: 1,
   },
   previewImport: {
     method: 'POST',
@@ -27,6 +29,8 @@ export const importContracts = {
     access: OWNERS,
     input: importChoices.extend({ id }),
     output: importPreview,
+    notAtomic: true,
+    replyKeptDays: 1,
   },
   commitImport: {
     method: 'POST',
@@ -36,6 +40,7 @@ export const importContracts = {
     input: importChoices.extend({ id }),
     output: importResult,
     topics: ['client', 'job'],
+    replyKeptDays: 1,
   },
   downloadRejectedRows: {
     method: 'GET',

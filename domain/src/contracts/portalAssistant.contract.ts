@@ -26,5 +26,6 @@ export const portalAssistantContracts = {
       proposal: bookingProposal.optional(),
     }),
     notAtomic: true,
+    replyKeptDays: 1,
   },
 } as const satisfies ContractTable;

@@ -62,6 +62,10 @@ export function testServer(
       });
     },
 
+    /** Does one piece of scheduled work, as when its time comes. */
+    runScheduled: (name: string) =>
+      workers.find((worker) => worker.cron && worker.name === name).run(server.ctx),
+
     /** Joins the realtime channel. `heard` fills as events arrive. */
     async listen(person: Actor) {
       const socket = new WebSocket(`${server.origin.replace('http', 'ws')}/api/v1/realtime`);
