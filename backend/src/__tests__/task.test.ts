@@ -1,6 +1,6 @@
 import { assignEdit, uploadFinal } from '../../../test/support/edits';
+import { addFinal, plainPhoto } from '../../../test/support/media';
 import type { Studio } from '../../../test/support/studio';
-import { reportMissedDeadlines } from '../services/editQueue.service';
 import { requestRevision } from '../services/task.service';
 import { eventually, refusalOf, testServer } from './support/server';
 
@@ -18,6 +18,11 @@ const complete = ({ id }, by = studio.editor) => by.call('completeTask', { id })
 const finish = (task) => uploadFinal(studio.editor, task).then(() => complete(task));
 const inbox = async (person) =>
   (await person.call('listNotifications')).items.map(({ title }) => title).reverse();
+
+async function pushedTo({ email }) {
+  await server.work();
+  return server.mail.to(email).map(({ subject }) => subject);
+}
 
 async function move({ jobId: id }, to) {
   const { updatedAt } = await studio.owner.call('getJob', { id });
@@ -43,6 +48,7 @@ describe('assigning', () => {
     expect((await studio.editor.call('listNotifications')).items).toMatchObject([
       { title: 'New edit for you', body: '1 Oak St, due Wed, Jun 2, 8:00 AM EDT' },
     ]);
+    expect(await pushedTo(studio.editor)).toEqual(['New edit for you']);
     await eventually(() =>
       expect(heard).toContainEqual({ type: 'task.updated', data: { taskId, jobId } }),
     );
@@ -104,6 +110,7 @@ describe('declining', () => {
     expect((await studio.owner.call('listNotifications')).items).toMatchObject([
       { title: 'Edie Tran declined an edit', body: '1 Oak St: Away' },
     ]);
+    expect(await pushedTo(studio.owner)).toEqual(['Edie Tran declined an edit']);
   });
 
   test('blocks edited until the task is given out again and done, or removed', async () => {
@@ -142,6 +149,44 @@ describe('completing', () => {
     expect(await codeOf(complete(task))).toBe('NO_FINALS');
   });
 
+  const brokenFinal = async ({ id, jobId }) =>
+    addFinal(studio.editor, jobId, 'cut.jpg', (await plainPhoto()).subarray(0, 100), id);
+
+  test('is undone when the last final then fails, and the editor and owner are told', async () => {
+    const [empty, sound] = [await assign(), await assign()];
+    for (const task of [empty, empty, sound]) await brokenFinal(task);
+    expect((await complete(empty)).state).toBe('done');
+    await finish(sound);
+    await server.work();
+
+    expect(await read(empty)).toMatchObject({ state: 'assigned', completedAt: null });
+    expect((await read(sound)).state).toBe('done');
+    expect((await inbox(studio.owner)).slice(2)).toEqual(['An edit is open again']);
+    expect(await pushedTo(studio.editor)).toContain('An edit is open again');
+    expect((await finish(empty)).state).toBe('done');
+  });
+
+  test('is undone into an unassigned task if its editor has left meanwhile', async () => {
+    const task = await assign();
+    await brokenFinal(task);
+    await complete(task);
+    await studio.owner.call('removeMember', { id: studio.editor.id });
+    expect(await pushedTo(studio.owner)).toEqual(['An edit is open again']);
+    expect(await read(task)).toMatchObject({ state: 'unassigned', editorId: null });
+  });
+
+  test('hands the finals over: the editor can then delete only one that failed', async () => {
+    const task = await assign();
+    const [sound, broken] = [await uploadFinal(studio.editor, task), await brokenFinal(task)];
+    await complete(task);
+    await server.work();
+    const remove = ({ id }, by) =>
+      codeOf(by.call('removeFinals', { id: task.jobId, fileIds: [id] }));
+    expect(await remove(sound, studio.editor)).toBe('NOT_ALLOWED');
+    expect(await remove(broken, studio.editor)).toBe('ACCEPTED');
+    expect(await remove(sound, studio.owner)).toBe('ACCEPTED');
+  });
+
   test('tells the owner and closes the task, and removing it keeps its finals', async () => {
     const task = await finish(await assign());
     expect(task).toMatchObject({ state: 'done', finalCount: 1, completedAt: server.ctx.now() });
@@ -175,7 +220,7 @@ describe('at its deadline', () => {
     await move(await assign(), 'cancelled');
     async function toldBy(time: string) {
       server.setTime(time);
-      await Promise.all([reportMissedDeadlines(server.ctx), reportMissedDeadlines(server.ctx)]);
+      await Promise.all([1, 2].map(() => server.runScheduled('report_missed_deadlines')));
       return inbox(studio.owner);
     }
 

@@ -34,7 +34,7 @@ export const extentOf = (tenant: Tenant, jobId: string) =>
 export const listTasks = ({ db, company }: Tenant, jobId: string) =>
   db
     .selectFrom('editTasks')
-    .select(['id', 'editorId'])
+    .select(['id', 'editorId', 'state'])
     .where('companyId', '=', company.id)
     .where('jobId', '=', jobId)
     .orderBy(sql`state = 'done'`)

@@ -93,7 +93,7 @@ export function removeFinals(ctx: MemberContext, { id: jobId, fileIds }: Parsed<
     if (!finals.every((final) => mayRemoveFinal(tx.member, final, tasks))) {
       throw new Refusal(
         'NOT_ALLOWED',
-        'You can delete only your own finals, until they are published.',
+        'You can delete only your own finals, until they are published or the edit is done.',
       );
     }
     await finalModel.remove(tx, idsOf(finals));

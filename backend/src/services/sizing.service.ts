@@ -7,6 +7,7 @@ import * as finalModel from '../models/final.model';
 import type { FinalChanges, FinalRow } from '../models/final.model';
 import { sizedObject } from './finalContent.service';
 import { discardFile, getFile, readFile, storeObject, withLocalCopy } from './storedFile.service';
+import { holdTask, reopenIfEmpty } from './taskReopening.service';
 import { announce, enqueue, write, type Work } from './write';
 
 const AFTER_MAIL = 10;
@@ -33,6 +34,14 @@ const record = (ctx: CompanyContext, final: FinalRow, changes: FinalChanges) =>
     else await discardFile(tx, final.fileKey);
   });
 
+const recordFailure = (ctx: CompanyContext, final: FinalRow, failure: string) =>
+  write(ctx, async (tx) => {
+    const { editTaskId } = final;
+    if (editTaskId) await holdTask(tx, editTaskId);
+    await record(tx, final, { status: 'failed', failure });
+    if (editTaskId) await reopenIfEmpty(tx, editTaskId);
+  });
+
 async function storeSizes(ctx: CompanyContext, final: FinalRow): Promise<FinalChanges> {
   // A picture that takes its worker down with it must not do so for ever.
   if (final.openTries > MAX_OPEN_TRIES) {
@@ -53,9 +62,7 @@ export async function sizeFinal(ctx: CompanyContext, id: string) {
   try {
     await record(ctx, final, await storeSizes(ctx, final));
   } catch (error) {
-    if (error instanceof Refusal) {
-      return record(ctx, final, { status: 'failed', failure: error.message });
-    }
+    if (error instanceof Refusal) return recordFailure(ctx, final, error.message);
     await finalModel.update(ctx, [id], { openTries: 0 });
     throw error;
   }

@@ -1,6 +1,7 @@
 import { Refusal } from '../api/refusal';
 import type { MediaFile, MediaKind } from '../schemas/media.schema';
 import type { Member } from '../schemas/member.schema';
+import type { EditTask } from '../schemas/task.schema';
 import { isOwner, worksTask } from './permissions';
 import { plural } from './words';
 
@@ -47,14 +48,17 @@ export const canBeCover = ({ kind, status }: Final) => kind === 'photo' && statu
 export const coverAmong = <F extends Final>(files: F[], chosenId?: string | null) =>
   files.find(({ id }) => id === chosenId) ?? files.find(canBeCover);
 
-/** An editor can take back a wrong upload, but not from the client. */
-export const mayRemoveFinal = (
+/** An editor can take back a wrong upload, but not from the client or from a finished edit. */
+export function mayRemoveFinal(
   actor: Pick<Member, 'id' | 'role'>,
-  { published, editTaskId }: Pick<MediaFile, 'published' | 'editTaskId'>,
-  tasks: { id: string; editorId: string | null }[],
-) =>
-  isOwner(actor) ||
-  (!published && tasks.some((task) => task.id === editTaskId && worksTask(actor, task)));
+  { published, status, editTaskId }: Pick<MediaFile, 'published' | 'status' | 'editTaskId'>,
+  tasks: Pick<EditTask, 'id' | 'editorId' | 'state'>[],
+) {
+  if (isOwner(actor)) return true;
+  const task = tasks.find(({ id }) => id === editTaskId);
+  if (published || !task || !worksTask(actor, task)) return false;
+  return task.state !== 'done' || status === 'failed';
+}
 
 /** The order after `moved` is put down on `target`: behind it going forward, ahead going back. */
 export function orderAfterMove(order: string[], moved: string[], target: string) {
