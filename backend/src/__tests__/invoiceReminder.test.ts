@@ -1,6 +1,8 @@
 import { draftInvoice, paidInvoice, sentInvoice } from '../../../test/support/invoices';
 import type { Studio } from '../../../test/support/studio';
 import { remindersCommand } from '../commands/reminders.command';
+import { asCompany } from '../services/caller.service';
+import { mailInvoice } from '../services/invoiceMail.service';
 import { sendInvoiceReminders } from '../services/invoiceReminder.service';
 import { testServer } from './support/server';
 
@@ -21,7 +23,7 @@ const runCommand = () => remindersCommand.run(server.ctx, []);
 
 async function runAt(at: string) {
   server.setTime(at);
-  return (await sendInvoiceReminders(server.ctx)).sent;
+  return (await server.runScheduled('send_invoice_reminders')).sent;
 }
 
 test('an invoice due yesterday is overdue, reminded once, and logged', async () => {
@@ -106,6 +108,22 @@ test('a bad address stops no other reminder, is reported once, and can be correc
 
   await studio.owner.call('updateClient', { id: studio.client.id, email: 'mara@example.com' });
   expect((await sendInvoiceReminders(server.ctx)).sent).toBe(10);
+});
+
+test('a refusal is held against the address that was tried, not one corrected meanwhile', async () => {
+  const [invoice] = await dueYesterday(1);
+  server.mail.refuse(studio.client.email);
+  async function send(mail) {
+    await studio.owner.call('updateClient', { id: studio.client.id, email: 'right@example.com' });
+    await server.ctx.mailer.send(mail);
+  }
+  await mailInvoice(
+    await asCompany({ ...server.ctx, mailer: { send } }, studio.company.id),
+    invoice.id,
+  );
+
+  expect((await read(invoice)).refusedEmail).toBe(studio.client.email);
+  expect((await sendInvoiceReminders(server.ctx)).sent).toBe(1);
 });
 
 test('drafts, void and paid invoices get none, even if paid after the run has listed them', async () => {

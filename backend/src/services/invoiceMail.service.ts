@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { DAY_MINUTES, invoiceTitle, isAddressRefused, type Invoice } from '@dormer/domain';
+import { DAY_MINUTES, invoiceTitle, type Invoice } from '@dormer/domain';
 import { isUndeliverable } from '../adapters/mail.adapter';
 import type { CompanyContext } from '../context';
 import { drawInvoice } from '../documents/invoicePdf';
@@ -34,12 +34,14 @@ export async function invoiceFile(ctx: CompanyContext, invoice: Invoice) {
   };
 }
 
-/** Tells the owners, once for each address, that the mail server will not take it. */
-export function noteRefusedAddress(ctx: CompanyContext, id: string) {
+/**
+ * Tells the owners, once for each address, that the mail server will not take it. Give it the
+ * invoice as it was mailed, since the address may have been corrected meanwhile.
+ */
+export function noteRefusedAddress(ctx: CompanyContext, { id, clientEmail }: Invoice) {
   return write(ctx, async (tx) => {
-    const invoice = await lockInvoice(tx, id);
-    if (isAddressRefused(invoice)) return;
-    const { number, billedTo, clientEmail } = invoice;
+    const { number, billedTo, refusedEmail } = await lockInvoice(tx, id);
+    if (refusedEmail === clientEmail) return;
     await saveInvoice(tx, id, { refusedEmail: clientEmail });
     await notify(tx, 'owners', {
       kind: 'invoice',
@@ -58,7 +60,7 @@ export async function mailInvoice(ctx: CompanyContext, id: string) {
   try {
     await ctx.mailer.send(clientLetter(ctx, { ...invoiceLetter(ctx, invoice), attachments }));
   } catch (error) {
-    if (isUndeliverable(error)) return noteRefusedAddress(ctx, id);
+    if (isUndeliverable(error)) return noteRefusedAddress(ctx, invoice);
     throw error;
   }
   await write(ctx, (tx) => saveInvoice(tx, id, { mailedAt: tx.now(), refusedEmail: null }));

@@ -5,6 +5,7 @@ import {
   isReminderHour,
   reminderDue,
   timeOf,
+  type Invoice,
 } from '@dormer/domain';
 import { isMailServerAway, isUndeliverable } from '../adapters/mail.adapter';
 import type { CompanyContext, Context } from '../context';
@@ -45,6 +46,7 @@ async function* invoicesToRemind(ctx: Context, byOperator: boolean) {
  * wholly before or after. If the mail is not accepted, the count rolls back.
  */
 function remind(ctx: CompanyContext, id: string): Promise<'sent' | 'refused' | undefined> {
+  let mailed: Invoice | undefined;
   return write(ctx, async (tx) => {
     const invoice = await lockInvoice(tx, id);
     const due = reminderDue(invoice, companyToday(tx));
@@ -62,11 +64,12 @@ function remind(ctx: CompanyContext, id: string): Promise<'sent' | 'refused' | u
       nextReminderOn: due.nextReminderOn,
       refusedEmail: null,
     });
+    mailed = invoice;
     await tx.mailer.send(clientLetter(tx, reminderLetter(tx, invoice)));
     return 'sent' as const;
   }).catch(async (error: unknown) => {
-    if (!isUndeliverable(error)) throw error;
-    await noteRefusedAddress(ctx, id);
+    if (!mailed || !isUndeliverable(error)) throw error;
+    await noteRefusedAddress(ctx, mailed);
     return 'refused' as const;
   });
 }
