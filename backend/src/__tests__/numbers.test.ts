@@ -42,6 +42,20 @@ test('the company’s day of payment decides the year, and a goal lasts one year
   expect(await studio.owner.call('getGoal')).toMatchObject({ goal: null, paid: 0, monthsLeft: 12 });
 });
 
+test.each([{}, { revenueGoalYear: null }])(
+  'a goal set with %j is for this year alone',
+  async (year) => {
+    const goalOn = async (at: string) => {
+      server.setTime(at);
+      return (await studio.owner.call('getGoal')).goal;
+    };
+    server.setTime('2028-12-31T23:00:00-05:00');
+    await studio.owner.call('updateCompany', { ...year, revenueGoalAmount: 500 });
+    expect(await goalOn('2028-12-31T23:59:00-05:00')).toBe(500);
+    expect(await goalOn('2029-01-01T00:00:00-05:00')).toBeNull();
+  },
+);
+
 test('the briefing’s money is yesterday’s payments, what is overdue and the goal', async () => {
   await paidInvoice(studio, costing(500), '2027-05-31');
   await paidInvoice(studio, costing(70), '2027-05-30');

@@ -1,9 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { Refusal, trialEndFor, type Parsed } from '@dormer/domain';
+import { Refusal, trialEndFor, yearOf, type Parsed } from '@dormer/domain';
 import { isTimeZone } from '@dormer/domain/zones';
 import type { AccountContext, MemberContext } from '../context';
 import * as companyModel from '../models/company.model';
 import type { Tenant } from '../models/query';
+import { companyToday } from '../utils/companyDays';
 import { changeCurrency } from './currency.service';
 import { holdSchedule } from './job.service';
 import { prepareLogo } from './logo.service';
@@ -52,6 +53,14 @@ export function createCompany(ctx: AccountContext, draft: Parsed<'createCompany'
   });
 }
 
+/** A goal that comes without a year, or loses it, is for the current one. */
+function goalYearAfter(ctx: MemberContext, changes: Parsed<'updateCompany'>) {
+  const { revenueGoalYear: year, revenueGoalAmount: amount } = changes;
+  const isCleared = amount === null;
+  const isUntouched = amount === undefined && year === undefined;
+  return isCleared || isUntouched ? year : (year ?? yearOf(companyToday(ctx)));
+}
+
 export function updateCompany(ctx: MemberContext, changes: Parsed<'updateCompany'>) {
   const { timeZone, currency, portalSlug, logoKey } = changes;
   if (timeZone) checkTimeZone(timeZone);
@@ -64,7 +73,10 @@ export function updateCompany(ctx: MemberContext, changes: Parsed<'updateCompany
     if (portalSlug) await takeSlug(tx, portalSlug);
     if (logoKey) await prepareLogo(tx, logoKey);
 
-    const company = await companyModel.update(tx, changes);
+    const company = await companyModel.update(tx, {
+      ...changes,
+      revenueGoalYear: goalYearAfter(tx, changes),
+    });
     if (before.logoKey && before.logoKey !== company.logoKey) await discardFile(tx, before.logoKey);
     await announce(tx, 'company.updated', {});
     return company;

@@ -11,7 +11,7 @@ export const newYearsDay = (year: number) => `${year}-01-01`;
 export const goalFor = (
   { revenueGoalYear, revenueGoalAmount }: Pick<Company, 'revenueGoalYear' | 'revenueGoalAmount'>,
   year: number,
-) => ((revenueGoalYear ?? year) === year ? (revenueGoalAmount ?? null) : null);
+) => (revenueGoalYear === year ? (revenueGoalAmount ?? null) : null);
 
 /** The month of `today` counts as one of those left. */
 export const monthsLeftOn = (today: string) => 13 - Number(today.slice(5, 7));
