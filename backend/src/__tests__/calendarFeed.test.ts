@@ -75,6 +75,14 @@ test('a feed keeps its address until it is revoked, and that address never works
   expect((await read(url)).status).toBe(404);
 });
 
+test('a feed does not come back with its member’s role', async () => {
+  const { owner, photographer } = studio;
+  const url = await feedOf(photographer);
+  for (const role of ['editor', 'photographer'])
+    await owner.call('updateMember', { id: photographer.id, role });
+  expect((await read(url)).status).toBe(404);
+});
+
 test.each([
   ['removeMember', {}],
   ['updateMember', { role: 'editor' }],

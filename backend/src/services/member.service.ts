@@ -8,6 +8,7 @@ import {
   type Role,
 } from '@dormer/domain';
 import type { CompanyContext, MemberContext } from '../context';
+import * as feedModel from '../models/calendarFeed.model';
 import * as idempotencyModel from '../models/idempotency.model';
 import * as inviteModel from '../models/invite.model';
 import * as memberModel from '../models/member.model';
@@ -41,7 +42,10 @@ async function changeAccess(tx: CompanyContext, id: string, role: Role | null) {
     throw new Refusal('LAST_OWNER', 'A company needs an owner. Make someone else an owner first.');
   }
   if (isOwner(before)) await endOwnership(tx, id);
-  if (!role || !canShoot({ role })) await releaseShoots(tx, id);
+  if (!role || !canShoot({ role })) {
+    await releaseShoots(tx, id);
+    await feedModel.remove(tx, id);
+  }
   if (!role || !canEdit({ role })) await releaseTasks(tx, id);
   await memberModel.update(
     tx,
