@@ -1,6 +1,8 @@
 import { addMinutes, instantAt } from '@dormer/domain';
 import fc from 'fast-check';
 import { awkwardDay } from '../../../test/support/clockChanges';
+import { asCompany } from '../services/caller.service';
+import { findOpenDays } from '../services/slot.service';
 import { at, DAY, jobsOf, orderOf, slotsOf, soloStudio } from './support/booking';
 import { eventually, refusalOf, testServer } from './support/server';
 
@@ -204,4 +206,17 @@ test('every offered slot can be booked and nothing else can, across zones and cl
     }
   };
   await fc.assert(fc.asyncProperty(awkwardDay, plan, holds), { numRuns: 8 });
+});
+
+test('a calendar asks the routing server once for many days, and not at all for past ones', async () => {
+  const { company, book } = await server.studio();
+  const minutesBetween = jest.fn(async () => []);
+  const ctx = await asCompany({ ...server.ctx, router: { minutesBetween } }, company.id);
+  for (const [index, day] of ['2027-05-10', '2027-06-10', '2027-06-11', '2027-06-12'].entries())
+    await book({ startAt: at('10:00', day), lat: 40 + index / 100, lng: -74 });
+  const wanted = { lines: [], durationMin: 60, lat: 40.1, lng: -74 };
+
+  expect(await findOpenDays(ctx, wanted, '2027-05-01', 28)).toEqual([]);
+  expect(await findOpenDays(ctx, wanted, '2027-06-02', 28)).toHaveLength(28);
+  expect(minutesBetween.mock.calls.map(([points]) => points.length)).toEqual([4]);
 });

@@ -8,6 +8,7 @@ import {
   quote,
   Refusal,
   showWhen,
+  sum,
   type BookingDraft,
   type WantedShoot,
 } from '@dormer/domain';
@@ -17,6 +18,9 @@ import { periodOf } from '../utils/companyDays';
 import { bookableCrew } from './bookingCrew.service';
 import { driveTimes } from './drive.service';
 import { listServices } from './service.service';
+
+// OSRM takes 100 points in a table by default, and the crew's homes are among them.
+const JOBS_PER_RUN = 50;
 
 /** With an `id`, it is a job that is being moved, and is not in its own way. */
 type Wanted = WantedShoot & { id?: string };
@@ -30,27 +34,43 @@ export async function quoteShoot(
   return { ...quote(services, sqft), address, lat: null, lng: null };
 }
 
+/** Days in runs that can share a call to the routing server. A day is never split. */
+function inRuns<Day extends { jobs: unknown[] }>(days: Day[]) {
+  const runs: Day[][] = [];
+  for (const day of days) {
+    const run = runs.at(-1);
+    if (run && sum([...run, day].map(({ jobs }) => jobs.length)) <= JOBS_PER_RUN) run.push(day);
+    else runs.push([day]);
+  }
+  return runs;
+}
+
 async function slotsByDay(ctx: CompanyContext, wanted: Wanted, firstDay: string, count: number) {
   const { company } = ctx;
-  if (planAt(company, ctx.now()) === 'expired') return [];
+  const now = ctx.now();
+  if (planAt(company, now) === 'expired') return [];
   const lastDay = addDays(firstDay, count - 1);
   const crew = await bookableCrew(ctx, firstDay, lastDay);
   const busy = await bookingModel.listBusy(ctx, periodOf(ctx, firstDay, lastDay));
 
-  const days = Array.from({ length: count }, (_, index) => addDays(firstDay, index));
-  return Promise.all(
-    days.map(async (day) => {
+  const days = Array.from({ length: count }, (_, index) => addDays(firstDay, index)).flatMap(
+    (day) => {
       const { from, to } = periodOf(ctx, day);
       const jobs = busy.filter(
         (job) => job.id !== wanted.id && job.startAt < to && job.endAt > from,
       );
-      const driveTime = await driveTimes(ctx, [wanted, ...crew.map(homeStopOf), ...jobs]);
-      return {
-        day,
-        slots: openSlots({ day, now: ctx.now(), company, wanted, crew, jobs, driveTime }),
-      };
-    }),
+      return to > now ? { day, jobs } : [];
+    },
   );
+  const slotsOfRuns = inRuns(days).map(async (run) => {
+    const stops = [wanted, ...crew.map(homeStopOf), ...run.flatMap(({ jobs }) => jobs)];
+    const driveTime = await driveTimes(ctx, stops);
+    return run.map(({ day, jobs }) => ({
+      day,
+      slots: openSlots({ day, now, company, wanted, crew, jobs, driveTime }),
+    }));
+  });
+  return (await Promise.all(slotsOfRuns)).flat();
 }
 
 /** Of `count` days, those that have room, each with its start times. */
