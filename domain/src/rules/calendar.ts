@@ -19,6 +19,11 @@ export function fromWallClock(wallClock: number, zone: string) {
   return wallClock - (before !== after && !fits(before) && fits(after) ? after : before);
 }
 
+/** Whether `name` is what a zone is called only in the other half of the year: "EST" in July. */
+export const isOutOfSeason = (name: string, at: number, zone: string) =>
+  zoneAbbreviation(at, zone) !== name &&
+  [91, 182, 273].some((days) => zoneAbbreviation(at + days * DAY_MS, zone) === name);
+
 export const dayOf = (at: string, zone: string) => wallClockAt(at, zone).slice(0, 10);
 
 /** The wall clock, as HH:mm. */

@@ -6,12 +6,12 @@ import {
 } from '../../schemas/import.schema';
 import { jobDraft } from '../../schemas/job.schema';
 import { text } from '../../schemas/common.schema';
-import { dayOf, fromWallClock } from '../calendar';
+import { dayOf, fromWallClock, isOutOfSeason } from '../calendar';
 import { CURRENCIES } from '../money';
 import { amountReader } from './amounts';
 import { readSheetDate } from './dates';
 import { fieldText, invalidField, type RowFault, type RowFields } from './fields';
-import { splitOffTime } from './times';
+import { splitOffTime, type SheetTime } from './times';
 
 export const IMPORTED_ORDER_MINUTES = 60;
 
@@ -45,6 +45,14 @@ export function orderReader(
   const readAmount = amountReader(currency, decimalMark);
   const today = Date.parse(dayOf(now, timeZone));
 
+  function instantOf(wallClock: number, time?: SheetTime) {
+    if (time?.offset === undefined) return fromWallClock(wallClock, timeZone);
+    const asWritten = wallClock - time.offset * MINUTE_MS;
+    // People write "EST" all year, and mean their own clocks.
+    const isLoose = time.zoneName && isOutOfSeason(time.zoneName, asWritten, timeZone);
+    return isLoose ? fromWallClock(wallClock, timeZone) : asWritten;
+  }
+
   function readStart(dateCell: string, timeCell: string) {
     const date = readSheetDate(dateCell, dateOrder);
     if (!date) return invalidField('date', dateCell, 'is not a day in the calendar');
@@ -54,11 +62,7 @@ export function orderReader(
     // Spreadsheets write midnight for a date that has no time.
     const isTimed = time && (time.minutes > 0 || time.offset !== undefined);
     const wallClock = date.midnight + (isTimed ? time.minutes : NOON) * MINUTE_MS;
-    const startAt = new Date(
-      time?.offset === undefined
-        ? fromWallClock(wallClock, timeZone)
-        : wallClock - time.offset * MINUTE_MS,
-    ).toISOString();
+    const startAt = new Date(instantOf(wallClock, time)).toISOString();
     return { startAt, historical: isTimed ? startAt < now : date.midnight < today };
   }
 

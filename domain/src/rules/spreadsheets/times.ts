@@ -3,6 +3,8 @@ export interface SheetTime {
   minutes: number;
   /** Minutes ahead of UTC, if the cell names a zone. */
   offset?: number;
+  /** "EST", if the offset comes from such a name. */
+  zoneName?: string;
 }
 
 // prettier-ignore
@@ -44,8 +46,11 @@ export function splitOffTime(cell: string): { rest: string; time?: SheetTime } {
   const parts: Parts = match?.groups ?? {};
   const [hour, minute] = [hourOf(parts), Number(parts.minute ?? 0)];
   if (!match || hour > 23 || minute > 59) return { rest: cell };
+  const offset = offsetOf(parts);
+  // Programs write "GMT" for UTC, wherever they are.
+  const zoneName = offset && !parts.sign ? parts.zone?.toUpperCase() : undefined;
   return {
     rest: cell.slice(0, match.index),
-    time: { minutes: hour * 60 + minute, offset: offsetOf(parts) },
+    time: { minutes: hour * 60 + minute, offset, zoneName },
   };
 }

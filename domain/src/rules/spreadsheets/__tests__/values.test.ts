@@ -174,3 +174,13 @@ test.each([
 ])('a past order with the status %s is %s', (status, stage) => {
   expect(orderWith({ status: [status] }).stage).toBe(stage);
 });
+
+test.each([
+  ['6/15/2027 2:00 PM EST', '2027-06-15T18:00'],
+  ['1/15/2027 2:00 PM EDT', '2027-01-15T19:00'],
+  ['6/15/2027 2:00 PM CDT', '2027-06-15T19:00'],
+  ['6/15/2027 14:00:00-05:00', '2027-06-15T19:00'],
+  ['11/7/2027 1:30 AM EST', '2027-11-07T06:30'],
+])('for a company in New York, %s is %s in UTC', (date, utc) => {
+  expect(orderWith({ date: [date] }).startAt).toBe(`${utc}:00.000Z`);
+});
