@@ -22,6 +22,7 @@ describe('a mailed code', () => {
     expect(await whoIs(accessToken)).toMatchObject({
       account: { email, name: 'Mara Quinn' },
       member: null,
+      hasAssistant: false,
     });
     expect(await refusalOf(signIn({ email, code }))).toMatchObject({ code: 'NOT_SIGNED_IN' });
   });

@@ -120,3 +120,8 @@ test('a photographer cannot write, change or delete the scripts of another’s j
     expect([name, (await other.send(name, input)).status]).toEqual([name, 403]);
   }
 });
+
+test('the app is told that this server has a model', async () => {
+  const { owner } = await server.studio();
+  expect((await owner.call('getMe')).hasAssistant).toBe(true);
+});

@@ -34,6 +34,7 @@ export const me: Controller<'getMe'> = async (ctx) => {
   const joined = await asMember(ctx, ctx.account.id);
   return {
     account: ctx.account,
+    hasAssistant: ctx.assistant !== undefined,
     ...(joined ? showMembership(joined) : { member: null, company: null }),
   };
 };

@@ -47,7 +47,13 @@ export const authContracts = {
     summary: 'The caller’s account and, once they have joined one, their company',
     access: 'account',
     input: noInput,
-    output: z.object({ account, member: member.nullable(), company: company.nullable() }),
+    output: z.object({
+      account,
+      member: member.nullable(),
+      company: company.nullable(),
+      /** Whether this server has a model to write reel scripts with. */
+      hasAssistant: z.boolean().optional(),
+    }),
     topics: ['company', 'member'],
   },
   deleteAccount: {
