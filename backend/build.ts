@@ -7,6 +7,8 @@ await build({
   entryPoints: ['src/server.ts', 'src/ops.ts', 'src/workbookReader.js'],
   outdir: 'dist',
   bundle: true,
+  // Without it, the packages behind an `import()` of our own code would load at start-up.
+  splitting: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',
