@@ -11,6 +11,7 @@ const namesWhere = (test: (contract: Contract) => boolean) =>
   table.filter(([, contract]) => test(contract)).map(([name]) => name);
 const idsIn = (value: unknown) => JSON.stringify(value).match(/[\da-f]{8}-[\da-f-]{27}/g) ?? [];
 const outcome = ({ status, body }) => (status < 300 ? 'done' : body.error?.code);
+const WRONG_ROLE = 'Your role does not allow that. Ask an owner.';
 
 let studio: Studio;
 let rival: Studio;
@@ -52,7 +53,8 @@ test.each(namesWhere(({ access }) => Array.isArray(access)))(
       'NOT_ALLOWED',
     );
     for (const role of TEAM.filter((each) => !access.includes(each))) {
-      expect([role, outcome(await studio[role].send(name, input))]).toEqual([role, 'NOT_ALLOWED']);
+      const { error } = (await studio[role].send(name, input)).body;
+      expect([role, error]).toEqual([role, { code: 'NOT_ALLOWED', message: WRONG_ROLE }]);
     }
 
     const asRival = await rival.owner.send(name, input);
@@ -60,8 +62,12 @@ test.each(namesWhere(({ access }) => Array.isArray(access)))(
     expect(idsIn(asRival.body)).not.toContain(studio.company.id);
 
     expect(outcome(await studio.owner.send(name, input))).toMatch(/^(done|ASSISTANT_UNAVAILABLE)$/);
-    for (const role of access)
-      expect([401, 500]).not.toContain((await studio[role].send(name, input)).status);
+    for (const role of access) {
+      const { status, text } = await studio[role].send(name, input);
+      expect([401, 500]).not.toContain(status);
+      // The sample may name a record that is not theirs, which is refused in other words.
+      expect(text).not.toContain(WRONG_ROLE);
+    }
   },
 );
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { OWNERS, TEAM, type ContractTable } from '../api/contract';
+import { OWNERS, type ContractTable } from '../api/contract';
 import { client, clientDetail, clientDraft } from '../schemas/client.schema';
 import { byId, id, pageOf, paging, text } from '../schemas/common.schema';
 
@@ -8,7 +8,7 @@ export const clientContracts = {
     method: 'GET',
     path: '/clients',
     summary: 'Clients by name, optionally searched',
-    access: TEAM,
+    access: OWNERS,
     input: z.object({ q: text(200).optional(), ...paging }),
     output: pageOf(client),
     topics: ['client'],
