@@ -123,6 +123,14 @@ describe('the team', () => {
     expect((await refusalOf(second.call('acceptInvite', unused))).code).toBe('NOT_FOUND');
   });
 
+  test('a revoked invite lets nobody in', async () => {
+    const { owner } = await server.studio();
+    const { id, code } = await owner.call('createInvite', { role: 'editor' });
+    await owner.call('revokeInvite', { id });
+    const joining = (await newAccount(server, 'Lee')).call('acceptInvite', { code });
+    expect((await refusalOf(joining)).code).toBe('NOT_FOUND');
+  });
+
   test('two owners who step down at once leave one', async () => {
     const { owner, editor, hire } = await server.studio();
     const partner = await hire('owner', 'Pat');

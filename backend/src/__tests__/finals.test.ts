@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 import { MAX_FINALS } from '@dormer/domain';
 import { sql } from 'kysely';
 import sharp from 'sharp';
+import { publishedJob } from '../../../test/support/delivery';
+import { sentInvoice } from '../../../test/support/invoices';
 import { addFinal, addSource, plainPhoto, videoOfBytes } from '../../../test/support/media';
 import type { Studio } from '../../../test/support/studio';
 import { getGallery } from '../services/jobGallery.service';
@@ -199,4 +201,16 @@ test('only an owner or the job’s photographer adds or deletes its sources', as
   await server.work();
   expect((await other.call('listSources', { id })).items).toEqual([]);
   expect(await objectsOf(server, studio.company.id, source.fileKey)).toEqual([]);
+});
+
+test('tour links are held with the downloads', async () => {
+  const { id } = await publishedJob(studio, server.work, undefined, { holdDownloads: true });
+  const tourLinks = [{ label: '3D tour', url: 'https://example.com/show/a1' }];
+  await studio.owner.call('arrangeGallery', { id, tourLinks });
+  const invoice = await sentInvoice(studio, { id });
+  const shown = async () => (await studio.client.call('getPortalJob', { id })).tourLinks;
+
+  expect(await shown()).toEqual([]);
+  await studio.owner.call('markInvoicePaid', { id: invoice.id });
+  expect(await shown()).toEqual(tourLinks);
 });

@@ -156,7 +156,7 @@ describe('realtime', () => {
   test('an event for the owners, or for one member, reaches nobody else', async () => {
     const people = [studio.owner, studio.photographer, studio.editor];
     const sockets = await Promise.all(people.map(server.listen));
-    await sentInvoice(studio);
+    await draftInvoice(studio);
     await studio.owner.call('createInvite', { role: 'editor' });
     await studio.owner.call('updateCompany', { brandVoice: 'Warm' });
 
