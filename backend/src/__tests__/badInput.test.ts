@@ -31,21 +31,19 @@ const withValueAt = (whole, [key, ...rest]: string[], value: unknown) =>
   });
 
 /** Changes whenever any row is written, but for the counters of tries. */
-async function fingerprint(tables: string[]) {
-  const parts = tables.map(
-    (table) => sql`(SELECT sum(xmin::text::bigint) FROM ${sql.table(table)})`,
-  );
-  return (await sql`SELECT concat_ws(' ', ${sql.join(parts)}) AS print`.execute(server.ctx.db))
-    .rows[0].print;
-}
+const fingerprint = async () =>
+  (await sql`SELECT fingerprint()`.execute(server.ctx.db)).rows[0].fingerprint;
 
-let tables: string[];
+// It reads every table after every call, so its plan is kept, and the tables are kept small.
 beforeAll(async () => {
-  const all = await server.ctx.db.introspection.getTables();
-  tables = all
+  const { db } = server.ctx;
+  const parts = (await db.introspection.getTables())
     .filter(({ schema, name }) => schema === 'public' && !/rate_windows|sign_in_codes/.test(name))
-    .map(({ name }) => name);
+    .map(({ name }) => sql`(SELECT sum(xmin::text::bigint) FROM ${sql.table(name)})`);
+  await sql`CREATE FUNCTION fingerprint() RETURNS text LANGUAGE plpgsql
+    AS $$ BEGIN RETURN concat_ws(' ', ${sql.join(parts)}); END $$`.execute(db);
 });
+afterEach(() => sql`DELETE FROM companies; DELETE FROM accounts`.execute(server.ctx.db));
 
 async function callerOf(name: CallName, studio: Studio) {
   const { access } = contracts[name];
@@ -57,21 +55,27 @@ async function callerOf(name: CallName, studio: Studio) {
   );
 }
 
+async function freshSample(name: CallName) {
+  const studio = await server.studio();
+  const isLink = contracts[name].access === 'link';
+  return {
+    caller: await callerOf(name, studio),
+    valid: isLink ? { id: studio.company.id } : await samples[name](studio, server),
+    before: await fingerprint(),
+  };
+}
+
 test.each(Object.keys(contracts).map((name, index) => [name as CallName, index]))(
   '%s meets odd values with no fault and no partial write',
   async (name, index) => {
-    const { method, path, input: schema, access } = contracts[name];
-    const studio = await server.studio();
-    const caller = await callerOf(name, studio);
+    const { method, path, input: schema } = contracts[name];
     const inPath = pathParameters(path);
-    const valid =
-      access === 'link' ? { id: studio.company.id } : await samples[name](studio, server);
+    let sample = await freshSample(name);
     const places = [
       ...Object.keys(schema.shape).map((key) => [key]),
-      ...placesIn(valid).filter((place) => place.length > 1),
+      ...placesIn(sample.valid).filter((place) => place.length > 1),
     ];
 
-    let before = await fingerprint(tables);
     for (const [at, place] of places.entries()) {
       const odd = method === 'GET' || inPath.includes(place[0]) ? ODD_TEXT : ODD_VALUES;
       const count = Math.min(TRIES_PER_FIELD, odd.length);
@@ -80,10 +84,11 @@ test.each(Object.keys(contracts).map((name, index) => [name as CallName, index])
         fc.shuffledSubarray(odd, { minLength: count, maxLength: count }),
         { seed, numRuns: 1 },
       )[0]) {
+        const { caller, valid, before } = (sample ??= await freshSample(name));
         const { status } = await caller
           .send(name, withValueAt(valid, place, value))
           .timeout(30_000);
-        const after = await fingerprint(tables);
+        const after = await fingerprint();
         const outcome = {
           place,
           value,
@@ -91,7 +96,8 @@ test.each(Object.keys(contracts).map((name, index) => [name as CallName, index])
           isPartial: status >= 400 && status < 500 && after !== before,
         };
         expect(outcome).toEqual({ place, value, isFault: false, isPartial: false });
-        before = after;
+        // A write spends its sample: the next value would be refused before it reached the code.
+        if (after !== before) sample = undefined;
       }
     }
   },

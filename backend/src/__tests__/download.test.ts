@@ -5,6 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
+import archiveCrc32 from 'buffer-crc32';
 import contentDisposition from 'content-disposition';
 import fc from 'fast-check';
 import yauzl from 'yauzl';
@@ -18,6 +19,7 @@ const server = testServer();
 
 let studio: Studio;
 beforeAll(async () => void (studio = await server.studio()));
+afterEach(() => jest.restoreAllMocks());
 
 const archiveUrl = async (id: string) =>
   (await studio.owner.call('getJobGallery', { id })).archiveUrl;
@@ -143,7 +145,20 @@ test('an archive whose file is missing or short breaks off, and never looks whol
   }
 });
 
+test('an entry that arrives in pieces has the checksum of the whole', async () => {
+  const pieces = [randomBytes(1_000_000), randomBytes(7)];
+  const entry = { name: 'a', bytes: 1_000_007, open: async () => Readable.from(pieces) };
+  const archive = await buffer(archiveReply(server.ctx, 'All', [entry]).open());
+  const [stored] = await entriesOf(
+    await promisify(yauzl.fromBuffer)(archive, { lazyEntries: true }),
+  );
+  expect(stored.crc32).toBe(crc32(Buffer.concat(pieces)));
+});
+
 test('nine videos of 480,000,000 bytes make a valid ZIP64 archive', async () => {
+  // The archive's own checksum is JavaScript, and takes half a minute over this much. The test
+  // above shows that it agrees with Node's.
+  jest.spyOn(archiveCrc32, 'unsigned').mockImplementation(crc32);
   const blocks = Array.from({ length: 9 }, () => randomBytes(1_000_000));
   const videos = blocks.map((block) => Array<Buffer>(480).fill(block));
   const reply = archiveReply(

@@ -21,6 +21,13 @@ const START = '2027-06-01T12:00:00.000Z';
 /** For a file that reads no mail, since each one takes a mail server a tenth of a second. */
 export const WITHOUT_MAIL = { mailer: { send: async () => {} } };
 
+/** A database that is about to be dropped need not wait for the disk on each commit. */
+function unflushed(databaseUrl: string) {
+  const url = new URL(databaseUrl);
+  url.searchParams.set('options', '--synchronous_commit=off');
+  return url.href;
+}
+
 export type TestServer = ReturnType<typeof testServer>;
 
 /**
@@ -81,7 +88,10 @@ export function testServer(
 
   beforeAll(async () => {
     const around = await createSurroundings();
-    const settings = readSettings(around.env);
+    const settings = readSettings({
+      ...around.env,
+      DATABASE_URL: unflushed(around.env.DATABASE_URL),
+    });
     const ctx = openContext(settings, {
       ...productionAdapters(settings),
       clock: () => time,
