@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { invoiceTitle, isAddressRefused, type Invoice } from '@dormer/domain';
+import { DAY_MINUTES, invoiceTitle, type Invoice } from '@dormer/domain';
 import { isUndeliverable } from '../adapters/mail.adapter';
 import type { CompanyContext } from '../context';
 import { drawInvoice } from '../documents/invoicePdf';
@@ -8,12 +8,22 @@ import { clientLetter } from '../mails/letter';
 import { getInvoice, lockInvoice, saveInvoice } from './invoice.service';
 import { openLogo } from './logo.service';
 import { notify } from './notify.service';
+import { checkRate, type Rate } from './rateLimit.service';
 import { enqueue, write, type Work } from './write';
 
 export const mailInvoiceWork: Work<{ companyId: string; id: string }> = { name: 'mail_invoice' };
 
-export const queueInvoiceMail = (tx: CompanyContext, id: string) =>
-  enqueue(tx, mailInvoiceWork, { companyId: tx.company.id, id }, { key: `mail_invoice ${id}` });
+const INVOICE_MAIL: Rate = { name: 'invoice mail', max: 5000, minutes: DAY_MINUTES };
+
+export async function queueInvoiceMail(tx: CompanyContext, id: string) {
+  await checkRate(tx, INVOICE_MAIL, tx.company.id);
+  await enqueue(
+    tx,
+    mailInvoiceWork,
+    { companyId: tx.company.id, id },
+    { key: `mail_invoice ${id}` },
+  );
+}
 
 export async function invoiceFile(ctx: CompanyContext, invoice: Invoice) {
   const logo = ctx.company.logoKey ? await buffer(await openLogo(ctx)) : undefined;
@@ -24,12 +34,14 @@ export async function invoiceFile(ctx: CompanyContext, invoice: Invoice) {
   };
 }
 
-/** Tells the owners, once for each address, that the mail server will not take it. */
-export function noteRefusedAddress(ctx: CompanyContext, id: string) {
+/**
+ * Tells the owners, once for each address, that the mail server will not take it. Give it the
+ * invoice as it was mailed, since the address may have been corrected meanwhile.
+ */
+export function noteRefusedAddress(ctx: CompanyContext, { id, clientEmail }: Invoice) {
   return write(ctx, async (tx) => {
-    const invoice = await lockInvoice(tx, id);
-    if (isAddressRefused(invoice)) return;
-    const { number, billedTo, clientEmail } = invoice;
+    const { number, billedTo, refusedEmail } = await lockInvoice(tx, id);
+    if (refusedEmail === clientEmail) return;
     await saveInvoice(tx, id, { refusedEmail: clientEmail });
     await notify(tx, 'owners', {
       kind: 'invoice',
@@ -48,7 +60,7 @@ export async function mailInvoice(ctx: CompanyContext, id: string) {
   try {
     await ctx.mailer.send(clientLetter(ctx, { ...invoiceLetter(ctx, invoice), attachments }));
   } catch (error) {
-    if (isUndeliverable(error)) return noteRefusedAddress(ctx, id);
+    if (isUndeliverable(error)) return noteRefusedAddress(ctx, invoice);
     throw error;
   }
   await write(ctx, (tx) => saveInvoice(tx, id, { mailedAt: tx.now(), refusedEmail: null }));

@@ -5,8 +5,9 @@ import {
   isReminderHour,
   reminderDue,
   timeOf,
+  type Invoice,
 } from '@dormer/domain';
-import { isUndeliverable } from '../adapters/mail.adapter';
+import { isMailServerAway, isUndeliverable } from '../adapters/mail.adapter';
 import type { CompanyContext, Context } from '../context';
 import { reminderLetter } from '../mails/invoice.mail';
 import { clientLetter } from '../mails/letter';
@@ -22,9 +23,6 @@ const PAGE_SIZE = 500;
 const SENDERS = 4;
 /** After this many in a row, a run does not wait out a time-out for every other invoice. */
 const MAX_UNANSWERED = 8;
-
-// Nodemailer names the step at which it failed.
-const isMailServerAway = (error: unknown) => (error as { command?: string }).command === 'CONN';
 
 export const listReminders = reminderModel.listForInvoice;
 
@@ -48,6 +46,7 @@ async function* invoicesToRemind(ctx: Context, byOperator: boolean) {
  * wholly before or after. If the mail is not accepted, the count rolls back.
  */
 function remind(ctx: CompanyContext, id: string): Promise<'sent' | 'refused' | undefined> {
+  let mailed: Invoice | undefined;
   return write(ctx, async (tx) => {
     const invoice = await lockInvoice(tx, id);
     const due = reminderDue(invoice, companyToday(tx));
@@ -65,11 +64,12 @@ function remind(ctx: CompanyContext, id: string): Promise<'sent' | 'refused' | u
       nextReminderOn: due.nextReminderOn,
       refusedEmail: null,
     });
+    mailed = invoice;
     await tx.mailer.send(clientLetter(tx, reminderLetter(tx, invoice)));
     return 'sent' as const;
   }).catch(async (error: unknown) => {
-    if (!isUndeliverable(error)) throw error;
-    await noteRefusedAddress(ctx, id);
+    if (!mailed || !isUndeliverable(error)) throw error;
+    await noteRefusedAddress(ctx, mailed);
     return 'refused' as const;
   });
 }

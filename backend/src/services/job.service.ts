@@ -1,6 +1,8 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   addMinutes,
   canShoot,
+  durationOf,
   found,
   JOB_CHANGED,
   minutesBetween,
@@ -20,15 +22,17 @@ import {
 import type { CompanyContext, MemberContext } from '../context';
 import * as jobModel from '../models/job.model';
 import type { JobRow } from '../models/job.model';
-import * as memberModel from '../models/member.model';
 import { takeTurn } from '../models/query';
 import { getClient } from './client.service';
 import { followJobChange } from './jobChange.service';
+import { getMember } from './memberLookup.service';
 import { notify } from './notify.service';
 import { listServices } from './service.service';
 import { announce, write } from './write';
 
 type JobChanges = Parameters<typeof jobModel.update>[2];
+
+const NO_PIN = { lat: null, lng: null };
 
 export const getJob = async (ctx: CompanyContext, id: string) =>
   found(await jobModel.find(ctx, id), 'job');
@@ -80,10 +84,7 @@ async function checkDraft(
     throw Refusal.ofField('INVALID_INPUT', 'lat', 'Give both lat and lng, and not 0, 0.');
   }
   if (clientId) await getClient(tx, clientId);
-  if (
-    photographerId &&
-    !canShoot(found(await memberModel.find(tx, photographerId), 'photographer'))
-  ) {
+  if (photographerId && !canShoot(await getMember(tx, photographerId, 'photographer'))) {
     throw Refusal.ofField(
       'NOT_A_PHOTOGRAPHER',
       'photographerId',
@@ -118,8 +119,14 @@ export function createJob(ctx: CompanyContext, draft: JobDraft, source: JobRow['
   });
 }
 
+const leavesAsIs = (job: JobRow, changes: JobChanges) =>
+  Object.entries(changes).every(
+    ([name, value]) => value === undefined || isDeepStrictEqual(value, job[name as keyof JobRow]),
+  );
+
 /** Saves changes to a job, unless someone else's came first, and tells the team. */
 export async function saveJob(tx: CompanyContext, before: JobRow, changes: JobChanges) {
+  if (leavesAsIs(before, changes)) return before;
   const job = await jobModel.update(tx, before, changes, tx.now());
   if (!job) throw Refusal.of(JOB_CHANGED);
   const { id: jobId, stage, updatedAt } = job;
@@ -147,9 +154,14 @@ export function updateJob(ctx: CompanyContext, { id, updatedAt, ...draft }: Pars
     await checkDraft(tx, isSameCrew ? { ...draft, photographerId: undefined } : draft);
 
     const priced = await reprice(tx, job, draft);
-    const minutes = durationMin ?? priced?.durationMin ?? minutesBetween(job.startAt, job.endAt);
+    // A duration that was set by hand stands for as long as the services take the same time.
+    const isRetimed = priced && priced.durationMin !== durationOf(job.lines);
+    const minutes =
+      durationMin ?? (isRetimed ? priced.durationMin : minutesBetween(job.startAt, job.endAt));
+    const isElsewhere = (draft.address ?? job.address) !== job.address;
     const changes = {
       ...fields,
+      ...(isElsewhere && draft.lat === undefined && NO_PIN),
       ...(priced && { lines: priced.lines, quoteTotal: priced.total }),
       endAt: addMinutes(draft.startAt ?? job.startAt, minutes),
     };
@@ -161,7 +173,7 @@ export function updateJob(ctx: CompanyContext, { id, updatedAt, ...draft }: Pars
 export function setPin(ctx: MemberContext, id: string, pin: Point | null) {
   return write(ctx, async (tx) => {
     await jobModel.lock(tx, id);
-    return saveJob(tx, await getOwnShoot(tx, id), pin ?? { lat: null, lng: null });
+    return saveJob(tx, await getOwnShoot(tx, id), pin ?? NO_PIN);
   });
 }
 

@@ -1,7 +1,6 @@
 import {
   canEdit,
   canShoot,
-  found,
   isOwner,
   Refusal,
   type Account,
@@ -9,19 +8,15 @@ import {
   type Role,
 } from '@dormer/domain';
 import type { CompanyContext, MemberContext } from '../context';
-import * as guardModel from '../models/guard.model';
+import * as feedModel from '../models/calendarFeed.model';
+import * as idempotencyModel from '../models/idempotency.model';
 import * as inviteModel from '../models/invite.model';
 import * as memberModel from '../models/member.model';
 import * as notificationModel from '../models/notification.model';
 import { holdSchedule, releaseShoots } from './job.service';
+import { getMember, listMembers } from './memberLookup.service';
 import { releaseTasks } from './task.service';
 import { announce, write } from './write';
-
-export const listMembers = memberModel.list;
-export const findMember = memberModel.find;
-
-export const getMember = async (ctx: CompanyContext, id: string) =>
-  found(await memberModel.find(ctx, id), 'team member');
 
 export async function addMember(tx: CompanyContext, account: Account, role: Role) {
   const added = await memberModel.insert(tx, { authSubject: account.id, name: account.name, role });
@@ -47,7 +42,10 @@ async function changeAccess(tx: CompanyContext, id: string, role: Role | null) {
     throw new Refusal('LAST_OWNER', 'A company needs an owner. Make someone else an owner first.');
   }
   if (isOwner(before)) await endOwnership(tx, id);
-  if (!role || !canShoot({ role })) await releaseShoots(tx, id);
+  if (!role || !canShoot({ role })) {
+    await releaseShoots(tx, id);
+    await feedModel.remove(tx, id);
+  }
   if (!role || !canEdit({ role })) await releaseTasks(tx, id);
   await memberModel.update(
     tx,
@@ -82,7 +80,7 @@ export function removeMember(ctx: CompanyContext, id: string) {
   return write(ctx, async (tx) => {
     const member = await getMember(tx, id);
     await changeAccess(tx, id, null);
-    await guardModel.forgetReplies(tx, member.authSubject);
+    await idempotencyModel.forgetReplies(tx, member.authSubject);
     return member;
   });
 }

@@ -3,9 +3,9 @@ import type { CompanyContext } from '../context';
 import { bookingLetter } from '../mails/booking.mail';
 import * as bookingModel from '../models/booking.model';
 import type { JobRow } from '../models/job.model';
-import * as memberModel from '../models/member.model';
 import { getClient } from './client.service';
 import { queueMail } from './mail.service';
+import { listMembers } from './memberLookup.service';
 import { notify, notifyMember } from './notify.service';
 
 const crewOf = (job?: JobRow) => (job?.stage === 'cancelled' ? null : job?.photographerId);
@@ -15,7 +15,7 @@ const aboutShoot = ({ company }: CompanyContext, job: JobRow) => ({
   path: `/jobs/${job.id}`,
 });
 
-/** Tells photographers when a coming shoot is given to them, moved or taken away. */
+/** Tells photographers when a coming shoot is given to them, taken away, or at a new time or place. */
 export async function tellPhotographers(
   tx: CompanyContext,
   before: JobRow | undefined,
@@ -38,10 +38,11 @@ export async function tellPhotographers(
     );
   if (is && was !== is) await tell(is, 'New shoot for you');
   else if (is && before?.startAt !== job.startAt) await tell(is, 'Shoot moved');
+  else if (is && before?.address !== job.address) await tell(is, 'Shoot address changed');
 }
 
 async function tellWhatClientDid(tx: CompanyContext, change: BookingChange, job: JobRow) {
-  for (const owner of (await memberModel.list(tx)).filter(isOwner)) {
+  for (const owner of (await listMembers(tx)).filter(isOwner)) {
     await notifyMember(tx, owner, {
       kind: 'booking',
       title: `${job.clientName} ${change} a shoot`,

@@ -19,6 +19,8 @@ import { voiceNote } from '../schemas/voiceNote.schema';
 const jobDetail = job.extend({
   client,
   stageEvents: z.array(stageEvent),
+  /** On a cancelled job: the furthest stage that it can be restored to, if its time is free. */
+  restoreTo: stage.optional(),
   voiceNotes: z.array(voiceNote),
   reelScripts: z.array(reelScript),
   editTasks: z.array(editTask),
@@ -80,7 +82,8 @@ export const jobContracts = {
   updateJob: {
     method: 'PATCH',
     path: '/jobs/:id',
-    summary: 'Change a job, if it has not changed since `updatedAt`',
+    summary:
+      'Change a job, if it has not changed since `updatedAt`. A new address without `lat` and `lng` clears the pin',
     access: OWNERS,
     input: jobDraft.partial().extend({ id, updatedAt: instant }),
     output: job,
