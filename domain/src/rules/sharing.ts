@@ -12,14 +12,23 @@ export type ShareForm = (typeof SHARE_FORMS)[number];
 export const REVOKE_LINK_WARNING =
   'It stops working at once for everyone who has it. A new link will have a different address.';
 
-const lettersOf = (text: string) =>
+// A shorter name, such as eXp or ERA, turns up inside ordinary words.
+const MIN_TELLING_LETTERS = 5;
+
+const wordsOf = (text: string) =>
   text
+    .replaceAll('%20', ' ')
     .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
     .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
+    .match(/\p{Lo}|[\p{Ll}\p{Lm}]+|\p{N}+/gu) ?? [];
 
 /** Whether a label or an address holds one of the names, however it is spaced or accented. */
-export const mentionsAny = (text: string, names: (string | null)[]) =>
-  names
-    .map((name) => lettersOf(name ?? ''))
-    .some((name) => name !== '' && lettersOf(text.replaceAll('%20', '')).includes(name));
+export function mentionsAny(text: string, names: (string | null)[]) {
+  const words = wordsOf(text);
+  return names.some((name) => {
+    const letters = wordsOf(name ?? '').join('');
+    if (letters.length >= MIN_TELLING_LETTERS) return words.join('').includes(letters);
+    return !!letters && new RegExp(`(^| )${[...letters].join(' ?')}( |$)`).test(words.join(' '));
+  });
+}
