@@ -103,6 +103,23 @@ test('the chat carries on from what the form holds', async () => {
   });
 });
 
+test('another day keeps the time of day', async () => {
+  await say('Photos for 12 Oak St on 2027-06-15 at 2pm');
+  expect((await say('Thursday instead')).proposal.startAt).toBe(at('14:00', THURSDAY));
+});
+
+test('access notes from the chat are added to the form’s, once', async () => {
+  await say('gate code 12', { draft: { accessNotes: 'Lockbox 4471' } });
+  expect((await say('Gate code 12')).draft.accessNotes).toBe('Lockbox 4471\ngate code 12');
+});
+
+test('with no main service, the model is not asked', async () => {
+  await addDrone();
+  await studio.owner.call('updateService', { id: studio.service.id, active: false });
+  expect((await refusalOf(say('Hello'))).code).toBe('ASSISTANT_UNAVAILABLE');
+  expect(answer).not.toHaveBeenCalled();
+});
+
 test('a slot quoted to two clients goes to the first who confirms', async () => {
   const clients = [studio.client, await studio.addClient('Tobin Vale')];
   const quotes = await Promise.all(
@@ -192,8 +209,10 @@ test('an expired trial takes no booking and no chat', async () => {
 
 test('chats are limited in length, turns and rate before the model is asked', async () => {
   expect((await refusalOf(say('a'.repeat(1001)))).code).toBe('INVALID_INPUT');
-  const codes = [];
-  for (let count = 0; count < 60; count++) codes.push((await refusalOf(say('Hello'))).code);
+  const replies = [];
+  for (let count = 0; count < 60; count++) replies.push(await refusalOf(say('Hello')));
+  expect(replies[MAX_CHAT_MESSAGES].details.fields).toHaveProperty('conversationId');
+  const codes = replies.map(({ code }) => code);
   expect([...new Set(codes)]).toEqual(['ACCEPTED', 'CHAT_TOO_LONG', 'TOO_MANY_REQUESTS']);
   expect(answer).toHaveBeenCalledTimes(MAX_CHAT_MESSAGES);
 });

@@ -15,10 +15,17 @@ export async function chatToBook(
   const chat = conversationId ? await getOpenConversation(ctx, conversationId) : undefined;
   const turns = chat?.turns ?? [];
   if (turns.filter(({ from }) => from === 'client').length >= MAX_CHAT_MESSAGES) {
-    throw new Refusal('CHAT_TOO_LONG', `A chat can have at most ${MAX_CHAT_MESSAGES} messages.`);
+    throw Refusal.ofField(
+      'CHAT_TOO_LONG',
+      'conversationId',
+      `A chat can have at most ${MAX_CHAT_MESSAGES} messages, so your next one starts a new chat.`,
+    );
   }
 
   const services = await listActiveServices(ctx);
+  if (services.every(({ addOn }) => addOn)) {
+    throw new Refusal('ASSISTANT_UNAVAILABLE', 'There is nothing to book online just now.');
+  }
   const known = form ? { ...form, wish: form.startAt ? undefined : chat?.draft.wish } : chat?.draft;
   const { phrase, draft } = await readMessage(ctx, services, {
     turns,

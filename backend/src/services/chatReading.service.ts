@@ -5,6 +5,7 @@ import {
   sqft,
   text,
   timeOf,
+  withChatNote,
   withoutPromises,
   type ChatMemory,
   type ChatTurn,
@@ -91,7 +92,7 @@ export async function readMessage(
   );
   const wish = {
     day: said.day ?? draft.wish?.day ?? held?.day,
-    time: said.time ?? draft.wish?.time,
+    time: said.time ?? draft.wish?.time ?? held?.time,
   };
   return {
     phrase: withoutPromises(said.reply),
@@ -99,7 +100,7 @@ export async function readMessage(
       serviceIds: [...new Set(named?.length ? named : chosen)].map(({ id }) => id),
       address: said.address || address,
       sqft: said.sqft ?? sqft,
-      accessNotes: said.accessNotes || draft.accessNotes,
+      accessNotes: withChatNote(draft.accessNotes, said.accessNotes),
       startAt,
       wish: said.day || said.time ? wish : draft.wish,
     },

@@ -48,3 +48,9 @@ const PROMISES =
  */
 export const withoutPromises = (phrase: string) =>
   FIGURES.test(phrase) || PROMISES.test(phrase) ? '' : phrase;
+
+/** The model is not shown the access notes, so what it reads can only be added to them. */
+export function withChatNote(notes: string | null | undefined, said: string | null) {
+  if (!said || notes?.toLowerCase().split('\n').includes(said.toLowerCase())) return notes;
+  return notes ? `${notes}\n${said}` : said;
+}
