@@ -1,8 +1,10 @@
 import { addDays, addMinutes, instantAt, usualDeadline } from '@dormer/domain';
 import type { MemberContext } from '../../backend/src/context';
 import type { JobRow } from '../../backend/src/models/job.model';
+import { getClient } from '../../backend/src/services/client.service';
 import { listFinals } from '../../backend/src/services/final.service';
-import { createTask, requestRevision } from '../../backend/src/services/task.service';
+import { requestRevision } from '../../backend/src/services/revision.service';
+import { createTask } from '../../backend/src/services/task.service';
 import { commitTask, completeTask, declineTask } from '../../backend/src/services/taskWork.service';
 import { companyToday } from '../../backend/src/utils/companyDays';
 import { after, cycle, type Demo } from './demo';
@@ -73,5 +75,7 @@ export async function seedRevision({ owner, jobs }: Demo) {
   const delivered = jobs.findLast(({ stage }) => stage === 'delivered');
   const [photo] = delivered ? await listFinals(owner, delivered.job.id) : [];
   const notes = 'Could you make the sky a little warmer in this one?';
-  if (photo) await requestRevision(owner, { jobId: photo.jobId, fileId: photo.id, notes });
+  if (!delivered || !photo) return;
+  const client = await getClient(owner, delivered.job.clientId);
+  await requestRevision({ ...owner, client }, { id: photo.jobId, fileId: photo.id, notes });
 }

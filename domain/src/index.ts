@@ -53,6 +53,7 @@ export * from './rules/instants';
 export * from './rules/invoice';
 export * from './rules/messageHistory';
 export * from './rules/money';
+export * from './rules/orderRows';
 export * from './rules/permissions';
 export * from './rules/portalJob';
 export * from './rules/quote';

@@ -120,6 +120,17 @@ describe('share links', () => {
     expect((await share(id, true)).url).not.toBe(link.url);
   });
 
+  test('a link made while the job changes hands does not outlive the change', async () => {
+    const clientId = (await studio.addClient('Tobin Vale')).id;
+    for (let count = 0; count < 5; count++) {
+      const { id, updatedAt } = await studio.book();
+      const handOver = studio.owner.call('updateJob', { id, updatedAt, clientId });
+      while ((await refusalOf(share(id, true))).code === 'ACCEPTED');
+      await handOver;
+      expect((await studio.owner.call('listShareLinks', { id })).items).toEqual([]);
+    }
+  });
+
   test('a link serves no other job’s file', async () => {
     const [mine, other] = [await publish(), await publish()];
     const [file] = (await (await share(mine.id, true)).gallery()).files;
@@ -195,7 +206,7 @@ describe('downloads held until paid', () => {
     const invoice = await sentInvoice(studio, { id });
     const payUrl = `${server.origin}/p/${studio.company.portalSlug}/invoices/${invoice.id}`;
     expect((await jobOf(id)).hold).toEqual({ payUrl });
-    expect((await (await share(id, true)).gallery()).hold).toEqual({ payUrl });
+    expect((await (await share(id, true)).gallery()).hold).toEqual({ payUrl: null });
     expect((await (await share(id, false)).gallery()).hold).toEqual({ payUrl: null });
 
     await studio.owner.call('markInvoicePaid', { id: invoice.id });
@@ -217,14 +228,38 @@ describe('revisions', () => {
       { editorId: null, notes: 'Remove the bins', deadline: '2027-06-03T12:00:00.000Z' },
     ]);
     expect((await jobOf(id)).revisingFileIds).toEqual([fileIds[1]]);
+
+    await studio.owner.call('removeFinals', { id, fileIds });
+    expect((await studio.owner.call('getJob', { id })).editTasks).toMatchObject([
+      { state: 'unassigned', revisionFileId: null, revisionFileName: 'kitchen.jpg' },
+    ]);
+  });
+
+  test('more wishes join the open request until it is full, and the client reads only their own', async () => {
+    const { id, fileIds } = await publish();
+    const ask = (notes) => studio.client.call('askForRevision', { id, fileId: fileIds[0], notes });
+    const tasks = async () => (await studio.owner.call('getJob', { id })).editTasks;
+    await ask('No bins');
+    await studio.owner.call('updateTask', { id: (await tasks())[0].id, notes: 'Fussy. No bins' });
+    await ask('A bluer sky');
+
+    expect(await tasks()).toMatchObject([{ notes: 'Fussy. No bins\nA bluer sky' }]);
+    expect((await jobOf(id)).revisionNotes).toEqual({ [fileIds[0]]: 'No bins\nA bluer sky' });
+    expect((await studio.owner.call('listNotifications')).items.slice(0, 2)).toMatchObject([
+      { title: 'A client added to their request' },
+      { title: 'A client asked for a change' },
+    ]);
+    for (let count = 0; count < 3; count++) await ask('a'.repeat(1000));
+    expect((await refusalOf(ask('a'.repeat(1000)))).code).toBe('NOTES_FULL');
   });
 
   test('a change needs words, and a photo that the client can see', async () => {
-    const { id, fileIds } = await publish();
+    const { id, fileIds } = await publish([['a.jpg'], ['b.jpg'], ['plan.pdf', PDF]]);
     const ask = (fileId, notes) =>
       refusalOf(studio.client.call('askForRevision', { id, fileId, notes }));
     await studio.owner.call('unpublishFiles', { id, fileIds: [fileIds[0]] });
     expect((await ask(fileIds[0], 'Brighter')).code).toBe('NOT_FOUND');
+    expect((await ask(fileIds[2], 'Brighter')).code).toBe('NOT_A_PICTURE');
     expect((await ask(fileIds[1], ' ')).code).toBe('INVALID_INPUT');
   });
 });

@@ -116,3 +116,56 @@ test.each([
   expect(await jobsOf(studio)).toEqual(before);
   expect((await client.call('listOwnJobs')).items[0].changeUntil).toBeNull();
 });
+
+describe('access notes', () => {
+  const write = (accessNotes) => client.call('setOwnAccessNotes', { id: job.id, accessNotes });
+  const seenBy = async ({ call }) => (await call('getPortalJob', { id: job.id })).accessNotes;
+  const teamsJob = () => studio.owner.call('getJob', { id: job.id });
+  const change = async (changes) =>
+    studio.owner.call('updateJob', {
+      id: job.id,
+      updatedAt: (await teamsJob()).updatedAt,
+      ...changes,
+    });
+
+  test('a client changes their own past the cut-off, and neither reads nor loses the team’s', async () => {
+    await change({ accessNotes: 'Gate 9\nThe seller is rude' });
+    expect(await seenBy(client)).toBe('Gate 9');
+    server.setTime(at('09:00'));
+    await write('Gate 7');
+
+    expect(await seenBy(client)).toBe('Gate 7');
+    expect((await teamsJob()).accessNotes).toBe(
+      'The seller is rude\nLatest from the client: Gate 7',
+    );
+    expect((await studio.photographer.call('listNotifications')).items[0]).toMatchObject({
+      title: 'Mara Quinn changed their access notes',
+      body: '12 Oak St',
+    });
+    expect((await refusalOf(write('a'.repeat(2000)))).code).toBe('NOTES_FULL');
+  });
+
+  test('they are closed once the job is shot, and its next client does not see them', async () => {
+    await studio.owner.call('moveJob', { ...job, to: 'shot' });
+    expect((await refusalOf(write('Gate 7'))).code).toBe('TOO_LATE_TO_CHANGE');
+    const next = await studio.addClient('Tobin Vale');
+    await change({ clientId: next.id });
+    expect(await seenBy(next)).toBeNull();
+  });
+});
+
+test('a client corrects their name, and nothing else', async () => {
+  const renamed = await client.call('renameOwnClient', {
+    name: 'Mara Vale',
+    email: 'a@example.com',
+  });
+  expect(renamed).toMatchObject({ name: 'Mara Vale', email: client.email });
+  expect(await jobsOf(studio)).toMatchObject([{ clientName: 'Mara Vale' }]);
+});
+
+test('the mail for a held gallery promises no download', async () => {
+  await publishedJob(studio, server.work, undefined, { holdDownloads: true });
+  await server.work();
+  const { text } = server.mail.to(client.email).find(({ subject }) => subject.includes('gallery'));
+  expect(text).toMatch(/Ready to preview.*Downloads open once the invoice is paid/s);
+});

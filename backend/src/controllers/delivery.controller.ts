@@ -9,15 +9,14 @@ import {
 import type { ClientContext, CompanyContext } from '../context';
 import * as deliveries from '../services/delivery.service';
 import type { Delivery } from '../services/delivery.service';
-import { getFinal } from '../services/final.service';
 import { bytesAt } from '../services/finalContent.service';
-import { findInvoiceOfJob, wasSentTo } from '../services/invoice.service';
-import { getClientJob } from '../services/portalJob.service';
+import { getClientJobDetail } from '../services/portalJobDetail.service';
+import { requestRevision } from '../services/revision.service';
 import { portalUrl } from '../utils/addresses';
 import { signedLink } from '../utils/signing';
 import type { Controller } from './controller';
 import { showPortalJob } from './portalJob.controller';
-import { showShareLinks } from './shareLink.controller';
+import { showShareLink } from './shareLink.controller';
 
 const PREVIEW_SIZES = ['thumbnail', '1024', '2048'] as const;
 
@@ -76,37 +75,26 @@ export function showDownload(
 }
 
 export const job: Controller<'getPortalJob'> = async (ctx, { id }) => {
-  const job = await getClientJob(ctx, id);
-  const [delivery, invoice, shareLinks, revisingFileIds] = await Promise.all([
-    deliveries.getDelivery(ctx, job),
-    findInvoiceOfJob(ctx, id),
-    showShareLinks(ctx, job),
-    deliveries.listRevisingFileIds(ctx, job),
-  ]);
+  const { job, delivery, invoice, shareLinks, revisions, accessNotes } = await getClientJobDetail(
+    ctx,
+    id,
+  );
   return {
     ...showPortalJob(ctx, job),
     ...showDelivery(ctx, delivery, signedAddresses(ctx, id)),
-    invoice: invoice && wasSentTo(ctx, invoice) ? invoice : null,
-    shareLinks,
-    revisingFileIds,
+    invoice,
+    accessNotes,
+    shareLinks: shareLinks.map((link) => showShareLink(ctx, link)),
+    revisingFileIds: revisions.map(({ fileId }) => fileId),
+    revisionNotes: Object.fromEntries(revisions.map(({ fileId, notes }) => [fileId, notes])),
   };
 };
 
-export const prepare: Controller<'prepareDownload'> = async (ctx, { id, ...choice }) => {
-  const delivery = await deliveries.getDelivery(ctx, await getClientJob(ctx, id));
-  return showDownload(ctx, delivery, choice, signedAddresses(ctx, id));
-};
+export const prepare: Controller<'prepareDownload'> = async (ctx, { id, ...choice }) =>
+  showDownload(ctx, await deliveries.getClientDelivery(ctx, id), choice, signedAddresses(ctx, id));
 
-export const file: Controller<'getDeliveredFile'> = async (ctx, request) => {
-  const final = await getFinal(ctx, request.id);
-  const job = await getClientJob({ ...ctx, client: { id: request.clientId } }, final.jobId);
-  return deliveries.deliverFile(ctx, job, final, request);
-};
+export const file: Controller<'getDeliveredFile'> = deliveries.deliverClientFile;
 
-export const archive: Controller<'getDeliveredArchive'> = async (ctx, request) => {
-  const job = await getClientJob({ ...ctx, client: { id: request.clientId } }, request.id);
-  return deliveries.deliverArchive(ctx, await deliveries.getDelivery(ctx, job), request);
-};
+export const archive: Controller<'getDeliveredArchive'> = deliveries.deliverClientArchive;
 
-export const revise: Controller<'askForRevision'> = async (ctx, { id, fileId, notes }) =>
-  deliveries.askForRevision(ctx, await getClientJob(ctx, id), await getFinal(ctx, fileId), notes);
+export const revise: Controller<'askForRevision'> = requestRevision;

@@ -1,5 +1,6 @@
 import { planAt } from '@dormer/domain';
 import { requestPortalCode, signInToPortal } from '../services/auth.service';
+import { updateClient } from '../services/client.service';
 import { listActiveServices } from '../services/service.service';
 import { endSession, renewSession } from '../services/session.service';
 import { logoUrl } from '../utils/addresses';
@@ -36,3 +37,6 @@ export const signOut: Controller<'signOutClient'> = async (ctx, _, http) => {
 };
 
 export const me: Controller<'getOwnClient'> = (ctx) => ctx.client;
+
+export const rename: Controller<'renameOwnClient'> = (ctx, { name }) =>
+  updateClient(ctx, { id: ctx.client.id, name });

@@ -12,6 +12,7 @@ import {
   findDaysToMoveTo,
   listClientJobs,
   rescheduleClientJob,
+  setClientAccessNotes,
 } from '../services/portalJob.service';
 import { signedLink } from '../utils/signing';
 import type { Controller } from './controller';
@@ -47,3 +48,6 @@ export const reschedule: Controller<'rescheduleOwnJob'> = async (ctx, { id, star
 
 export const cancel: Controller<'cancelOwnJob'> = async (ctx, { id }) =>
   showPortalJob(ctx, await cancelClientJob(ctx, id));
+
+export const setAccessNotes: Controller<'setOwnAccessNotes'> = (ctx, { id, accessNotes }) =>
+  setClientAccessNotes(ctx, id, accessNotes);

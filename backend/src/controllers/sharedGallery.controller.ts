@@ -17,9 +17,12 @@ export function sharedAddresses({ settings }: Context, token: string): Addresses
 
 export const gallery: Controller<'getSharedGallery'> = async (base, { token }) => {
   const { ctx, delivery, branded, agent } = await getSharedGallery(base, token);
-  const shown = showDelivery(ctx, delivery, sharedAddresses(ctx, token));
-  // The pay link has the company's name in it.
-  if (!branded) return { ...shown, hold: shown.hold && { payUrl: null }, branding: null };
+  const shown = {
+    ...showDelivery(ctx, delivery, sharedAddresses(ctx, token)),
+    // Only the client can open the invoice.
+    hold: delivery.hold ? { payUrl: null } : null,
+  };
+  if (!branded) return { ...shown, branding: null };
   const company = { ...ctx.company, logoUrl: logoUrl(ctx) };
   return { ...shown, branding: { company, agent, portalUrl: portalUrl(ctx) } };
 };

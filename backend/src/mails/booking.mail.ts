@@ -1,4 +1,11 @@
-import { changeDeadline, showMoney, showWhen, showZone, type BookingChange } from '@dormer/domain';
+import {
+  changeDeadline,
+  lineLabel,
+  orderRows,
+  showWhen,
+  showZone,
+  type BookingChange,
+} from '@dormer/domain';
 import ical, { ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
 import type { CompanyContext } from '../context';
 import type { JobRow } from '../models/job.model';
@@ -30,7 +37,7 @@ function calendarEntry(ctx: CompanyContext, job: JobRow, { change, sequence }: M
     stamp: ctx.now(),
     start: job.startAt,
     end: job.endAt,
-    summary: `${ctx.company.name}: ${job.lines.map(({ name }) => name).join(', ')}`,
+    summary: `${ctx.company.name}: ${job.lines.map(lineLabel).join(', ')}`,
     location: job.address,
     url: `${portalUrl(ctx)}/jobs/${job.id}`,
     status: change === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
@@ -40,17 +47,9 @@ function calendarEntry(ctx: CompanyContext, job: JobRow, { change, sequence }: M
 
 export function bookingLetter(ctx: CompanyContext, job: JobRow, mailing: Mailing) {
   const { to, change } = mailing;
-  const { timeZone, currency, taxPercent } = ctx.company;
+  const { timeZone } = ctx.company;
   const when = (at: string) => `${showWhen(at, timeZone)} ${showZone(at, timeZone)}`;
   const deadline = change !== 'cancelled' && changeDeadline(job, ctx.company, ctx.now());
-  const order = [
-    ...job.lines.map(({ name, price }) => ({ label: name, value: showMoney(price, currency) })),
-    {
-      label: taxPercent > 0 ? 'Total before tax' : 'Total',
-      value: showMoney(job.quoteTotal, currency),
-      strong: true,
-    },
-  ];
   return clientLetter(ctx, {
     to,
     subject: `Shoot ${change}: ${job.address}`,
@@ -59,7 +58,7 @@ export function bookingLetter(ctx: CompanyContext, job: JobRow, mailing: Mailing
     rows: [
       { label: 'Where', value: job.address },
       { label: 'When', value: when(job.startAt) },
-      ...(change === 'cancelled' ? [] : order),
+      ...(change === 'cancelled' ? [] : orderRows(job, ctx.company)),
     ],
     button: { label: 'See this job', path: `/jobs/${job.id}` },
     footnote: deadline ? `You can reschedule or cancel online until ${when(deadline)}.` : undefined,

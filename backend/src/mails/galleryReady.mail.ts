@@ -8,7 +8,7 @@ export const galleryReadyLetter = (
   ctx: CompanyContext,
   client: Pick<Client, 'name' | 'email'>,
   job: JobRow,
-  files: FinalRow[],
+  { files, isHeld }: { files: FinalRow[]; isHeld: boolean },
 ) =>
   clientLetter(ctx, {
     to: client.email,
@@ -16,7 +16,8 @@ export const galleryReadyLetter = (
     heading: 'Your gallery is ready',
     paragraphs: [
       `Hi ${client.name},`,
-      `Ready to view and download for ${job.address}: ${showFinalCounts(files)}.`,
+      `Ready to ${isHeld ? 'preview' : 'view and download'} for ${job.address}: ${showFinalCounts(files)}.`,
+      ...(isHeld ? ['Downloads open once the invoice is paid.'] : []),
     ],
     button: { label: 'Open the gallery', path: `/jobs/${job.id}` },
   });

@@ -40,3 +40,23 @@ export function page(
     paging,
   );
 }
+
+export async function findAccessNotes({ db, company, client }: ClientTenant, jobId: string) {
+  const row = await db
+    .selectFrom('clientAccessNotes')
+    .select('notes')
+    .where(({ and }) => and({ companyId: company.id, jobId, clientId: client.id }))
+    .executeTakeFirst();
+  return row?.notes ?? null;
+}
+
+export const saveAccessNotes = (
+  { db, company, client }: ClientTenant,
+  jobId: string,
+  notes: string | null,
+) =>
+  db
+    .insertInto('clientAccessNotes')
+    .values({ companyId: company.id, jobId, clientId: client.id, notes })
+    .onConflict((row) => row.columns(['companyId', 'jobId', 'clientId']).doUpdateSet({ notes }))
+    .execute();

@@ -11,4 +11,5 @@ export const portalJobRoutes = [
   route('listDaysToMoveTo', job.days, slotLimit),
   route('rescheduleOwnJob', job.reschedule, moveLimit),
   route('cancelOwnJob', job.cancel),
+  route('setOwnAccessNotes', job.setAccessNotes, { name: 'access notes', max: 100, minutes: 60 }),
 ];

@@ -1,5 +1,6 @@
 import { DAY_MINUTES, Refusal, showMoney, type Parsed } from '@dormer/domain';
 import type { ClientContext } from '../context';
+import * as clientJobModel from '../models/clientJob.model';
 import { confirmConversation, getOpenConversation } from './conversation.service';
 import { hitCounter } from './guard.service';
 import { createJob, holdSchedule } from './job.service';
@@ -43,6 +44,7 @@ export function confirmBooking(
       { ...draft, clientId: tx.client.id, photographerId },
       chat ? 'assistant' : 'portal',
     );
+    if (job.accessNotes) await clientJobModel.saveAccessNotes(tx, job.id, job.accessNotes);
     if (chat) await confirmConversation(tx, chat.id, job.id);
     return getClientJob(tx, job.id);
   });

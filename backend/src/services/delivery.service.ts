@@ -6,24 +6,26 @@ import {
   type ArchiveChoice,
   type DeliveredFileRequest,
   type DownloadChoice,
+  type Parsed,
 } from '@dormer/domain';
-import type { CompanyContext } from '../context';
+import type { ClientContext, CompanyContext } from '../context';
 import { watermark } from '../media/watermark';
 import type { FinalRow } from '../models/final.model';
 import type { JobRow } from '../models/job.model';
 import { digest } from '../utils/signing';
+import { getFinal } from './final.service';
 import { finalReply, finalsArchive } from './finalContent.service';
 import { holdOf } from './hold.service';
 import { getGallery } from './jobGallery.service';
-import { listTasksOfJob, requestRevision } from './task.service';
+import { getClientJob } from './portalJob.service';
 
 // Publishing and the hold are read again for every file, so they govern addresses given out earlier.
 
 type DeliveredJob = Pick<JobRow, 'id' | 'address' | 'holdDownloads'>;
 export type Delivery = Awaited<ReturnType<typeof getDelivery>>;
 
-const downloadsHeld = () =>
-  new Refusal('DOWNLOADS_HELD', 'Downloads open once the invoice has been paid.');
+// Visitors with a share link read this too, and the client's invoice is no business of theirs.
+const downloadsHeld = () => new Refusal('DOWNLOADS_HELD', 'Downloads are not open yet.');
 
 /** What the world outside the company may see of a job. */
 export async function getDelivery(ctx: CompanyContext, job: DeliveredJob) {
@@ -36,7 +38,7 @@ export async function getDelivery(ctx: CompanyContext, job: DeliveredJob) {
   return { address: job.address, files, cover, hold, tourLinks: showsTours ? tourLinks : [] };
 }
 
-function checkPublished(job: DeliveredJob, file: FinalRow) {
+export function checkPublished(job: DeliveredJob, file: FinalRow) {
   found(file.published && file.jobId === job.id ? file : undefined, 'file');
 }
 
@@ -87,17 +89,22 @@ export function deliverArchive(
   return finalsArchive(ctx, address, picked, size);
 }
 
-export async function askForRevision(
-  ctx: CompanyContext,
-  job: DeliveredJob,
-  photo: FinalRow,
-  notes: string,
-) {
-  checkPublished(job, photo);
-  await requestRevision(ctx, { jobId: job.id, fileId: photo.id, notes });
+/** A signed address serves its client for only as long as the job is theirs. */
+const getSignedJob = (ctx: CompanyContext, clientId: string, jobId: string) =>
+  getClientJob({ ...ctx, client: { id: clientId } }, jobId);
+
+export async function deliverClientFile(ctx: CompanyContext, request: Parsed<'getDeliveredFile'>) {
+  const file = await getFinal(ctx, request.id);
+  return deliverFile(ctx, await getSignedJob(ctx, request.clientId, file.jobId), file, request);
 }
 
-export const listRevisingFileIds = async (ctx: CompanyContext, job: DeliveredJob) =>
-  (await listTasksOfJob(ctx, job.id)).flatMap(({ revisionFileId, state }) =>
-    revisionFileId && state !== 'done' ? [revisionFileId] : [],
-  );
+export async function deliverClientArchive(
+  ctx: CompanyContext,
+  request: Parsed<'getDeliveredArchive'>,
+) {
+  const job = await getSignedJob(ctx, request.clientId, request.id);
+  return deliverArchive(ctx, await getDelivery(ctx, job), request);
+}
+
+export const getClientDelivery = async (ctx: ClientContext, jobId: string) =>
+  getDelivery(ctx, await getClientJob(ctx, jobId));

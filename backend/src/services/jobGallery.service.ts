@@ -5,6 +5,7 @@ import * as finalModel from '../models/final.model';
 import * as galleryModel from '../models/jobGallery.model';
 import { getClient } from './client.service';
 import { changeFiles, idsOf, listFinals, pickFinals } from './final.service';
+import { holdOf } from './hold.service';
 import { getJob } from './job.service';
 import { queueMail } from './mail.service';
 
@@ -45,7 +46,8 @@ export function mailGallery(ctx: CompanyContext, jobId: string) {
     const { files } = await getGallery(tx, jobId, { publishedOnly: true });
     if (files.length === 0) throw new Refusal('NOTHING_PUBLISHED', 'Publish a file first.');
     const job = await getJob(tx, jobId);
-    await queueMail(tx, galleryReadyLetter(tx, await getClient(tx, job.clientId), job, files));
+    const gallery = { files, isHeld: !!(await holdOf(tx, job)) };
+    await queueMail(tx, galleryReadyLetter(tx, await getClient(tx, job.clientId), job, gallery));
     await galleryModel.save(tx, jobId, { mailedAt: tx.now() });
   });
 }

@@ -2,15 +2,19 @@ import {
   CALENDAR_DAYS,
   changeDeadline,
   found,
+  jobDraft,
   minutesBetween,
   Refusal,
+  takesAccessNotes,
+  withClientsNotes,
   type Parsed,
 } from '@dormer/domain';
 import type { ClientContext } from '../context';
 import * as clientJobModel from '../models/clientJob.model';
 import * as jobModel from '../models/job.model';
 import type { JobRow } from '../models/job.model';
-import { holdSchedule, updateJob } from './job.service';
+import { holdSchedule, saveJob, updateJob } from './job.service';
+import { notify } from './notify.service';
 import { findOpenDays, photographersFor } from './slot.service';
 import { recordMove } from './stage.service';
 import { write } from './write';
@@ -18,6 +22,12 @@ import { write } from './write';
 /** Another client's job is not found. */
 export const getClientJob = async (ctx: clientJobModel.ClientTenant, id: string) =>
   found(await clientJobModel.find(ctx, id), 'job');
+
+/** The same, and the job stays this client's until the transaction ends. */
+export async function lockClientJob(tx: clientJobModel.ClientTenant, id: string) {
+  await jobModel.lock(tx, id);
+  return getClientJob(tx, id);
+}
 
 export const listClientJobs = (ctx: ClientContext, filter: Parsed<'listOwnJobs'>) =>
   clientJobModel.page(ctx, filter, ctx.now());
@@ -27,15 +37,17 @@ const asWanted = (job: JobRow) => ({ ...job, durationMin: minutesBetween(job.sta
 export const findDaysToMoveTo = async (ctx: ClientContext, id: string, from: string) =>
   findOpenDays(ctx, asWanted(await getClientJob(ctx, id)), from, CALENDAR_DAYS);
 
+const tooLate = ({ company }: ClientContext) =>
+  new Refusal(
+    'TOO_LATE_TO_CHANGE',
+    `This shoot can no longer be changed online. Please contact ${company.name}.`,
+  );
+
 async function lockChangeable(tx: ClientContext, id: string) {
   await holdSchedule(tx);
-  await jobModel.lock(tx, id);
-  const job = await getClientJob(tx, id);
+  const job = await lockClientJob(tx, id);
   if (changeDeadline(job, tx.company, tx.now())) return job;
-  throw new Refusal(
-    'TOO_LATE_TO_CHANGE',
-    `This shoot can no longer be changed online. Please contact ${tx.company.name}.`,
-  );
+  throw tooLate(tx);
 }
 
 /** The job keeps its price, and its photographer if they are free. */
@@ -56,5 +68,28 @@ export function cancelClientJob(ctx: ClientContext, id: string) {
     const job = await lockChangeable(tx, id);
     const cancelled = await recordMove(tx, job, 'cancelled', null);
     return { ...job, ...cancelled };
+  });
+}
+
+export function setClientAccessNotes(ctx: ClientContext, id: string, notes: string | null) {
+  return write(ctx, async (tx) => {
+    const job = await lockClientJob(tx, id);
+    if (!takesAccessNotes(job)) throw tooLate(tx);
+    const before = await clientJobModel.findAccessNotes(tx, id);
+    if (notes === before) return;
+
+    const accessNotes = withClientsNotes(job.accessNotes, before, notes);
+    if (!jobDraft.shape.accessNotes.safeParse(accessNotes).success) {
+      throw Refusal.ofField('NOTES_FULL', 'accessNotes', 'Please make these notes shorter.');
+    }
+    await clientJobModel.saveAccessNotes(tx, id, notes);
+    await saveJob(tx, job, { accessNotes });
+    await notify(tx, job.photographerId ? [job.photographerId] : 'owners', {
+      kind: 'shoot',
+      title: `${job.clientName} ${notes ? 'changed' : 'withdrew'} their access notes`,
+      body: job.address,
+      path: `/jobs/${id}`,
+      urgent: true,
+    });
   });
 }

@@ -1,12 +1,9 @@
 import {
-  addMinutes,
   canEdit,
-  DAY_MINUTES,
   found,
   MAX_TASKS_PER_JOB,
   plural,
   Refusal,
-  REVISION_DAYS,
   TASK_DONE,
   type Parsed,
   type Stage,
@@ -15,10 +12,10 @@ import type { CompanyContext } from '../context';
 import * as memberModel from '../models/member.model';
 import * as taskModel from '../models/task.model';
 import type { TaskChanges } from '../models/task.model';
-import { changeFiles, getFinal } from './final.service';
+import { changeFiles } from './final.service';
 import { holdSchedule, lockJob } from './job.service';
 import { notify } from './notify.service';
-import { tellEditors, tellOwners } from './taskNotice.service';
+import { tellEditors } from './taskNotice.service';
 import { announce, write } from './write';
 
 export const listTasksOfJob = taskModel.listForJob;
@@ -60,7 +57,7 @@ async function checkEditor(tx: CompanyContext, editorId: string) {
   throw Refusal.ofField('NOT_AN_EDITOR', 'editorId', 'A photographer cannot be given an edit.');
 }
 
-async function addTask(tx: CompanyContext, values: Parameters<typeof taskModel.insert>[1]) {
+export async function addTask(tx: CompanyContext, values: Parameters<typeof taskModel.insert>[1]) {
   checkNotCancelled(await lockJob(tx, values.jobId));
   if ((await listTasksOfJob(tx, values.jobId)).length >= MAX_TASKS_PER_JOB) {
     throw new Refusal('TOO_MANY_TASKS', `A job can have at most ${MAX_TASKS_PER_JOB} edits.`);
@@ -108,30 +105,6 @@ export async function removeTask(ctx: CompanyContext, id: string) {
     await taskModel.remove(tx, id);
     if (task.state !== 'done') await tellEditors(tx, task, { ...task, editorId: null });
     await announce(tx, 'task.updated', { taskId: id, jobId: task.jobId });
-  });
-}
-
-/** A client's wish for one photo. The caller checks that the client may see that photo. */
-export function requestRevision(
-  ctx: CompanyContext,
-  { jobId, fileId, notes }: { jobId: string; fileId: string; notes: string },
-) {
-  return changeFiles(ctx, jobId, async (tx) => {
-    const { name } = await getFinal(tx, fileId);
-    const task = await addTask(tx, {
-      jobId,
-      notes,
-      state: 'unassigned',
-      deadline: addMinutes(tx.now(), REVISION_DAYS * DAY_MINUTES),
-      revisionFileId: fileId,
-      revisionFileName: name,
-    });
-    await tellOwners(tx, task, {
-      title: 'A client asked for a change',
-      body: `${task.address}, ${name}: ${notes}`,
-      urgent: true,
-    });
-    return task;
   });
 }
 

@@ -23,6 +23,15 @@ const storefront = company
   .extend({ services: z.array(service), takingBookings: z.boolean(), hasAssistant: z.boolean() });
 export type Storefront = z.infer<typeof storefront>;
 
+const ownClient = client.pick({
+  id: true,
+  companyId: true,
+  name: true,
+  email: true,
+  phone: true,
+  brokerage: true,
+});
+
 export const portalContracts = {
   getStorefront: {
     method: 'GET',
@@ -66,7 +75,14 @@ export const portalContracts = {
     summary: 'The signed-in client',
     access: 'client',
     input: onPortal,
-    output: client.omit({ importedFrom: true }),
-    topics: ['client'],
+    output: ownClient,
+  },
+  renameOwnClient: {
+    method: 'PATCH',
+    path: '/portal/:slug/me',
+    summary: 'Correct the signed-in client’s name',
+    access: 'client',
+    input: onPortal.extend({ name: personName }),
+    output: ownClient,
   },
 } as const satisfies ContractTable;

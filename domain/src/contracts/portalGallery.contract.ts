@@ -24,6 +24,10 @@ const portalJobDetail = portalJob.extend({
   shareLinks: z.array(shareLink),
   /** The photos with a change that was asked for and is not yet made. */
   revisingFileIds: z.array(id),
+  /** What was asked for, by photo. */
+  revisionNotes: z.record(z.string(), z.string().nullable()),
+  /** Only what this client wrote. */
+  accessNotes: z.string().nullable(),
 });
 export type PortalJobDetail = z.infer<typeof portalJobDetail>;
 
@@ -76,7 +80,7 @@ export const portalGalleryContracts = {
   askForRevision: {
     method: 'POST',
     path: '/portal/:slug/jobs/:id/revisions',
-    summary: 'Ask for a change to a published photo',
+    summary: 'Ask for a change to a published photo, or add to its open request',
     access: 'client',
     input: onJob.extend({ fileId: id, notes: requiredText(1000, 'Say what should change') }),
     output: noOutput,

@@ -12,7 +12,6 @@ export const portalInvoiceContracts = {
     access: 'client',
     input: onPortal.extend(paging),
     output: pageOf(clientInvoice),
-    topics: ['invoice'],
   },
   getOwnInvoice: {
     method: 'GET',
@@ -24,7 +23,6 @@ export const portalInvoiceContracts = {
       ...company.pick({ paymentUrl: true, paymentInstructions: true }).shape,
       pdfUrl: z.string(),
     }),
-    topics: ['invoice'],
   },
   reportPayment: {
     method: 'POST',
@@ -33,7 +31,6 @@ export const portalInvoiceContracts = {
     access: 'client',
     input: onPortal.extend({ id }),
     output: clientInvoice,
-    topics: ['invoice'],
     afterTrial: true,
   },
 } as const satisfies ContractTable;

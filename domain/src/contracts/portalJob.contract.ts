@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import type { ContractTable } from '../api/contract';
-import { openDays } from '../schemas/booking.schema';
+import { noOutput, type ContractTable } from '../api/contract';
+import { bookingDraft, openDays } from '../schemas/booking.schema';
 import { day, id, instant, pageOf, paging } from '../schemas/common.schema';
 import { onPortal } from '../schemas/company.schema';
 import { portalJob, portalJobCard } from '../schemas/portalJob.schema';
@@ -37,5 +37,13 @@ export const portalJobContracts = {
     access: 'client',
     input: onPortal.extend({ id }),
     output: portalJob,
+  },
+  setOwnAccessNotes: {
+    method: 'PUT',
+    path: '/portal/:slug/jobs/:id/access-notes',
+    summary: 'Replace what the client wrote in a pending job’s access notes. The team’s words stay',
+    access: 'client',
+    input: onPortal.extend({ id, accessNotes: bookingDraft.shape.accessNotes.unwrap() }),
+    output: noOutput,
   },
 } as const satisfies ContractTable;

@@ -68,11 +68,14 @@ export function orderAfterMove(order: string[], moved: string[], target: string)
 
 const KIND_WORDS: Record<MediaKind, string> = { photo: 'photo', video: 'video', document: 'PDF' };
 
+export const finalCounts = (files: Pick<Final, 'kind'>[]) =>
+  Object.entries(KIND_WORDS).flatMap(([kind, word]) => {
+    const count = files.filter((file) => file.kind === kind).length;
+    return count > 0 ? { kind, text: plural(count, word) } : [];
+  });
+
 /** "42 photos, 1 video" */
 export const showFinalCounts = (files: Pick<Final, 'kind'>[]) =>
-  Object.entries(KIND_WORDS)
-    .flatMap(([kind, word]) => {
-      const count = files.filter((file) => file.kind === kind).length;
-      return count > 0 ? plural(count, word) : [];
-    })
+  finalCounts(files)
+    .map(({ text }) => text)
     .join(', ');

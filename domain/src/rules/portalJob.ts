@@ -31,3 +31,18 @@ export function changeDeadline(
   const deadline = addMinutes(startAt, -60 * changeCutoffHours);
   return stage === 'pending' && now <= deadline ? deadline : null;
 }
+
+/** The cut-off does not apply, since a door code often comes on the day. */
+export const takesAccessNotes = ({ stage }: Pick<Job, 'stage'>) => stage === 'pending';
+
+const FROM_CLIENT = 'Latest from the client: ';
+
+/** A job's access notes once the client has changed their part. Nothing of the team's is lost. */
+export function withClientsNotes(notes: string | null, was: string | null, is: string | null) {
+  const theirs = was ? [FROM_CLIENT + was, was] : [];
+  const teams = theirs
+    .reduce((rest, lines) => rest.replace(`\n${lines}\n`, '\n'), `\n${notes ?? ''}\n`)
+    .trim();
+  if (!teams) return is;
+  return is ? `${teams}\n${FROM_CLIENT}${is}` : teams;
+}

@@ -22,7 +22,7 @@ export const deliveredGallery = z.object({
   files: z.array(deliveredFile),
   coverId: id.nullable(),
   tourLinks: z.array(tourLink),
-  /** Set while downloads are held until paid. There is a pay link once the invoice is sent. */
+  /** Set while downloads are held until paid. The client has a pay link once it is invoiced. */
   hold: z.object({ payUrl: z.string().nullable() }).nullable(),
 });
 export type DeliveredGallery = z.infer<typeof deliveredGallery>;

@@ -7,7 +7,24 @@ export type PortalJobStatus = z.infer<typeof portalJobStatus>;
 
 /** A job as its client sees it. */
 export const portalJob = job
-  .omit({ accessNotes: true, historical: true, holdDownloads: true })
+  .pick({
+    id: true,
+    companyId: true,
+    clientId: true,
+    clientName: true,
+    address: true,
+    lat: true,
+    lng: true,
+    sqft: true,
+    serviceIds: true,
+    startAt: true,
+    durationMin: true,
+    photographerId: true,
+    photographerName: true,
+    stage: true,
+    source: true,
+    updatedAt: true,
+  })
   .extend({
     lines: z.array(jobLine),
     quoteTotal: z.int(),

@@ -23,6 +23,8 @@ export const bookingSamples: Samples = {
   listDaysToMoveTo: async ({ book }) => ({ id: (await book()).id, from: day }),
   rescheduleOwnJob: async ({ book }) => ({ id: (await book()).id, startAt }),
   cancelOwnJob: async ({ book }) => ({ id: (await book()).id }),
+  setOwnAccessNotes: async ({ book }) => ({ id: (await book()).id, accessNotes: 'Gate 9' }),
+  renameOwnClient: () => ({ name: 'Mara Vale' }),
 
   listSkippedServices: none,
   setSkippedServices: ({ owner, service }) => ({ memberId: owner.id, serviceIds: [service.id] }),

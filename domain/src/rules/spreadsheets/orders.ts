@@ -8,6 +8,7 @@ import { jobDraft } from '../../schemas/job.schema';
 import { text } from '../../schemas/common.schema';
 import { dayOf, fromWallClock } from '../calendar';
 import { CURRENCIES } from '../money';
+import { UNNAMED_ORDER } from '../orderRows';
 import { amountReader } from './amounts';
 import { readSheetDate } from './dates';
 import { fieldText, invalidField, type RowFault, type RowFields } from './fields';
@@ -70,7 +71,7 @@ export function orderReader(
     const address = addressOf(fields);
     if (!jobDraft.shape.address.safeParse(address).success)
       return invalidField('address', address, 'is too long');
-    const service = fields.service?.join(', ') ?? 'Imported order';
+    const service = fields.service?.join(', ') ?? UNNAMED_ORDER;
     if (!serviceName.safeParse(service).success)
       return invalidField('service', service, 'is too long');
 
