@@ -4,6 +4,7 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   base: '/p/',
   plugins: [react()],
+  resolve: { extensions: ['.web.ts', '.ts', '.tsx', '.mjs', '.js'] },
   build: {
     // No slug has an underscore, so this folder cannot hide a company.
     assetsDir: '_assets',

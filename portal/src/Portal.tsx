@@ -5,7 +5,7 @@ import { Loaded, Skeleton } from './components/States';
 import { useRead } from './hooks/useRead';
 import { StorefrontContext } from './hooks/useStorefront';
 import { BookingPage } from './pages/booking/BookingPage';
-import { slug } from './services/api';
+import { slug } from './services/transport';
 
 const ClientPages = lazy(() => import('./pages/ClientPages'));
 const SharedGalleryPage = lazy(() => import('./pages/gallery/SharedGalleryPage'));

@@ -51,6 +51,9 @@ test('a client downloads a photo at 1024 px and a selection, and asks for a chan
   expect((await studio.owner.call('getJob', { id })).editTasks).toMatchObject([
     { notes: 'Remove the kettle' },
   ]);
+  await press(page, 'See your request');
+  await expect(sheet(page)).toContainText('Remove the kettle');
+  await page.goBack();
   await press(page, 'Close viewer');
   await expect(button(page, /^Photo 1,/)).toBeFocused();
 

@@ -1,10 +1,15 @@
 import { problemOf } from '@dormer/domain';
 import { mdiLoading } from '@mdi/js';
-import { useState, type ComponentProps } from 'react';
+import { createContext, use, useState, type ComponentProps } from 'react';
 import { Link } from 'wouter';
 import styles from './Button.module.css';
 import { Icon } from './Icon';
 import { toast } from './Toasts';
+
+/** Where a button's failure is shown. */
+export const FailureContext = createContext<{ show(message: string): void; clear?(): void }>({
+  show: toast,
+});
 
 interface Look {
   kind?: 'filled' | 'outlined' | 'text' | 'danger';
@@ -19,14 +24,16 @@ interface ButtonProps extends Look, Omit<ComponentProps<'button'>, 'onClick'> {
 
 export function Button({ kind = 'filled', icon, busy, onClick, children, ...props }: ButtonProps) {
   const [isWorking, setWorking] = useState(false);
+  const failures = use(FailureContext);
   const isBusy = busy || isWorking;
 
   function click() {
     const work = onClick?.();
     if (!(work instanceof Promise)) return;
     setWorking(true);
+    failures.clear?.();
     void work
-      .catch((error: unknown) => toast(problemOf(error).message))
+      .catch((error: unknown) => failures.show(problemOf(error).message))
       .finally(() => setWorking(false));
   }
 

@@ -1,10 +1,10 @@
-import { mdiLogout } from '@mdi/js';
+import { mdiAccountCircleOutline } from '@mdi/js';
 import { Suspense, type ReactNode } from 'react';
 import { Link, useLocation } from 'wouter';
 import { useBrand } from '../hooks/useBrand';
-import { useClient } from '../hooks/useRead';
+import { useClient } from '../hooks/useClient';
 import { useStorefront } from '../hooks/useStorefront';
-import { signOut } from '../services/api';
+import { AccountSheet, useAccountLayer } from './AccountSheet';
 import { Button } from './Button';
 import styles from './Frame.module.css';
 import { Skeleton } from './States';
@@ -19,6 +19,7 @@ const PLACES = [
 export function Frame({ children }: { children: ReactNode }) {
   const { name, logoUrl, brandColor, contactEmail, contactPhone } = useStorefront();
   const client = useClient().data;
+  const account = useAccountLayer();
   const [location] = useLocation();
   useBrand(brandColor);
 
@@ -45,10 +46,10 @@ export function Frame({ children }: { children: ReactNode }) {
           {client && (
             <Button
               kind="text"
-              icon={mdiLogout}
-              title="Sign out"
-              aria-label={`Sign out ${client.name}`}
-              onClick={signOut}
+              icon={mdiAccountCircleOutline}
+              title="Your account"
+              aria-label="Your account"
+              onClick={() => account.open(true)}
             />
           )}
         </div>
@@ -62,6 +63,7 @@ export function Frame({ children }: { children: ReactNode }) {
         {contactPhone && <a href={`tel:${contactPhone}`}>{contactPhone}</a>}
         {client && <span>Signed in as {client.email}</span>}
       </footer>
+      {client && account.value && <AccountSheet client={client} />}
     </div>
   );
 }

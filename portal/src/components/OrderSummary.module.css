@@ -9,7 +9,7 @@
     display: flex;
     justify-content: space-between;
     padding-top: 8px;
-    &:last-child {
+    &[data-total] {
       font-size: 1.125rem;
       font-weight: 700;
     }

@@ -1,43 +1,51 @@
-import { showDuration, showMoney, showSqft, type PortalJob } from '@dormer/domain';
+import {
+  orderRows,
+  showDuration,
+  showSqft,
+  type BookingDraft,
+  type PortalJob,
+} from '@dormer/domain';
 import {
   mdiAccountOutline,
   mdiCalendarOutline,
   mdiClockOutline,
   mdiFloorPlan,
+  mdiKeyOutline,
   mdiMapMarkerOutline,
 } from '@mdi/js';
 import { Fact } from './Surfaces';
 import { useStorefront } from '../hooks/useStorefront';
-import { whenText } from '../utils/dates';
+import { startText } from '../utils/dates';
 import styles from './OrderSummary.module.css';
 
 interface Props {
   order: Pick<PortalJob, 'lines' | 'quoteTotal' | 'durationMin'> &
-    Partial<Pick<PortalJob, 'address' | 'sqft' | 'startAt' | 'photographerName'>>;
+    Partial<Pick<PortalJob, 'photographerName' | 'source' | 'stage'> & BookingDraft>;
 }
 
 /** Where, when and what it costs, as far as that is known. */
 export function OrderSummary({ order }: Props) {
-  const { address, sqft, startAt, photographerName, durationMin, lines, quoteTotal } = order;
-  const { currency, timeZone, taxPercent } = useStorefront();
+  const { address, sqft, startAt, accessNotes, photographerName, durationMin, source } = order;
+  const company = useStorefront();
   return (
     <div className={`stack ${styles.summary}`}>
       {address && <Fact icon={mdiMapMarkerOutline}>{address}</Fact>}
-      {startAt && <Fact icon={mdiCalendarOutline}>{whenText(startAt, timeZone)}</Fact>}
-      <Fact icon={mdiClockOutline}>About {showDuration(durationMin)} on site</Fact>
+      {startAt && (
+        <Fact icon={mdiCalendarOutline}>{startText({ ...order, startAt }, company.timeZone)}</Fact>
+      )}
+      {source !== 'import' && (
+        <Fact icon={mdiClockOutline}>About {showDuration(durationMin)} on site</Fact>
+      )}
       {sqft && <Fact icon={mdiFloorPlan}>{showSqft(sqft)}</Fact>}
       {photographerName && <Fact icon={mdiAccountOutline}>With {photographerName}</Fact>}
+      {accessNotes && <Fact icon={mdiKeyOutline}>{accessNotes}</Fact>}
       <dl>
-        {lines.map(({ name, price }, index) => (
-          <div key={index}>
-            <dt>{name}</dt>
-            <dd>{showMoney(price, currency)}</dd>
+        {orderRows(order, company).map(({ label, value, strong }, index) => (
+          <div key={strong ? 'total' : index} data-total={strong}>
+            <dt>{label}</dt>
+            <dd aria-live={strong ? 'polite' : undefined}>{value}</dd>
           </div>
         ))}
-        <div>
-          <dt>{taxPercent > 0 ? 'Total before tax' : 'Total'}</dt>
-          <dd aria-live="polite">{showMoney(quoteTotal, currency)}</dd>
-        </div>
       </dl>
     </div>
   );

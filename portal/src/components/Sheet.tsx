@@ -1,34 +1,50 @@
 import { mdiClose } from '@mdi/js';
-import type { ReactNode } from 'react';
-import { Button } from './Button';
-import styles from './Surfaces.module.css';
+import { useRef, useState, type ReactNode } from 'react';
+import { Button, FailureContext } from './Button';
+import { Modal } from './Modal';
+import styles from './Sheet.module.css';
+import { Notice } from './Surfaces';
+import { toast } from './Toasts';
 
-export const showModal = (dialog: HTMLDialogElement | null) => dialog?.showModal();
-
-/** A bottom sheet on a phone and a dialog elsewhere. It is open for as long as it is drawn. */
-export function Sheet({
-  title,
-  onClose,
-  children,
-}: {
+interface Props {
   title: string;
   onClose(): void;
   children: ReactNode;
-}) {
+}
+
+const reveal = (element: HTMLElement | null) => void element?.scrollIntoView({ block: 'center' });
+
+/** A bottom sheet on a phone and a dialog elsewhere. Draw it while its `useLayer` has a value. */
+export function Sheet({ title, onClose, children }: Props) {
+  const content = useRef<HTMLDivElement>(null);
+  const [failure, setFailure] = useState<string>();
+  const failures = {
+    show: (message: string) => (content.current ? setFailure(message) : toast(message)),
+    clear: () => setFailure(undefined),
+  };
   return (
-    <dialog
-      ref={showModal}
+    <Modal
       aria-label={title}
       className={styles.sheet}
-      onClose={(event) => event.target === event.currentTarget && onClose()}
+      onClose={onClose}
+      onMouseDown={({ target, currentTarget, clientX, clientY }) => {
+        const { top, right, bottom, left } = currentTarget.getBoundingClientRect();
+        const isOutside = clientY < top || clientY > bottom || clientX < left || clientX > right;
+        if (target === currentTarget && isOutside) onClose();
+      }}
     >
-      <div className="stack">
+      <div ref={content} className="stack">
         <div className="inline spread">
           <h2>{title}</h2>
           <Button kind="text" icon={mdiClose} aria-label="Close" onClick={onClose} />
         </div>
-        {children}
+        {failure && (
+          <div ref={reveal}>
+            <Notice tone="danger">{failure}</Notice>
+          </div>
+        )}
+        <FailureContext value={failures}>{children}</FailureContext>
       </div>
-    </dialog>
+    </Modal>
   );
 }

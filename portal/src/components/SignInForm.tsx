@@ -1,8 +1,10 @@
 import { email, personName, signInCode } from '@dormer/domain';
 import * as z from 'zod';
 import { useDraft } from '../hooks/useDraft';
-import { forgetKept, useKept } from '../hooks/useKept';
-import { call, signIn } from '../services/api';
+import { useKept } from '../hooks/useKept';
+import { call } from '../services/api';
+import { signIn } from '../services/session';
+import { forgetKept } from '../services/storage';
 import { Button } from './Button';
 import { Field, Form } from './Form';
 import { toast } from './Toasts';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useClient } from '../hooks/useRead';
+import { useClient } from '../hooks/useClient';
 import { SignInForm } from './SignInForm';
 import { Loaded } from './States';
 import { Page, Section } from './Surfaces';

@@ -1,4 +1,4 @@
-import { problemOf } from '@dormer/domain';
+import { isTransient, problemOf } from '@dormer/domain';
 import { mdiAlertCircleOutline, mdiCloudOffOutline, mdiMagnifyClose, mdiRefresh } from '@mdi/js';
 import type { ReactNode } from 'react';
 import { Button } from './Button';
@@ -48,18 +48,32 @@ interface Reading<T> {
   refetch(): Promise<unknown>;
 }
 
-/** A skeleton, then the data or an error with Retry. */
-export function Loaded<T>({ from, children }: { from: Reading<T>; children(data: T): ReactNode }) {
-  if (from.data !== undefined) return children(from.data);
-  if (!from.error) return <Skeleton />;
+interface LoadedProps<T> {
+  from: Reading<T>;
+  /** Shown when the page's address names nothing, or was cut short. */
+  missing?: ReactNode;
+  children(data: T): ReactNode;
+}
 
-  const { code, message } = problemOf(from.error);
-  const look = FAILURES[code] ?? { icon: mdiAlertCircleOutline, title: 'That did not load' };
+/** A skeleton, then the data or an error. Earlier data outlasts an outage, but not a refusal. */
+export function Loaded<T>({ from, missing, children }: LoadedProps<T>) {
+  const problem = from.error ? problemOf(from.error) : undefined;
+  const isRefused = problem && !isTransient(problem);
+  if (from.data !== undefined && !isRefused) return children(from.data);
+  if (!problem) return <Skeleton />;
+  if (missing && ['NOT_FOUND', 'INVALID_INPUT'].includes(problem.code)) return missing;
+
+  const look = FAILURES[problem.code] ?? {
+    icon: mdiAlertCircleOutline,
+    title: 'That did not load',
+  };
   return (
-    <EmptyState {...look} tone="danger" message={message}>
-      <Button icon={mdiRefresh} onClick={() => from.refetch()}>
-        Retry
-      </Button>
+    <EmptyState {...look} tone="danger" message={problem.message}>
+      {!isRefused && (
+        <Button icon={mdiRefresh} onClick={() => from.refetch()}>
+          Retry
+        </Button>
+      )}
     </EmptyState>
   );
 }

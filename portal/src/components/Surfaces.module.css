@@ -23,30 +23,11 @@
   padding: 12px 16px;
   border-radius: 8px;
 }
-.sheet {
-  width: 100%;
-  max-width: 480px;
-  max-height: 88dvh;
-  padding: 8px 16px 16px;
-  border: 0;
-  border-radius: 16px;
-  background: var(--card);
-  color: var(--text);
-  &::backdrop {
-    background: var(--scrim);
+.fact {
+  align-items: start;
+  white-space: pre-line;
+  /* Level with the first line. */
+  & svg {
+    height: 1.4em;
   }
-  @media (width < 768px) {
-    max-width: none;
-    margin-bottom: 0;
-    border-radius: 16px 16px 0 0;
-  }
-}
-.toast {
-  inset: auto 16px 88px;
-  max-width: 480px;
-  padding: 14px 16px;
-  border: 0;
-  border-radius: 8px;
-  background: var(--text);
-  color: var(--card);
 }

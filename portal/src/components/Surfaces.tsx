@@ -1,6 +1,6 @@
 import { mdiAlertCircleOutline, mdiInformationOutline } from '@mdi/js';
 import type { ReactNode } from 'react';
-import { useTitle } from '../hooks/useBrand';
+import { useTitle } from '../hooks/useTitle';
 import { useStorefront } from '../hooks/useStorefront';
 import { Icon } from './Icon';
 import styles from './Surfaces.module.css';
@@ -59,7 +59,7 @@ export function Pill({ tone, children }: { tone: Tone; children: string }) {
 
 export function Fact({ icon, children }: { icon: string; children: ReactNode }) {
   return (
-    <p className="inline small muted">
+    <p className={`inline small muted ${styles.fact}`}>
       <Icon path={icon} size={18} />
       <span>{children}</span>
     </p>

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import styles from './Surfaces.module.css';
+import styles from './Toasts.module.css';
 
 const SHOWN_MS = 6000;
 
@@ -21,12 +21,12 @@ export function Toasts() {
     return () => clearTimeout(timer);
   }, [shown]);
 
-  // As a popover, it is drawn above an open dialog.
+  // As a popover, it is drawn above an open dialog. iOS 16 has none, and draws it in the page.
   return (
     shown && (
       <div
         key={shown.timeStamp}
-        ref={(element) => element?.showPopover()}
+        ref={(element) => element?.showPopover?.()}
         popover="manual"
         role="alert"
         className={styles.toast}

@@ -12,9 +12,3 @@ export function useBrand(color: string) {
     }
   }, [color]);
 }
-
-export function useTitle(title: string) {
-  useLayoutEffect(() => {
-    document.title = title;
-  }, [title]);
-}

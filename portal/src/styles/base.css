@@ -82,6 +82,12 @@ textarea {
   color: inherit;
   accent-color: var(--brand);
 }
+hr {
+  width: 100%;
+  margin: 0;
+  border: 0;
+  border-top: 1px solid var(--divider);
+}
 svg {
   flex: none;
 }
@@ -114,6 +120,9 @@ svg {
 }
 .wrap {
   flex-wrap: wrap;
+}
+.fill > * {
+  flex: auto;
 }
 .spread {
   justify-content: space-between;

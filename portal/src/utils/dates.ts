@@ -1,19 +1,20 @@
-// Through Intl, which browsers already have: the domain's calendar would double the portal's size.
+import { showTime, showZone, type PortalJob } from '@dormer/domain';
 
 const show = (options: Intl.DateTimeFormatOptions) => (at: string, timeZone: string) =>
   new Date(at).toLocaleString('en-US', { ...options, timeZone });
 
-/** "10:30 AM" */
-export const timeText = show({ timeStyle: 'short' });
-
 /** "Tue, Jun 15, 2027" */
 export const dateText = show({ weekday: 'short', month: 'short', day: 'numeric', year: 'numeric' });
 
-/** A plain day, such as a due date: "Jun 15, 2027". */
-export const dayText = (day: string) => show({ dateStyle: 'medium' })(day, 'UTC');
-
+/** "Tue, Jun 15, 2027 at 10:30 AM EDT" */
 export const whenText = (at: string, timeZone: string) =>
-  `${dateText(at, timeZone)} at ${timeText(at, timeZone)}`;
+  `${dateText(at, timeZone)} at ${showTime(at, timeZone)} ${showZone(at, timeZone)}`;
+
+/** An imported past order may have come with no time of day. */
+export const startText = (
+  { startAt, source, stage }: { startAt: string } & Partial<Pick<PortalJob, 'source' | 'stage'>>,
+  timeZone: string,
+) => (source === 'import' && stage !== 'pending' ? dateText : whenText)(startAt, timeZone);
 
 /** "Jun" */
 export const monthText = show({ month: 'short' });
@@ -26,7 +27,3 @@ export const zoneText = (timeZone: string) =>
   new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longGeneric' })
     .formatToParts()
     .find(({ type }) => type === 'timeZoneName')?.value;
-
-/** The plain day on which an instant falls. Swedish dates are written YYYY-MM-DD. */
-export const dayIn = (at: string | number, timeZone: string) =>
-  new Date(at).toLocaleDateString('sv-SE', { timeZone });

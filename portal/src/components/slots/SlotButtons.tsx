@@ -1,5 +1,6 @@
+import { showTime } from '@dormer/domain';
 import { useStorefront } from '../../hooks/useStorefront';
-import { dateText, timeText } from '../../utils/dates';
+import { dateText, zoneText } from '../../utils/dates';
 import styles from './SlotPicker.module.css';
 
 interface Props {
@@ -12,21 +13,27 @@ interface Props {
 export function SlotButtons({ slots, value, onChange }: Props) {
   const { timeZone } = useStorefront();
   const dates = slots.map((slot) => dateText(slot, timeZone));
-  return [...new Set(dates)].map((date) => (
-    <div key={date} role="group" aria-label={date} className={styles.slots}>
-      <strong>{date}</strong>
-      {slots
-        .filter((_, index) => dates[index] === date)
-        .map((slot) => (
-          <button
-            key={slot}
-            type="button"
-            aria-pressed={slot === value}
-            onClick={() => onChange(slot)}
-          >
-            {timeText(slot, timeZone)}
-          </button>
-        ))}
-    </div>
-  ));
+  if (slots.length === 0) return null;
+  return (
+    <>
+      {[...new Set(dates)].map((date) => (
+        <div key={date} role="group" aria-label={date} className={styles.slots}>
+          <strong>{date}</strong>
+          {slots
+            .filter((_, index) => dates[index] === date)
+            .map((slot) => (
+              <button
+                key={slot}
+                type="button"
+                aria-pressed={slot === value}
+                onClick={() => onChange(slot)}
+              >
+                {showTime(slot, timeZone)}
+              </button>
+            ))}
+        </div>
+      ))}
+      <p className="small muted">Times are in {zoneText(timeZone)}.</p>
+    </>
+  );
 }

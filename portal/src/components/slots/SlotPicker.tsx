@@ -1,10 +1,10 @@
-import { addDays, CALENDAR_DAYS, daysBetween } from '@dormer/domain';
+import { addDays, CALENDAR_DAYS, dayOf, daysBetween } from '@dormer/domain';
 import { useEffect, useState } from 'react';
 import { Loaded } from '../States';
 import { toast } from '../Toasts';
 import { useStorefront } from '../../hooks/useStorefront';
 import { DayGrid } from './DayGrid';
-import { dayIn, whenText, zoneText } from '../../utils/dates';
+import { whenText } from '../../utils/dates';
 import { SlotButtons } from './SlotButtons';
 import styles from './SlotPicker.module.css';
 import { useOpenDays, type Shoot } from './useOpenDays';
@@ -13,6 +13,8 @@ interface Props {
   shoot: Shoot;
   /** A start time, or blank. */
   value: string;
+  /** Keeps the time even if it is no longer open, as when the client's own booking has taken it. */
+  isHeld?: boolean;
   onChange(startAt: string): void;
 }
 
@@ -24,10 +26,10 @@ function pageStartOf(day: string, today: string) {
 }
 
 /** A calendar of the days that have room, and one day's slots. */
-export function SlotPicker({ shoot, value, onChange }: Props) {
+export function SlotPicker({ shoot, value, isHeld, onChange }: Props) {
   const { timeZone } = useStorefront();
-  const [today] = useState(() => dayIn(Date.now(), timeZone));
-  const chosenDay = value && dayIn(value, timeZone);
+  const [today] = useState(() => dayOf(new Date().toISOString(), timeZone));
+  const chosenDay = value && dayOf(value, timeZone);
   // The calendar follows a time that is chosen elsewhere, such as in the chat.
   const [browsing, browse] = useState({ value, day: chosenDay || today });
   if (browsing.value !== value) browse({ value, day: chosenDay || browsing.day });
@@ -38,7 +40,8 @@ export function SlotPicker({ shoot, value, onChange }: Props) {
   const shown = days.find(({ day }) => day >= browsing.day) ?? days[0];
 
   const isOnPage = chosenDay >= from && chosenDay < addDays(from, CALENDAR_DAYS);
-  const isLost = isCurrent && isOnPage && !days.some(({ slots }) => slots.includes(value));
+  const isLost =
+    !isHeld && isCurrent && isOnPage && !days.some(({ slots }) => slots.includes(value));
   useEffect(() => {
     if (!isLost) return;
     toast(`${whenText(value, timeZone)} is no longer open. Please choose another time.`);
@@ -58,10 +61,7 @@ export function SlotPicker({ shoot, value, onChange }: Props) {
         <Loaded from={reading}>
           {() =>
             shown ? (
-              <>
-                <SlotButtons slots={shown.slots} value={value} onChange={onChange} />
-                <p className="small muted">Times are in {zoneText(timeZone)}.</p>
-              </>
+              <SlotButtons slots={shown.slots} value={value} onChange={onChange} />
             ) : (
               <p className="muted">There is no room in these weeks. Please try later ones.</p>
             )

@@ -1,6 +1,8 @@
+import type { Output } from '@dormer/domain';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { useRead } from '../../hooks/useRead';
-import type { PortalInput } from '../../services/api';
+import { call } from '../../services/api';
+import type { PortalInput } from '../../services/transport';
 
 const TYPING_PAUSE_MS = 350;
 
@@ -17,8 +19,11 @@ export function useOpenDays(shoot: Shoot, from: string) {
   }, [typed]);
 
   const input = { ...(JSON.parse(asked) as Shoot), from };
-  const forNew = useRead('listOpenDays', 'id' in input ? null : input);
-  const forJob = useRead('listDaysToMoveTo', 'id' in input ? input : null);
-  const reading = 'id' in input ? forJob : forNew;
+  const reading = useQuery<Output<'listOpenDays'>>({
+    queryKey: ['id' in input ? 'listDaysToMoveTo' : 'listOpenDays', from, asked],
+    queryFn: () => ('id' in input ? call('listDaysToMoveTo', input) : call('listOpenDays', input)),
+    // The same weeks stay on show while they are asked for again.
+    placeholderData: (days, query) => (query?.queryKey[1] === from ? days : undefined),
+  });
   return { reading, isCurrent: !reading.isFetching && reading.isSuccess && asked === typed };
 }

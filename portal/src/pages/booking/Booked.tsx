@@ -1,11 +1,17 @@
 import type { PortalJob } from '@dormer/domain';
 import { mdiCalendarCheckOutline } from '@mdi/js';
-import { Button, LinkButton } from '../../components/Button';
+import { LinkButton } from '../../components/Button';
 import { EmptyState } from '../../components/States';
-import { Page, Section } from '../../components/Surfaces';
+import { Notice, Page, Section } from '../../components/Surfaces';
 import { OrderSummary } from '../../components/OrderSummary';
 
-export function Booked({ job, onBookAnother }: { job: PortalJob; onBookAnother(): void }) {
+export interface Confirmation {
+  job: PortalJob;
+  /** The job comes from a Confirm whose reply was lost, and the form has changed since. */
+  isEarlier: boolean;
+}
+
+export function Booked({ job, isEarlier }: Confirmation) {
   return (
     <Page title="Your shoot is booked" heading={null} width="narrow">
       <div role="alert">
@@ -16,13 +22,19 @@ export function Booked({ job, onBookAnother }: { job: PortalJob; onBookAnother()
           message="A confirmation with a calendar entry is on its way to your inbox."
         />
       </div>
+      {isEarlier && (
+        <Notice tone="warning">
+          Your first try had already gone through, so it is booked as below, without your later
+          changes.
+        </Notice>
+      )}
       <Section>
         <OrderSummary order={job} />
       </Section>
       <LinkButton href={`/jobs/${job.id}`}>See this job</LinkButton>
-      <Button kind="outlined" onClick={onBookAnother}>
+      <LinkButton kind="outlined" href="/">
         Book another shoot
-      </Button>
+      </LinkButton>
     </Page>
   );
 }

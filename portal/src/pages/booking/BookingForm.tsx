@@ -81,6 +81,7 @@ export function BookingForm({ booking }: { booking: Booking }) {
             <SlotPicker
               shoot={{ serviceIds: priced.serviceIds, sqft: filled.sqft, address: filled.address }}
               value={values.startAt}
+              isHeld={!!booking.inReview}
               onChange={(startAt) => set({ startAt })}
             />
           ) : (

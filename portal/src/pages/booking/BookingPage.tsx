@@ -1,21 +1,23 @@
-import type { PortalJob } from '@dormer/domain';
 import { mdiCalendarRemoveOutline } from '@mdi/js';
-import { lazy, Suspense, useState } from 'react';
+import { lazy, Suspense } from 'react';
+import { useLocation } from 'wouter';
+import { useHistoryState } from 'wouter/use-browser-location';
 import { LinkButton } from '../../components/Button';
-import { EmptyState } from '../../components/States';
+import { EmptyState, Skeleton } from '../../components/States';
 import { Page } from '../../components/Surfaces';
+import { useClient } from '../../hooks/useClient';
 import { useStorefront } from '../../hooks/useStorefront';
-import { Booked } from './Booked';
+import { Booked, type Confirmation } from './Booked';
 import { BookingForm } from './BookingForm';
 import styles from './BookingPage.module.css';
 import { ContactButtons } from '../../components/ContactButtons';
 import { Hero } from './Hero';
+import { ReviewSheet } from './ReviewSheet';
 import { RunningQuote } from './RunningQuote';
 import { useBooking } from './useBooking';
 
 // If the chat's script cannot be fetched, the form carries on without it.
 const ChatPanel = lazy(() => import('./ChatPanel').catch(() => ({ default: () => <></> })));
-const ReviewSheet = lazy(() => import('./ReviewSheet'));
 
 export function BookingPage() {
   const { name, takingBookings, services } = useStorefront();
@@ -39,15 +41,18 @@ export function BookingPage() {
 function OpenForBooking() {
   const { hasAssistant } = useStorefront();
   const booking = useBooking();
-  const [booked, setBooked] = useState<PortalJob>();
+  const [, navigate] = useLocation();
+  const client = useClient();
+  const booked = useHistoryState<{ booked?: Confirmation } | null>()?.booked;
 
-  function finish(job: PortalJob) {
+  function finish(confirmation: Confirmation) {
     booking.clear();
-    setBooked(job);
-    window.scrollTo(0, 0);
+    navigate('/', { replace: true, state: { booked: confirmation } });
   }
 
-  if (booked) return <Booked job={booked} onBookAnother={() => setBooked(undefined)} />;
+  if (booked && client.isPending) return <Skeleton />;
+  // The history outlasts a sign-out.
+  if (booked && booked.job.clientId === client.data?.id) return <Booked {...booked} />;
   return (
     <Page title="Book a shoot" heading={<Hero />} width="wide">
       <div className={styles.columns} data-with-chat={hasAssistant}>
@@ -63,11 +68,9 @@ function OpenForBooking() {
         </div>
         <RunningQuote booking={booking} />
       </div>
-      <Suspense>
-        {booking.inReview && (
-          <ReviewSheet booking={booking} order={booking.inReview} onBooked={finish} />
-        )}
-      </Suspense>
+      {booking.inReview && (
+        <ReviewSheet booking={booking} review={booking.inReview} onBooked={finish} />
+      )}
     </Page>
   );
 }

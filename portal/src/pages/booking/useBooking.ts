@@ -12,10 +12,18 @@ import { useEffect } from 'react';
 import * as z from 'zod';
 import { useDraft } from '../../hooks/useDraft';
 import { useKept } from '../../hooks/useKept';
+import { useLayer } from '../../hooks/useLayer';
 import { useStorefront } from '../../hooks/useStorefront';
+import { newWriteKey } from '../../services/api';
 
 /** The draft as it was priced for review. Confirm sends this, so a price cannot change unseen. */
 export type Order = BookingDraft & { lines: JobLine[]; quoteTotal: number; durationMin: number };
+
+export interface Review {
+  order: Order;
+  /** One for each property, so that whatever follows a lost reply cannot book it twice. */
+  writeKey: string;
+}
 
 interface Chat {
   conversationId?: string;
@@ -56,6 +64,9 @@ const filledIn = (values: Values): Partial<z.output<typeof bookingForm>> =>
       .options.map((name) => [name, bookingForm.shape[name].safeParse(values[name]).data]),
   );
 
+const isAsReviewed = (draft: Partial<BookingDraft>, order: Order) =>
+  bookingDraft.keyof().options.every((name) => String(draft[name]) === String(order[name]));
+
 export type Booking = ReturnType<typeof useBooking>;
 
 /** The one draft that the form and the chat both fill. All of it outlasts a reload. */
@@ -63,7 +74,8 @@ export function useBooking() {
   const { services } = useStorefront();
   const [values, keepValues] = useKept('booking', BLANK);
   const [chat, setChat] = useKept('booking chat', NO_CHAT);
-  const [inReview, review] = useKept<Order | null>('booking in review', null);
+  const [reviewed, setReviewed] = useKept<Review | null>('booking reviewed', null);
+  const sheet = useLayer('review');
 
   const chosen = among(services, values.serviceIds);
   const serviceIds = chosen.map(({ id }) => id);
@@ -73,7 +85,11 @@ export function useBooking() {
   const schema = formFor(services);
   const whole = schema.safeParse(values).data;
 
-  const draft = useDraft(schema, values, async (valid) => review({ ...valid, ...priced }));
+  const draft = useDraft(schema, values, async (valid) => {
+    const writeKey = reviewed?.order.address === valid.address ? reviewed.writeKey : newWriteKey();
+    setReviewed({ order: { ...valid, ...priced }, writeKey });
+    sheet.open(true);
+  });
   const { form } = draft;
   useEffect(
     () =>
@@ -107,17 +123,20 @@ export function useBooking() {
     chat,
     setChat,
     forgetEndedChat,
-    inReview,
-    closeReview: () => review(null),
+    // Forward could otherwise reopen a review that the form has moved on from.
+    inReview:
+      sheet.value && reviewed && isAsReviewed(filled, reviewed.order) ? reviewed : undefined,
+    closeReview: sheet.close,
     /** Goes back to the form, and says why Confirm booked nothing. */
     showRefusal(problem: Problem) {
-      review(null);
+      sheet.close();
       forgetEndedChat(problem);
       if (problem.code === 'SLOT_TAKEN') form.setValue('startAt', '');
-      form.setError('root', { message: `Not booked. ${problem.message}` });
+      const verdict = problem.code === 'CHAT_ENDED' ? '' : 'Not booked. ';
+      form.setError('root', { message: verdict + problem.message });
     },
     clear() {
-      review(null);
+      setReviewed(null);
       setChat(NO_CHAT);
       form.reset(BLANK);
       keepValues(BLANK);

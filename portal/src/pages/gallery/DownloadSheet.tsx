@@ -1,8 +1,13 @@
-import { DOWNLOAD_SIZES, showBytes, type DeliveredFile, type DownloadSize } from '@dormer/domain';
+import {
+  DOWNLOAD_SIZES,
+  finalCounts,
+  showBytes,
+  type DeliveredFile,
+  type DownloadSize,
+} from '@dormer/domain';
 import { mdiHomeSearchOutline, mdiPrinterOutline, mdiWeb } from '@mdi/js';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
-import { countsOf } from './files';
 import styles from './Gallery.module.css';
 
 const SIZES = {
@@ -20,7 +25,7 @@ interface Props {
 export function DownloadSheet({ files, onPick, onClose }: Props) {
   const totalAt = (size: DownloadSize) =>
     files.reduce((total, { downloadBytes }) => total + downloadBytes[size], 0);
-  const contents = new Intl.ListFormat('en').format(countsOf(files).map(({ text }) => text));
+  const contents = new Intl.ListFormat('en').format(finalCounts(files).map(({ text }) => text));
   return (
     <Sheet title="Choose a size" onClose={onClose}>
       <p className="muted">
@@ -38,7 +43,7 @@ export function DownloadSheet({ files, onPick, onClose }: Props) {
         ))}
       </div>
       {files.some(({ kind }) => kind !== 'photo') && (
-        <p className="small muted">Videos and documents always come as originals.</p>
+        <p className="small muted">Videos and PDFs always come as originals.</p>
       )}
     </Sheet>
   );

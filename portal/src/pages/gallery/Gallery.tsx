@@ -1,45 +1,64 @@
-import type { DeliveredFile, DeliveredGallery, DownloadChoice } from '@dormer/domain';
+import {
+  finalCounts,
+  type DeliveredFile,
+  type DeliveredGallery,
+  type DownloadChoice,
+} from '@dormer/domain';
 import { mdiCreditCardOutline, mdiDownload, mdiRotate3d } from '@mdi/js';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button, LinkButton } from '../../components/Button';
 import { Notice } from '../../components/Surfaces';
 import { toast } from '../../components/Toasts';
+import { useLayer } from '../../hooks/useLayer';
 import { DownloadSheet } from './DownloadSheet';
-import { countsOf, filesOfKind } from './files';
+import { filesOfKind } from './files';
 import styles from './Gallery.module.css';
 import { Documents, Videos } from './OtherFiles';
 import { PhotoGrid } from './PhotoGrid';
 import { PhotoViewer } from './PhotoViewer';
-import { useOpenedPhoto } from './useOpenedPhoto';
 
 interface Props {
   gallery: DeliveredGallery;
   /** Asked at the press, so that the address is fresh and a refusal can be shown. */
   prepare(choice: DownloadChoice): Promise<{ url: string }>;
+  /** What to say about downloads while they are held. */
+  heldNote: string;
   revisingIds?: string[];
   onRevise?(photo: DeliveredFile): void;
   /** More buttons, beside Download all. */
   children?: ReactNode;
 }
 
+const idsOf = (files: DeliveredFile[]) => files.map(({ id }) => id);
+
 // Not a link to a fragment, which the page would jump back to whenever the viewer closes.
 const scrollTo = (id: string) => void document.getElementById(id)?.scrollIntoView();
 
-export function Gallery({ gallery, prepare, revisingIds = [], onRevise, children }: Props) {
+export function Gallery({
+  gallery,
+  prepare,
+  heldNote,
+  revisingIds = [],
+  onRevise,
+  children,
+}: Props) {
   const { files, hold, tourLinks } = gallery;
   const photos = filesOfKind(files, 'photo');
-  const opened = useOpenedPhoto();
-  const [sizing, setSizing] = useState<DeliveredFile[]>();
+  const opened = useLayer<string>('photo');
+  const sizing = useLayer<string[]>('download');
+  const toSize = files.filter(({ id }) => sizing.value?.includes(id));
 
   async function save(chosen: DeliveredFile[], size: DownloadChoice['size']) {
-    const { url } = await prepare({ size, fileIds: chosen.map(({ id }) => id) });
+    const { url } = await prepare({ size, fileIds: idsOf(chosen) });
     Object.assign(document.createElement('a'), { href: url, download: '' }).click();
-    setSizing(undefined);
+    sizing.close();
     toast('Your download has started');
   }
 
   const download = (chosen: DeliveredFile[]) =>
-    chosen.some(({ kind }) => kind === 'photo') ? setSizing(chosen) : save(chosen, 'original');
+    chosen.some(({ kind }) => kind === 'photo')
+      ? sizing.open(idsOf(chosen))
+      : save(chosen, 'original');
   const onDownload = hold ? undefined : download;
 
   return (
@@ -47,7 +66,7 @@ export function Gallery({ gallery, prepare, revisingIds = [], onRevise, children
       <div className="stack">
         <div className={`inline wrap ${styles.actions}`}>
           <nav aria-label="In this gallery" className="inline wrap">
-            {countsOf(files).map(({ kind, text }) => (
+            {finalCounts(files).map(({ kind, text }) => (
               <Button key={kind} kind="text" onClick={() => scrollTo(`${kind}s`)}>
                 {text}
               </Button>
@@ -70,11 +89,7 @@ export function Gallery({ gallery, prepare, revisingIds = [], onRevise, children
             </LinkButton>
           )}
         </div>
-        {hold && (
-          <Notice tone="brand">
-            These are watermarked previews. Downloads open once the invoice has been paid.
-          </Notice>
-        )}
+        {hold && <Notice tone="brand">These are watermarked previews. {heldNote}</Notice>}
       </div>
       {photos.length > 0 && (
         <PhotoGrid
@@ -86,22 +101,22 @@ export function Gallery({ gallery, prepare, revisingIds = [], onRevise, children
       )}
       <Videos files={filesOfKind(files, 'video')} onDownload={onDownload} />
       <Documents files={filesOfKind(files, 'document')} onDownload={onDownload} />
-      {opened.id && (
+      {opened.value && (
         <PhotoViewer
-          key={opened.id}
+          key={opened.value}
           photos={photos}
-          firstId={opened.id}
+          firstId={opened.value}
           revisingIds={revisingIds}
           onDownload={onDownload}
           onRevise={onRevise}
           onClose={opened.close}
         />
       )}
-      {sizing && (
+      {toSize.length > 0 && (
         <DownloadSheet
-          files={sizing}
-          onPick={(size) => save(sizing, size)}
-          onClose={() => setSizing(undefined)}
+          files={toSize}
+          onPick={(size) => save(toSize, size)}
+          onClose={sizing.close}
         />
       )}
     </div>

@@ -77,7 +77,7 @@ function FileLine({ file, onDownload }: { file: DeliveredFile } & Pick<Props, 'o
           onClick={() => onDownload([file])}
         />
       ) : (
-        <Pill tone="neutral">After payment</Pill>
+        <Pill tone="neutral">Not open yet</Pill>
       )}
     </div>
   );

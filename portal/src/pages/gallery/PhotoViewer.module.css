@@ -40,6 +40,9 @@ html:has(.viewer[open]) {
   overflow: hidden;
   touch-action: pinch-zoom;
   user-select: none;
+  &[data-zoomed='true'] {
+    touch-action: auto;
+  }
   /* The thumbnail stands behind each photo until it has loaded. */
   & img {
     position: absolute;

@@ -8,7 +8,7 @@ import {
 } from '@mdi/js';
 import { useState, type KeyboardEvent } from 'react';
 import { Button } from '../../components/Button';
-import { showModal } from '../../components/Sheet';
+import { Modal } from '../../components/Modal';
 import { Pill } from '../../components/Surfaces';
 import styles from './PhotoViewer.module.css';
 import { useSwipe } from './useSwipe';
@@ -39,6 +39,7 @@ export function PhotoViewer({
   const swipe = useSwipe((step) => goTo(index + step));
   const photo = photos[index];
   if (!photo) return null;
+  const isRevising = revisingIds.includes(photo.id);
 
   function onKeyDown({ key }: KeyboardEvent) {
     const wanted = { ArrowLeft: index - 1, ArrowRight: index + 1, Home: 0, End: -1 }[key];
@@ -46,8 +47,7 @@ export function PhotoViewer({
   }
 
   return (
-    <dialog
-      ref={showModal}
+    <Modal
       aria-label="Photo viewer"
       className={styles.viewer}
       onClose={onClose}
@@ -57,12 +57,15 @@ export function PhotoViewer({
         <p aria-live="polite">
           <strong>{`${index + 1} of ${photos.length}`}</strong> {photo.name}
         </p>
-        {revisingIds.includes(photo.id) && <Pill tone="warning">Change requested</Pill>}
-        <Button kind="text" icon={mdiClose} aria-label="Close viewer" type="submit" form="viewer" />
-        {/* Closing the dialog itself gives the focus back to the grid. */}
-        <form id="viewer" method="dialog" hidden />
+        {isRevising && <Pill tone="warning">Change requested</Pill>}
+        <Button kind="text" icon={mdiClose} aria-label="Close viewer" onClick={onClose} />
       </div>
-      <div className={styles.stage} data-dragging={swipe.offset !== 0} {...swipe.handlers}>
+      <div
+        className={styles.stage}
+        data-dragging={swipe.offset !== 0}
+        data-zoomed={swipe.isZoomed}
+        {...swipe.handlers}
+      >
         {[-1, 0, 1].map((place) => {
           const slide = photos[index + place];
           return (
@@ -98,7 +101,7 @@ export function PhotoViewer({
       <div className={`inline wrap ${styles.bottom}`}>
         {onRevise && (
           <Button kind="text" icon={mdiCommentEditOutline} onClick={() => onRevise(photo)}>
-            Ask for a change
+            {isRevising ? 'See your request' : 'Ask for a change'}
           </Button>
         )}
         {onDownload && (
@@ -107,6 +110,6 @@ export function PhotoViewer({
           </Button>
         )}
       </div>
-    </dialog>
+    </Modal>
   );
 }

@@ -5,10 +5,11 @@ import {
   type ShareForm,
 } from '@dormer/domain';
 import { mdiContentCopy, mdiLinkVariantPlus } from '@mdi/js';
-import { useState } from 'react';
 import { Button, LinkButton } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { toast } from '../../components/Toasts';
+import { useLayer } from '../../hooks/useLayer';
+import { useStorefront } from '../../hooks/useStorefront';
 import { perform } from '../../services/api';
 import styles from './Gallery.module.css';
 
@@ -35,12 +36,13 @@ async function copy(url: string) {
 }
 
 function LinkOfForm({ job, form }: { job: PortalJobDetail; form: ShareForm }) {
-  const [isRevoking, setRevoking] = useState(false);
+  const { takingBookings } = useStorefront();
+  const revoking = useLayer<string>('revoke');
   const link = job.shareLinks.find(({ branded }) => branded === form.branded);
 
   async function revoke(linkId: string) {
     await perform('unshareOwnGallery', { id: job.id, linkId });
-    setRevoking(false);
+    revoking.close();
   }
 
   return (
@@ -58,11 +60,11 @@ function LinkOfForm({ job, form }: { job: PortalJobDetail; form: ShareForm }) {
           <LinkButton kind="text" href={link.url} target="_blank">
             Open
           </LinkButton>
-          <Button kind="text" onClick={() => setRevoking(true)}>
+          <Button kind="text" onClick={() => revoking.open(link.id)}>
             Revoke
           </Button>
         </div>
-      ) : (
+      ) : takingBookings ? (
         <div className="inline">
           <Button
             kind="outlined"
@@ -72,9 +74,11 @@ function LinkOfForm({ job, form }: { job: PortalJobDetail; form: ShareForm }) {
             Create link
           </Button>
         </div>
+      ) : (
+        <p className="small">New links cannot be made at the moment.</p>
       )}
-      {link && isRevoking && (
-        <Sheet title={`Revoke the ${form.label.toLowerCase()}?`} onClose={() => setRevoking(false)}>
+      {link && revoking.value === link.id && (
+        <Sheet title={`Revoke the ${form.label.toLowerCase()}?`} onClose={revoking.close}>
           <p>{REVOKE_LINK_WARNING}</p>
           <Button kind="danger" onClick={() => revoke(link.id)}>
             Revoke link

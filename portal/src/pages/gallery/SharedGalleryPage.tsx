@@ -1,8 +1,9 @@
 import type { SharedGallery } from '@dormer/domain';
 import { useParams } from 'wouter';
 import { Loaded } from '../../components/States';
-import { useBrand, useTitle } from '../../hooks/useBrand';
+import { useBrand } from '../../hooks/useBrand';
 import { useRead } from '../../hooks/useRead';
+import { useTitle } from '../../hooks/useTitle';
 import { call } from '../../services/api';
 import { Cover } from './Cover';
 import { Gallery } from './Gallery';
@@ -29,6 +30,7 @@ function Shared({ token, gallery }: { token: string; gallery: SharedGallery }) {
         <div className={styles.sharedPage}>
           <Gallery
             gallery={gallery}
+            heldNote="Downloads are not open yet."
             prepare={(choice) => call('prepareSharedDownload', { token, ...choice })}
           />
         </div>

@@ -1,16 +1,9 @@
-import { mediaKind, plural, type DeliveredFile, type MediaKind } from '@dormer/domain';
+import type { DeliveredFile, MediaKind } from '@dormer/domain';
 
 const LONG_EDGES = { thumbnail: 512, '1024': 1024, '2048': 2048 };
 
 export const filesOfKind = (files: DeliveredFile[], kind: MediaKind) =>
   files.filter((file) => file.kind === kind);
-
-/** "42 photos", "1 video" */
-export const countsOf = (files: DeliveredFile[]) =>
-  mediaKind.options.flatMap((kind) => {
-    const count = filesOfKind(files, kind).length;
-    return count > 0 ? [{ kind, text: plural(count, kind) }] : [];
-  });
 
 export const aspectOf = ({ width, height }: DeliveredFile) =>
   width && height ? width / height : 16 / 9;

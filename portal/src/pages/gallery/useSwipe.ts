@@ -1,15 +1,20 @@
-import { useState, type PointerEvent } from 'react';
+import { useState, useSyncExternalStore, type PointerEvent } from 'react';
 
 const MIN_SWIPE_PIXELS = 48;
 
-/** Follows one finger sideways. A second finger is a pinch, and is left to the browser. */
+function onZoom(listener: () => void) {
+  window.visualViewport?.addEventListener('resize', listener);
+  return () => window.visualViewport?.removeEventListener('resize', listener);
+}
+
+/** Follows one finger sideways. A pinch, and a drag once zoomed in, are left to the browser. */
 export function useSwipe(onSwipe: (step: 1 | -1) => void) {
   const [drag, setDrag] = useState<{ from: number; to: number }>();
+  const isZoomed = useSyncExternalStore(onZoom, () => (window.visualViewport?.scale ?? 1) > 1);
   const offset = drag ? drag.to - drag.from : 0;
 
   const handlers = {
     onPointerDown({ isPrimary, button, clientX, currentTarget, pointerId }: PointerEvent) {
-      const isZoomed = (window.visualViewport?.scale ?? 1) > 1;
       if (!isPrimary || button !== 0 || isZoomed) return setDrag(undefined);
       currentTarget.setPointerCapture(pointerId);
       setDrag({ from: clientX, to: clientX });
@@ -22,5 +27,5 @@ export function useSwipe(onSwipe: (step: 1 | -1) => void) {
     },
     onPointerCancel: () => setDrag(undefined),
   };
-  return { offset, handlers };
+  return { offset, isZoomed, handlers };
 }

@@ -1,16 +1,16 @@
 import { showMoney, type Output } from '@dormer/domain';
 import { mdiCheck, mdiCreditCardOutline, mdiOpenInNew } from '@mdi/js';
-import { useState } from 'react';
 import { Button, LinkButton } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { Notice, Section } from '../../components/Surfaces';
+import { useLayer } from '../../hooks/useLayer';
 import { useStorefront } from '../../hooks/useStorefront';
 import { perform } from '../../services/api';
 import styles from './InvoicePage.module.css';
 
 export function HowToPay({ invoice }: { invoice: Output<'getOwnInvoice'> }) {
   const { name, currency, contactEmail, contactPhone } = useStorefront();
-  const [isAsking, setAsking] = useState(false);
+  const asking = useLayer('paid');
   const { id, number, paymentUrl, paymentInstructions, paymentReportedAt } = invoice;
   const total = showMoney(invoice.total, currency);
   const contact = [contactEmail, contactPhone].filter(Boolean).join(' or ');
@@ -42,17 +42,17 @@ export function HowToPay({ invoice }: { invoice: Output<'getOwnInvoice'> }) {
           </LinkButton>
         )}
         {!paymentReportedAt && (
-          <Button kind="outlined" icon={mdiCheck} onClick={() => setAsking(true)}>
+          <Button kind="outlined" icon={mdiCheck} onClick={() => asking.open(true)}>
             I’ve paid
           </Button>
         )}
       </div>
-      {isAsking && (
-        <Sheet title="Already paid?" onClose={() => setAsking(false)}>
+      {asking.value && (
+        <Sheet title="Already paid?" onClose={asking.close}>
           <p>
             This tells {name} to look out for your {total}. It does not make a payment.
           </p>
-          <Button onClick={() => perform('reportPayment', { id }).then(() => setAsking(false))}>
+          <Button onClick={() => perform('reportPayment', { id }).then(asking.close)}>
             Yes, I’ve paid
           </Button>
         </Sheet>

@@ -10,6 +10,7 @@ import {
 import { mdiFileDownloadOutline, mdiFormatListBulleted, mdiHomeOutline } from '@mdi/js';
 import { Link, useParams } from 'wouter';
 import { LinkButton } from '../../components/Button';
+import { NotYours } from '../../components/NotYours';
 import { Loaded } from '../../components/States';
 import { Fact, Page, Section } from '../../components/Surfaces';
 import { useRead } from '../../hooks/useRead';
@@ -22,7 +23,7 @@ export function InvoicePage() {
   const { id } = useParams<{ id: string }>();
   const { currency } = useStorefront();
   return (
-    <Loaded from={useRead('getOwnInvoice', { id })}>
+    <Loaded from={useRead('getOwnInvoice', { id })} missing={<NotYours what="invoice" />}>
       {(invoice) => (
         <Page title={invoiceTitle(invoice)} width="wide">
           <div className="columns">

@@ -1,8 +1,13 @@
-import { INVOICE_STATE_LABELS, type ClientInvoice, type InvoiceState } from '@dormer/domain';
+import {
+  dayOf,
+  INVOICE_STATE_LABELS,
+  showDay,
+  type ClientInvoice,
+  type InvoiceState,
+} from '@dormer/domain';
 import { mdiCalendarClockOutline, mdiCancel, mdiCashCheck } from '@mdi/js';
 import { Fact, Pill, type Tone } from '../../components/Surfaces';
 import { useStorefront } from '../../hooks/useStorefront';
-import { dayIn, dayText } from '../../utils/dates';
 
 const TONES: Partial<Record<InvoiceState, Tone>> = {
   sent: 'warning',
@@ -21,6 +26,6 @@ export function InvoicePill({ invoice: { state } }: { invoice: ClientInvoice }) 
 export function InvoiceStanding({ invoice: { state, dueAt, paidAt } }: { invoice: ClientInvoice }) {
   const { timeZone } = useStorefront();
   if (state === 'void') return <Fact icon={mdiCancel}>Cancelled, with nothing to pay</Fact>;
-  if (paidAt) return <Fact icon={mdiCashCheck}>Paid {dayText(dayIn(paidAt, timeZone))}</Fact>;
-  return <Fact icon={mdiCalendarClockOutline}>Due {dayText(dueAt)}</Fact>;
+  if (paidAt) return <Fact icon={mdiCashCheck}>Paid {showDay(dayOf(paidAt, timeZone))}</Fact>;
+  return <Fact icon={mdiCalendarClockOutline}>Due {showDay(dueAt)}</Fact>;
 }

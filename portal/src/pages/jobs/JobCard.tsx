@@ -1,10 +1,10 @@
-import { showMoney, type PortalJobCard } from '@dormer/domain';
+import { isPriced, lineLabel, showMoney, type PortalJobCard } from '@dormer/domain';
 import { mdiCalendarOutline, mdiCameraOutline, mdiHomeOutline, mdiImageEditOutline } from '@mdi/js';
 import { Address } from '../../components/Address';
 import { Icon } from '../../components/Icon';
 import { Fact } from '../../components/Surfaces';
 import { useStorefront } from '../../hooks/useStorefront';
-import { dayOfMonthText, monthText, whenText } from '../../utils/dates';
+import { dayOfMonthText, monthText, startText } from '../../utils/dates';
 import styles from './JobCard.module.css';
 import { JobStatus } from './JobStatus';
 
@@ -41,13 +41,15 @@ export function JobCard({ job }: { job: PortalJobCard }) {
   return (
     <>
       <Heading job={job} />
-      <Fact icon={mdiCalendarOutline}>{whenText(job.startAt, timeZone)}</Fact>
+      <Fact icon={mdiCalendarOutline}>{startText(job, timeZone)}</Fact>
       {job.lines.length > 0 && (
-        <Fact icon={mdiCameraOutline}>{job.lines.map(({ name }) => name).join(', ')}</Fact>
+        <Fact icon={mdiCameraOutline}>{job.lines.map(lineLabel).join(', ')}</Fact>
       )}
       <div className="inline wrap spread">
         <JobStatus status={job.status} />
-        {job.status !== 'cancelled' && <strong>{showMoney(job.quoteTotal, currency)}</strong>}
+        {job.status !== 'cancelled' && isPriced(job) && (
+          <strong>{showMoney(job.quoteTotal, currency)}</strong>
+        )}
       </div>
     </>
   );

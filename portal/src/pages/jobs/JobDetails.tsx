@@ -1,20 +1,21 @@
-import type { PortalJob } from '@dormer/domain';
-import { mdiCalendarEditOutline } from '@mdi/js';
-import { useState } from 'react';
+import { takesAccessNotes, type PortalJobDetail } from '@dormer/domain';
+import { mdiCalendarEditOutline, mdiKeyOutline } from '@mdi/js';
 import { Button } from '../../components/Button';
-import { Section } from '../../components/Surfaces';
-import { useStorefront } from '../../hooks/useStorefront';
 import { ContactButtons } from '../../components/ContactButtons';
-import { whenText } from '../../utils/dates';
 import { OrderSummary } from '../../components/OrderSummary';
+import { Section } from '../../components/Surfaces';
+import { useLayer } from '../../hooks/useLayer';
+import { useStorefront } from '../../hooks/useStorefront';
+import { whenText } from '../../utils/dates';
+import { AccessNotesSheet } from './AccessNotesSheet';
 import { CancelSheet, RescheduleSheet } from './ChangeSheets';
 import { JobStatus } from './JobStatus';
 
-function Changes({ job }: { job: PortalJob }) {
-  const { name, timeZone, takingBookings } = useStorefront();
-  const [sheet, setSheet] = useState<'reschedule' | 'cancel'>();
-  const close = () => setSheet(undefined);
+const SHEETS = { notes: AccessNotesSheet, reschedule: RescheduleSheet, cancel: CancelSheet };
+type Change = keyof typeof SHEETS;
 
+function Changes({ job, onOpen }: { job: PortalJobDetail; onOpen(change: Change): void }) {
+  const { name, timeZone, takingBookings } = useStorefront();
   if (!job.changeUntil || !takingBookings) {
     return (
       <>
@@ -25,27 +26,27 @@ function Changes({ job }: { job: PortalJob }) {
   }
   return (
     <>
-      <div className="inline wrap">
-        <Button
-          kind="outlined"
-          icon={mdiCalendarEditOutline}
-          onClick={() => setSheet('reschedule')}
-        >
+      <div className="inline wrap fill">
+        <Button kind="outlined" icon={mdiCalendarEditOutline} onClick={() => onOpen('reschedule')}>
           Reschedule
         </Button>
-        <Button kind="text" onClick={() => setSheet('cancel')}>
+        <Button kind="outlined" onClick={() => onOpen('cancel')}>
           Cancel shoot
         </Button>
       </div>
-      <p className="small muted">You can do either until {whenText(job.changeUntil, timeZone)}.</p>
-      {sheet === 'reschedule' && <RescheduleSheet job={job} onClose={close} />}
-      {sheet === 'cancel' && <CancelSheet job={job} onClose={close} />}
+      <p className="small muted">
+        You can reschedule or cancel until {whenText(job.changeUntil, timeZone)}.
+      </p>
     </>
   );
 }
 
 /** The page around it has the address as its heading. */
-export function JobDetails({ job }: { job: PortalJob }) {
+export function JobDetails({ job }: { job: PortalJobDetail }) {
+  const { takingBookings } = useStorefront();
+  const change = useLayer<Change>('change');
+  const ChangeSheet = change.value && SHEETS[change.value];
+  const takesChanges = takingBookings && takesAccessNotes(job);
   return (
     <Section>
       <div className="inline wrap spread">
@@ -53,7 +54,13 @@ export function JobDetails({ job }: { job: PortalJob }) {
         <JobStatus status={job.status} />
       </div>
       <OrderSummary order={{ ...job, address: undefined }} />
-      {job.status === 'booked' && <Changes job={job} />}
+      {takesChanges && (
+        <Button kind="outlined" icon={mdiKeyOutline} onClick={() => change.open('notes')}>
+          {job.accessNotes ? 'Change access notes' : 'Add access notes'}
+        </Button>
+      )}
+      {job.status === 'booked' && <Changes job={job} onOpen={change.open} />}
+      {takesChanges && ChangeSheet && <ChangeSheet job={job} onClose={change.close} />}
     </Section>
   );
 }

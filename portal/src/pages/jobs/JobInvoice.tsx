@@ -1,4 +1,4 @@
-import { showMoney, type PortalJobDetail } from '@dormer/domain';
+import { invoiceTitle, showMoney, type PortalJobDetail } from '@dormer/domain';
 import { mdiReceiptTextOutline } from '@mdi/js';
 import { LinkButton } from '../../components/Button';
 import { Section } from '../../components/Surfaces';
@@ -9,10 +9,10 @@ export function JobInvoice({ job: { invoice } }: { job: PortalJobDetail }) {
   const { currency } = useStorefront();
   if (!invoice) return null;
   return (
-    <Section title={`Invoice ${invoice.number}`} icon={mdiReceiptTextOutline}>
+    <Section title={invoiceTitle(invoice)} icon={mdiReceiptTextOutline}>
       <div className="inline wrap spread">
         <div className="stack tight">
-          <p className="inline">
+          <p className="inline wrap">
             <strong>{showMoney(invoice.total, currency)}</strong>
             <InvoicePill invoice={invoice} />
           </p>

@@ -1,11 +1,12 @@
-import type { DeliveredFile, PortalJobDetail } from '@dormer/domain';
+import type { PortalJobDetail } from '@dormer/domain';
 import { mdiShareVariantOutline } from '@mdi/js';
-import { useState } from 'react';
 import { useParams } from 'wouter';
 import { Address } from '../../components/Address';
 import { Button } from '../../components/Button';
+import { NotYours } from '../../components/NotYours';
 import { Loaded } from '../../components/States';
 import { Page } from '../../components/Surfaces';
+import { useLayer } from '../../hooks/useLayer';
 import { useRead } from '../../hooks/useRead';
 import { useStorefront } from '../../hooks/useStorefront';
 import { call } from '../../services/api';
@@ -21,7 +22,7 @@ import { JobProgress } from './JobProgress';
 export function JobPage() {
   const { id } = useParams<{ id: string }>();
   return (
-    <Loaded from={useRead('getPortalJob', { id })}>
+    <Loaded from={useRead('getPortalJob', { id })} missing={<NotYours what="job" />}>
       {(job) => (job.files.length > 0 ? <Delivered job={job} /> : <Awaited job={job} />)}
     </Loaded>
   );
@@ -41,9 +42,10 @@ function Awaited({ job }: { job: PortalJobDetail }) {
 
 function Delivered({ job }: { job: PortalJobDetail }) {
   const { timeZone, takingBookings } = useStorefront();
-  const [isSharing, setSharing] = useState(false);
-  const [revising, setRevising] = useState<DeliveredFile>();
-  const takesRevisions = takingBookings && job.status !== 'cancelled';
+  const sharing = useLayer('share');
+  const revising = useLayer<string>('revision');
+  const revised = job.files.find(({ id }) => id === revising.value);
+  const takesRevisions = takingBookings && job.stage !== 'cancelled';
   return (
     <>
       <Cover gallery={job} byline={`Shot on ${dateText(job.startAt, timeZone)}`} />
@@ -51,20 +53,23 @@ function Delivered({ job }: { job: PortalJobDetail }) {
         <Gallery
           gallery={job}
           prepare={(choice) => call('prepareDownload', { id: job.id, ...choice })}
+          heldNote={
+            job.hold?.payUrl
+              ? 'Downloads open once the invoice is paid.'
+              : 'We will e-mail your invoice. Downloads open once it is paid.'
+          }
           revisingIds={job.revisingFileIds}
-          onRevise={takesRevisions ? setRevising : undefined}
+          onRevise={takesRevisions ? ({ id }) => revising.open(id) : undefined}
         >
-          <Button kind="outlined" icon={mdiShareVariantOutline} onClick={() => setSharing(true)}>
+          <Button kind="outlined" icon={mdiShareVariantOutline} onClick={() => sharing.open(true)}>
             Share
           </Button>
         </Gallery>
         <JobInvoice job={job} />
         <JobDetails job={job} />
       </Page>
-      {isSharing && <ShareSheet job={job} onClose={() => setSharing(false)} />}
-      {revising && (
-        <RevisionSheet jobId={job.id} photo={revising} onClose={() => setRevising(undefined)} />
-      )}
+      {sharing.value && <ShareSheet job={job} onClose={sharing.close} />}
+      {revised && <RevisionSheet job={job} photo={revised} onClose={revising.close} />}
     </>
   );
 }

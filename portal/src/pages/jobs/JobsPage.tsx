@@ -14,6 +14,11 @@ export function JobsPage() {
   const { takingBookings } = useStorefront();
   const upcoming = usePages('listOwnJobs', { when: 'upcoming', limit: 20 });
   const past = usePages('listOwnJobs', { when: 'past', limit: 20 });
+  const both = {
+    data: upcoming.data && past.data,
+    error: upcoming.error ?? past.error,
+    refetch: () => Promise.all([upcoming.refetch(), past.refetch()]),
+  };
   const hasNone = upcoming.data?.length === 0 && past.data?.length === 0;
   const book = takingBookings && (
     <LinkButton href="/" icon={mdiPlus}>
@@ -38,7 +43,7 @@ export function JobsPage() {
 
   return (
     <Page title="My jobs" heading={heading} width="wide">
-      <Loaded from={upcoming}>
+      <Loaded from={both}>
         {() =>
           hasNone ? (
             <EmptyState
