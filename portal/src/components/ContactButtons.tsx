@@ -6,7 +6,7 @@ export function ContactButtons() {
   const { contactPhone, contactEmail } = useStorefront();
   if (!contactPhone && !contactEmail) return null;
   return (
-    <div className="inline wrap">
+    <div className="inline wrap fill">
       {contactPhone && (
         <LinkButton kind="outlined" icon={mdiPhoneOutline} href={`tel:${contactPhone}`}>
           Call us

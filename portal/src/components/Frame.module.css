@@ -27,7 +27,10 @@
   padding: 0 16px;
   & nav {
     display: flex;
-    flex-wrap: wrap;
+    font-size: min(1rem, 7vw);
+    line-height: 1.2;
+    text-align: center;
+    overflow-wrap: normal;
     @media (width < 768px) {
       order: 1;
       width: 100%;
@@ -44,7 +47,7 @@
     font-weight: 600;
     text-decoration: none;
     @media (width < 768px) {
-      padding: 0 4px;
+      padding: 4px 8px;
     }
     @media (width >= 768px) {
       min-height: 64px;
@@ -61,7 +64,7 @@
   gap: 12px;
   min-height: 56px;
   color: inherit;
-  font-size: 1.125rem;
+  font-size: min(1.125rem, 7.5vw);
   font-weight: 700;
   text-decoration: none;
   & span {

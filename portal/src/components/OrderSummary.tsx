@@ -16,7 +16,7 @@ import {
 import { Fact } from './Surfaces';
 import { useStorefront } from '../hooks/useStorefront';
 import { startText } from '../utils/dates';
-import styles from './OrderSummary.module.css';
+import { Amounts } from './Amounts';
 
 interface Props {
   order: Pick<PortalJob, 'lines' | 'quoteTotal' | 'durationMin'> &
@@ -28,25 +28,23 @@ export function OrderSummary({ order }: Props) {
   const { address, sqft, startAt, accessNotes, photographerName, durationMin, source } = order;
   const company = useStorefront();
   return (
-    <div className={`stack ${styles.summary}`}>
-      {address && <Fact icon={mdiMapMarkerOutline}>{address}</Fact>}
-      {startAt && (
-        <Fact icon={mdiCalendarOutline}>{startText({ ...order, startAt }, company.timeZone)}</Fact>
-      )}
-      {source !== 'import' && (
-        <Fact icon={mdiClockOutline}>About {showDuration(durationMin)} on site</Fact>
-      )}
-      {sqft && <Fact icon={mdiFloorPlan}>{showSqft(sqft)}</Fact>}
-      {photographerName && <Fact icon={mdiAccountOutline}>With {photographerName}</Fact>}
-      {accessNotes && <Fact icon={mdiKeyOutline}>{accessNotes}</Fact>}
-      <dl>
-        {orderRows(order, company).map(({ label, value, strong }, index) => (
-          <div key={strong ? 'total' : index} data-total={strong}>
-            <dt>{label}</dt>
-            <dd aria-live={strong ? 'polite' : undefined}>{value}</dd>
-          </div>
-        ))}
-      </dl>
-    </div>
+    <>
+      <div className="stack snug">
+        {address && <Fact icon={mdiMapMarkerOutline}>{address}</Fact>}
+        {startAt && (
+          <Fact icon={mdiCalendarOutline}>
+            {startText({ ...order, startAt }, company.timeZone)}
+          </Fact>
+        )}
+        {source !== 'import' && (
+          <Fact icon={mdiClockOutline}>About {showDuration(durationMin)} on site</Fact>
+        )}
+        {sqft && <Fact icon={mdiFloorPlan}>{showSqft(sqft)}</Fact>}
+        {photographerName && <Fact icon={mdiAccountOutline}>With {photographerName}</Fact>}
+        {accessNotes && <Fact icon={mdiKeyOutline}>{accessNotes}</Fact>}
+      </div>
+      <hr />
+      <Amounts rows={orderRows(order, company)} />
+    </>
   );
 }

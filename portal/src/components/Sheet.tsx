@@ -48,3 +48,8 @@ export function Sheet({ title, onClose, children }: Props) {
     </Modal>
   );
 }
+
+/** A sheet's main button, which stays in view while the rest scrolls. */
+export function SheetFoot({ children }: { children: ReactNode }) {
+  return <div className={`stack ${styles.foot}`}>{children}</div>;
+}

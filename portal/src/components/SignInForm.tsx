@@ -44,7 +44,7 @@ function CodeForm({ sentTo, onBack }: { sentTo: Visitor; onBack(): void }) {
           {...draft.field('code')}
         />
       </Form>
-      <div className="inline wrap spread">
+      <div className="inline wrap fill">
         <Button kind="text" onClick={onBack}>
           Change e-mail
         </Button>
@@ -52,7 +52,7 @@ function CodeForm({ sentTo, onBack }: { sentTo: Visitor; onBack(): void }) {
           kind="text"
           onClick={() => call('signInClient', sentTo).then(() => toast('A new code is on its way'))}
         >
-          Send a new code
+          Resend code
         </Button>
       </div>
     </>

@@ -4,6 +4,9 @@
   margin: 0 auto;
   padding: 32px 16px;
   text-align: center;
+  :global(#root) > & {
+    margin-top: 20vh;
+  }
   & h2 {
     font-size: 1.375rem;
   }
@@ -17,9 +20,12 @@
 }
 .skeleton {
   width: 100%;
-  max-width: 840px;
+  max-width: 1120px;
   margin: 0 auto;
-  padding: 16px;
+  padding: 24px 16px;
+  :global(.stack) > & {
+    padding: 0;
+  }
   & div {
     height: 96px;
     border-radius: 16px;

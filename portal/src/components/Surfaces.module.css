@@ -28,6 +28,6 @@
   white-space: pre-line;
   /* Level with the first line. */
   & svg {
-    height: 1.4em;
+    min-height: 1.4em;
   }
 }

@@ -1,5 +1,6 @@
 import { problemOf } from '@dormer/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef, type SyntheticEvent } from 'react';
 import {
   get,
   useForm,
@@ -9,6 +10,7 @@ import {
   type Path,
 } from 'react-hook-form';
 import type * as z from 'zod';
+import { toast } from '../components/Toasts';
 
 /** A form checked by the server's own schema. Spread `field(name)` onto a `Field`. */
 export function useDraft<Values extends FieldValues, Valid>(
@@ -18,9 +20,15 @@ export function useDraft<Values extends FieldValues, Valid>(
 ) {
   const form = useForm<Values, unknown, Valid>({ defaultValues, resolver: zodResolver(schema) });
   const { errors, isSubmitting } = form.formState;
+  const isOpen = useRef(true);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
 
   function showRefusal(error: unknown) {
     const { message, details } = problemOf(error);
+    if (!isOpen.current) return toast(message);
     const [name, text] = Object.entries(details?.fields ?? {}).find(
       ([field]) => field in form.getValues(),
     ) ?? ['root', message];
@@ -31,7 +39,8 @@ export function useDraft<Values extends FieldValues, Valid>(
     form,
     isSubmitting,
     problem: errors.root?.message,
-    submit: form.handleSubmit((values) => save(values).catch(showRefusal)),
+    submit: (event: SyntheticEvent) =>
+      form.handleSubmit((values) => save(values).catch(showRefusal))(event),
     field: (name: Path<Values>) => ({
       ...form.register(name),
       error: (get(errors, name) as FieldError | undefined)?.message,

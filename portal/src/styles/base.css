@@ -63,7 +63,7 @@ ul {
   margin: 0;
 }
 h1 {
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 11.5vw);
   line-height: 1.25;
 }
 h2,
@@ -114,6 +114,9 @@ svg {
   grid-template-columns: repeat(auto-fit, minmax(min(22rem, 100%), 1fr));
   align-items: start;
   gap: 16px;
+}
+.snug {
+  gap: 8px;
 }
 .tight {
   gap: 4px;

@@ -36,10 +36,11 @@
   grid-template-columns: repeat(7, 1fr);
   /* Into the card's padding, so that a day is 44 wide on a 360 px phone. */
   margin-inline: -6px;
+  font-size: min(1rem, 7vw);
   text-align: center;
   & button small {
     display: block;
-    font-size: 0.6875rem;
+    font-size: 0.6875em;
     line-height: 1;
   }
   & [aria-current] {
@@ -48,7 +49,7 @@
   }
 }
 .slots {
-  grid-template-columns: repeat(auto-fill, minmax(5.75rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(5.75rem, 48%), 1fr));
   gap: 4px;
   font-size: 0.875rem;
   & > strong {

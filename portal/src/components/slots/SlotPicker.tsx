@@ -11,6 +11,8 @@ import { useOpenDays, type Shoot } from './useOpenDays';
 
 interface Props {
   shoot: Shoot;
+  /** The day to open on, in place of today. */
+  firstDay?: string;
   /** A start time, or blank. */
   value: string;
   /** Keeps the time even if it is no longer open, as when the client's own booking has taken it. */
@@ -26,12 +28,12 @@ function pageStartOf(day: string, today: string) {
 }
 
 /** A calendar of the days that have room, and one day's slots. */
-export function SlotPicker({ shoot, value, isHeld, onChange }: Props) {
+export function SlotPicker({ shoot, firstDay, value, isHeld, onChange }: Props) {
   const { timeZone } = useStorefront();
   const [today] = useState(() => dayOf(new Date().toISOString(), timeZone));
   const chosenDay = value && dayOf(value, timeZone);
   // The calendar follows a time that is chosen elsewhere, such as in the chat.
-  const [browsing, browse] = useState({ value, day: chosenDay || today });
+  const [browsing, browse] = useState({ value, day: chosenDay || firstDay || today });
   if (browsing.value !== value) browse({ value, day: chosenDay || browsing.day });
 
   const from = pageStartOf(browsing.day, today);

@@ -55,6 +55,16 @@
   }
 }
 
+/* With large text, the bar would cover a third of a phone. */
+@media (width < 18em) {
+  .quote {
+    position: static;
+  }
+  .total button {
+    width: 100%;
+  }
+}
+
 @media (width >= 1024px) {
   .hero {
     padding: 40px 32px;

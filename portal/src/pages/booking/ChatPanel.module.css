@@ -2,7 +2,9 @@
   display: flex;
   flex-direction: column;
   gap: 8px;
-  max-height: 320px;
+  max-height: min(20rem, 70dvh);
+  /* Room for the times that a reply offers. */
+  scroll-margin-bottom: 120px;
   overflow-y: auto;
   & article {
     max-width: 88%;

@@ -5,7 +5,7 @@ import { useAccountLayer } from '../../components/AccountSheet';
 import { Button } from '../../components/Button';
 import { SignInForm } from '../../components/SignInForm';
 import { Loaded } from '../../components/States';
-import { Sheet } from '../../components/Sheet';
+import { Sheet, SheetFoot } from '../../components/Sheet';
 import { Notice } from '../../components/Surfaces';
 import { useClient } from '../../hooks/useClient';
 import { useStorefront } from '../../hooks/useStorefront';
@@ -64,9 +64,11 @@ export function ReviewSheet({ booking, review: { order, writeKey }, onBooked }: 
                   ? `You can reschedule or cancel online until ${whenText(deadline, company.timeZone)}.`
                   : 'This shoot is soon, so to reschedule or cancel it you will need to contact us.'}
               </p>
-              <Button icon={mdiCheck} onClick={confirm}>
-                Confirm
-              </Button>
+              <SheetFoot>
+                <Button icon={mdiCheck} onClick={confirm}>
+                  Confirm
+                </Button>
+              </SheetFoot>
             </>
           ) : (
             <>

@@ -15,7 +15,7 @@ export function RunningQuote({ booking: { draft, filled, priced } }: { booking: 
       <div className={`stack ${styles.itemized}`}>
         <h2>Your quote</h2>
         {count > 0 ? (
-          <OrderSummary order={{ ...filled, ...priced }} />
+          <OrderSummary order={{ ...filled, ...priced, accessNotes: null }} />
         ) : (
           <p className="muted">It adds up here as you choose. There is nothing to pay today.</p>
         )}

@@ -19,10 +19,10 @@
   position: relative;
   /* In line with the widest page's content. */
   padding: 96px max(16px, 50% - 544px) clamp(16px, 3vw, 40px);
-  background: linear-gradient(transparent, var(--scrim) 70%);
+  background: linear-gradient(transparent, var(--scrim) min(70%, 160px));
   text-shadow: 0 1px 12px var(--scrim);
   & h1 {
-    font-size: clamp(1.75rem, 4.5vw, 3.25rem);
+    font-size: clamp(min(1.75rem, 11.5vw), 4.5vw, 3.25rem);
     line-height: 1.1;
     letter-spacing: -0.02em;
   }

@@ -32,7 +32,7 @@
 }
 
 .fileName {
-  flex: 1;
+  flex: 1 6rem;
 }
 
 .sizes {

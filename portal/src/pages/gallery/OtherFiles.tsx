@@ -63,7 +63,7 @@ function Player({ video }: { video: DeliveredFile }) {
 
 function FileLine({ file, onDownload }: { file: DeliveredFile } & Pick<Props, 'onDownload'>) {
   return (
-    <div className="inline">
+    <div className="inline wrap">
       <div className={styles.fileName}>
         <p>{file.name}</p>
         <p className="small muted">{showBytes(file.downloadBytes.original)}</p>

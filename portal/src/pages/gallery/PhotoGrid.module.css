@@ -6,6 +6,7 @@
   background: var(--page);
   & h2 {
     flex: 1;
+    font-size: min(1.125rem, 7vw);
   }
 }
 
@@ -61,6 +62,7 @@
   }
   & span {
     inset: auto auto 8px 8px;
+    font-size: min(0.75rem, 3.75vw);
   }
 
   @media (hover: hover) {

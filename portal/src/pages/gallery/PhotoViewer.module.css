@@ -11,6 +11,12 @@
   outline: 0;
   background: var(--stage);
   color: var(--on-stage);
+  & > [data-tone] {
+    grid-area: stage;
+    place-self: start center;
+    z-index: 1;
+    margin-top: 8px;
+  }
   &[open] {
     display: grid;
     grid-template: 'top' auto 'stage' minmax(0, 1fr) 'bottom' auto / minmax(0, 1fr);

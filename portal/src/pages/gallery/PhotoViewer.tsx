@@ -57,7 +57,6 @@ export function PhotoViewer({
         <p aria-live="polite">
           <strong>{`${index + 1} of ${photos.length}`}</strong> {photo.name}
         </p>
-        {isRevising && <Pill tone="warning">Change requested</Pill>}
         <Button kind="text" icon={mdiClose} aria-label="Close viewer" onClick={onClose} />
       </div>
       <div
@@ -84,6 +83,7 @@ export function PhotoViewer({
           );
         })}
       </div>
+      {isRevising && <Pill tone="warning">Change requested</Pill>}
       <div className={`inline spread ${styles.arrows}`}>
         <Button
           kind="text"

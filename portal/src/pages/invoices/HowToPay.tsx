@@ -29,7 +29,7 @@ export function HowToPay({ invoice }: { invoice: Output<'getOwnInvoice'> }) {
         </p>
       )}
       <p className="small muted">Please give {number} as the reference.</p>
-      <div className="inline wrap">
+      <div className="inline wrap fill">
         {paymentUrl && (
           <LinkButton
             kind={paymentReportedAt ? 'outlined' : 'filled'}

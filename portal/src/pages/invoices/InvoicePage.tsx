@@ -9,6 +9,7 @@ import {
 } from '@dormer/domain';
 import { mdiFileDownloadOutline, mdiFormatListBulleted, mdiHomeOutline } from '@mdi/js';
 import { Link, useParams } from 'wouter';
+import { Amounts } from '../../components/Amounts';
 import { LinkButton } from '../../components/Button';
 import { NotYours } from '../../components/NotYours';
 import { Loaded } from '../../components/States';
@@ -59,27 +60,16 @@ export function InvoicePage() {
 
 function Lines({ invoice }: { invoice: ClientInvoice }) {
   const { currency } = useStorefront();
+  const lines = invoice.lines.map((line) => ({
+    label: line.label,
+    note: showQuantity(line, currency),
+    value: showMoney(amountOfLine(line), currency),
+  }));
   return (
-    <table className={styles.lines}>
-      <tbody>
-        {invoice.lines.map((line, index) => (
-          <tr key={index}>
-            <th scope="row">
-              {line.label}
-              <p className="small muted">{showQuantity(line, currency)}</p>
-            </th>
-            <td>{showMoney(amountOfLine(line), currency)}</td>
-          </tr>
-        ))}
-      </tbody>
-      <tfoot>
-        {showTotals(invoice, currency).map(({ label, value }) => (
-          <tr key={label}>
-            <th scope="row">{label}</th>
-            <td>{value}</td>
-          </tr>
-        ))}
-      </tfoot>
-    </table>
+    <>
+      <Amounts rows={lines} />
+      <hr />
+      <Amounts rows={showTotals(invoice, currency)} />
+    </>
   );
 }

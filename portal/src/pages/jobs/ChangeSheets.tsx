@@ -1,13 +1,14 @@
-import type { PortalJob } from '@dormer/domain';
+import { dayOf, showWhen, type PortalJob } from '@dormer/domain';
+import { mdiCalendarOutline, mdiMapMarkerOutline } from '@mdi/js';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { Sheet, SheetFoot } from '../../components/Sheet';
+import { Fact } from '../../components/Surfaces';
 import { toast } from '../../components/Toasts';
 import { useStorefront } from '../../hooks/useStorefront';
 import { perform } from '../../services/api';
 import { whenText } from '../../utils/dates';
 import { SlotPicker } from '../../components/slots/SlotPicker';
-import styles from './ChangeSheets.module.css';
 
 interface Props {
   job: PortalJob;
@@ -28,12 +29,17 @@ export function RescheduleSheet({ job: { id, startAt: booked }, onClose }: Props
   return (
     <Sheet title="Reschedule" onClose={onClose}>
       <p className="small muted">It is now on {whenText(booked, timeZone)}.</p>
-      <SlotPicker shoot={{ id }} value={startAt} onChange={setStartAt} />
-      <div className={`stack ${styles.foot}`}>
+      <SlotPicker
+        shoot={{ id }}
+        firstDay={dayOf(booked, timeZone)}
+        value={startAt}
+        onChange={setStartAt}
+      />
+      <SheetFoot>
         <Button disabled={!isNew} onClick={move}>
-          {isNew ? `Move to ${whenText(startAt, timeZone)}` : 'Choose a new time'}
+          {isNew ? `Move to ${showWhen(startAt, timeZone)}` : 'Choose a new time'}
         </Button>
-      </div>
+      </SheetFoot>
     </Sheet>
   );
 }
@@ -49,9 +55,11 @@ export function CancelSheet({ job: { id, address, startAt }, onClose }: Props) {
 
   return (
     <Sheet title="Cancel this shoot?" onClose={onClose}>
-      <p>
-        {address}, on {whenText(startAt, timeZone)}. Someone else may then take its time.
-      </p>
+      <div className="stack tight">
+        <Fact icon={mdiMapMarkerOutline}>{address}</Fact>
+        <Fact icon={mdiCalendarOutline}>{whenText(startAt, timeZone)}</Fact>
+      </div>
+      <p>Someone else may then take its time.</p>
       <Button kind="danger" onClick={cancel}>
         Cancel shoot
       </Button>
