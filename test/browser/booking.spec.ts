@@ -1,5 +1,5 @@
 import { instantAt } from '@dormer/domain';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import moment from 'moment';
 import { freshEmail } from '../support/studio';
 import { expect, inspect, PHONE, test } from './support/fixtures';
@@ -50,7 +50,13 @@ test('a new client books by form on a phone, through a reload, then moves and ca
   await pickSlot(page, 5, '10:00');
   await press(page, 'Review booking');
   await expect(textbox(page, 'Size in square feet')).toBeFocused();
+  const asking = new Promise<Route>((resolve) =>
+    page.route('**/days?*2400*', resolve, { times: 1 }),
+  );
   await fill(page, { 'Size in square feet': '2,400' });
+  const asked = await asking;
+  await expect(button(page, '10:00 AM')).toBeVisible();
+  await asked.continue();
   await expect(shown(page, '$325.00')).toBeVisible();
   await inspect(page, 'booking-form');
 
@@ -202,7 +208,7 @@ test('after a lost reply to Confirm, neither a reload nor another time books twi
   expect((await studio.owner.call('listJobs')).items).toMatchObject([{ startAt: at(5, '10:00') }]);
 });
 
-test('a browser with no site data and no popovers books, and shows a toast', async ({
+test('a browser with no site data and no popovers books, and outlasts a toast', async ({
   open,
   studio,
 }) => {

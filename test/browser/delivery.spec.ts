@@ -90,6 +90,10 @@ test('an unbranded link names nobody, is watermarked until paid, and ends when r
   await expect(shown(visitor, '2 of 3')).toBeVisible();
   const address = await sheet(visitor).getByRole('img').getAttribute('src');
   expect(await isWatermarked(await (await visitor.request.get(address)).body())).toBe(true);
+  const screen = await visitor.context().newCDPSession(visitor);
+  await screen.send('Emulation.setPageScaleFactor', { pageScaleFactor: 2 });
+  await expect(sheet(visitor).getByRole('img').locator('..')).toHaveCSS('touch-action', 'auto');
+  await screen.send('Emulation.setPageScaleFactor', { pageScaleFactor: 1 });
   await visitor.goBack();
   await expect(visitor.getByRole('dialog')).toHaveCount(0);
   await expect(button(visitor, 'Download all')).toHaveCount(0);
