@@ -51,6 +51,9 @@ test('a client downloads a photo at 1024 px and a selection, and asks for a chan
   expect((await studio.owner.call('getJob', { id })).editTasks).toMatchObject([
     { notes: 'Remove the kettle' },
   ]);
+  await press(page, 'See your request');
+  await expect(sheet(page)).toContainText('Remove the kettle');
+  await page.goBack();
   await press(page, 'Close viewer');
   await expect(button(page, /^Photo 1,/)).toBeFocused();
 
@@ -87,6 +90,10 @@ test('an unbranded link names nobody, is watermarked until paid, and ends when r
   await expect(shown(visitor, '2 of 3')).toBeVisible();
   const address = await sheet(visitor).getByRole('img').getAttribute('src');
   expect(await isWatermarked(await (await visitor.request.get(address)).body())).toBe(true);
+  const screen = await visitor.context().newCDPSession(visitor);
+  await screen.send('Emulation.setPageScaleFactor', { pageScaleFactor: 2 });
+  await expect(sheet(visitor).getByRole('img').locator('..')).toHaveCSS('touch-action', 'auto');
+  await screen.send('Emulation.setPageScaleFactor', { pageScaleFactor: 1 });
   await visitor.goBack();
   await expect(visitor.getByRole('dialog')).toHaveCount(0);
   await expect(button(visitor, 'Download all')).toHaveCount(0);

@@ -1,8 +1,10 @@
 import { email, personName, signInCode } from '@dormer/domain';
 import * as z from 'zod';
 import { useDraft } from '../hooks/useDraft';
-import { forgetKept, useKept } from '../hooks/useKept';
-import { call, signIn } from '../services/api';
+import { useKept } from '../hooks/useKept';
+import { call } from '../services/api';
+import { signIn } from '../services/session';
+import { forgetKept } from '../services/storage';
 import { Button } from './Button';
 import { Field, Form } from './Form';
 import { toast } from './Toasts';
@@ -42,7 +44,7 @@ function CodeForm({ sentTo, onBack }: { sentTo: Visitor; onBack(): void }) {
           {...draft.field('code')}
         />
       </Form>
-      <div className="inline wrap spread">
+      <div className="inline wrap fill">
         <Button kind="text" onClick={onBack}>
           Change e-mail
         </Button>
@@ -50,7 +52,7 @@ function CodeForm({ sentTo, onBack }: { sentTo: Visitor; onBack(): void }) {
           kind="text"
           onClick={() => call('signInClient', sentTo).then(() => toast('A new code is on its way'))}
         >
-          Send a new code
+          Resend code
         </Button>
       </div>
     </>

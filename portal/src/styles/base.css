@@ -63,7 +63,7 @@ ul {
   margin: 0;
 }
 h1 {
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 11.5vw);
   line-height: 1.25;
 }
 h2,
@@ -81,6 +81,12 @@ textarea {
   font: inherit;
   color: inherit;
   accent-color: var(--brand);
+}
+hr {
+  width: 100%;
+  margin: 0;
+  border: 0;
+  border-top: 1px solid var(--divider);
 }
 svg {
   flex: none;
@@ -109,11 +115,17 @@ svg {
   align-items: start;
   gap: 16px;
 }
+.snug {
+  gap: 8px;
+}
 .tight {
   gap: 4px;
 }
 .wrap {
   flex-wrap: wrap;
+}
+.fill > * {
+  flex: auto;
 }
 .spread {
   justify-content: space-between;
