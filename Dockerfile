@@ -10,7 +10,7 @@ WORKDIR /dormer
 ENV NODE_ENV=production
 COPY package.json package-lock.json ./
 COPY domain/package.json domain/
-COPY backend/package.json backend/start.cjs backend/
+COPY backend/package.json backend/
 RUN npm ci --omit=dev --workspace backend && npm cache clean --force
 RUN install -d -o node /var/lib/dormer
 COPY database database/
@@ -19,4 +19,4 @@ COPY --from=build /dormer/frontend/dist/web frontend/dist/web/
 COPY --from=build /dormer/portal/dist portal/dist/
 USER node
 EXPOSE 4000
-CMD ["node", "backend/start.cjs"]
+CMD ["node", "--enable-source-maps", "backend/dist/server.js"]

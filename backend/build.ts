@@ -4,7 +4,7 @@ import manifest from './package.json' with { type: 'json' };
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/server.ts', 'src/ops.ts', 'src/workbookReader.js'],
+  entryPoints: ['src/server.ts', 'src/ops.ts', 'src/darkroom.ts', 'src/workbookReader.js'],
   outdir: 'dist',
   bundle: true,
   // Without it, the packages behind an `import()` of our own code would load at start-up.

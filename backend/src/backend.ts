@@ -14,6 +14,8 @@ import { startWorkers } from './workers/runner';
 // Longer than nginx keeps a connection, so that it never reuses one that is being closed.
 const KEEP_ALIVE_MS = 65_000;
 const DRAIN_MS = 45_000;
+// With Node's 16 KB, an upload's socket is paused and resumed at every read.
+const SOCKET_BUFFER_BYTES = 2 ** 20;
 
 export function openContext(settings: Settings, { clock, ...adapters }: Adapters): Context {
   const log = openLog(settings.LOG_LEVEL);
@@ -23,10 +25,10 @@ export function openContext(settings: Settings, { clock, ...adapters }: Adapters
 
 export async function startApi(ctx: Context) {
   const sockets = await openSockets(ctx);
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(ctx)).on(
-    'upgrade',
-    sockets.upgrade,
-  );
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_MS, highWaterMark: SOCKET_BUFFER_BYTES },
+    createApp(ctx),
+  ).on('upgrade', sockets.upgrade);
   await once(server.listen(ctx.settings.PORT, ctx.settings.HOST), 'listening');
   return {
     server,

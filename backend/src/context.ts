@@ -1,6 +1,7 @@
 import type { Account, Client } from '@dormer/domain';
 import type { Logger } from 'winston';
 import type { AssistantClient } from './adapters/assistant.adapter';
+import type { Darkroom } from './adapters/darkroom.adapter';
 import type { Mailer } from './adapters/mail.adapter';
 import type { PushChannel } from './adapters/push.adapter';
 import type { Router } from './adapters/routing.adapter';
@@ -15,6 +16,7 @@ export interface Adapters {
   clock: () => number;
   mailer: Mailer;
   storage: Storage;
+  darkroom: Darkroom;
   push: (ctx: Context) => PushChannel;
   assistant?: AssistantClient;
   router?: Router;

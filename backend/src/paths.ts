@@ -7,5 +7,6 @@ export const paths = {
   migrations: fromRoot('database/migrations'),
   teamApp: fromRoot('frontend/dist/web'),
   workbookReader: fileURLToPath(new URL('./workbookReader.js', import.meta.url)),
+  darkroom: fileURLToPath(new URL('./darkroom.js', import.meta.url)),
   portal: fromRoot('portal/dist'),
 };

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-const ENTRY = fileURLToPath(new URL('../../backend/start.cjs', import.meta.url));
+const ENTRY = fileURLToPath(new URL('../../backend/dist/server.js', import.meta.url));
 
 /** Runs the built server as a process of its own, on these settings and no others. */
 export async function startProductionServer(env: Record<string, string>) {

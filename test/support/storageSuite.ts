@@ -13,7 +13,7 @@ export const storageSuite: Record<string, (storage: Storage) => Promise<void>> =
   async 'gives back what was put, whole or by range'(storage) {
     const key = `${randomUUID()}/file/0`;
     await storage.put(key, Readable.from([content.subarray(0, 7), content.subarray(7)]));
-    assert.ok(await storage.secure(key, content.length));
+    assert.ok(await storage.secure([{ key, bytes: content.length }]));
     assert.ok(content.equals(await read(storage, key)));
     assert.ok(
       content.subarray(5, 70_001).equals(await read(storage, key, { start: 5, end: 70_000 })),

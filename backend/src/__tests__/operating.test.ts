@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { readdirSync, truncateSync } from 'node:fs';
+import { readdirSync, truncateSync, unlinkSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { Writable } from 'node:stream';
 import { text } from 'node:stream/consumers';
@@ -22,11 +22,14 @@ test.each(Object.entries(storageSuite))('folder storage %s', (_name, check) =>
   check(server.ctx.storage),
 );
 
-test('a chunk that a power cut left short is never taken for the file', async () => {
+test.each([
+  ['left short', truncateSync],
+  ['lost', unlinkSync],
+])('a chunk that a power cut %s is never taken for the file', async (_, spoil) => {
   const { owner, company, book } = await server.studio();
   const fileKey = await owner.upload('a.raw', Buffer.alloc(1000));
   const folder = `${server.ctx.settings.STORAGE_DIR}/${company.id}/${fileKey}`;
-  truncateSync(`${folder}/${readdirSync(folder)[0]}`);
+  spoil(`${folder}/${readdirSync(folder)[0]}`);
   const attaching = owner.call('addSource', { id: (await book()).id, fileKey });
   await expect(attaching).rejects.toMatchObject({ code: 'UPLOAD_DAMAGED' });
 });

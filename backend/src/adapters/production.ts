@@ -1,6 +1,7 @@
 import type { S3Settings, Settings } from '../config/settings';
 import type { Adapters } from '../context';
 import { chatCompletionsAssistant } from './chatCompletions.adapter';
+import { separateDarkroom } from './darkroom.adapter';
 import { folderStorage } from './folderStorage.adapter';
 import { smtpMailer } from './mail.adapter';
 import { osrmRouter } from './osrm.adapter';
@@ -22,6 +23,7 @@ export const productionAdapters = (settings: Settings): Adapters => ({
   clock: Date.now,
   mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
   storage: 'S3_BUCKET' in settings ? loadS3Storage(settings) : folderStorage(settings.STORAGE_DIR),
+  darkroom: separateDarkroom(),
   push: mailPush,
   assistant: settings.ASSISTANT_URL
     ? chatCompletionsAssistant(settings.ASSISTANT_URL, settings.ASSISTANT_MODEL)

@@ -1,7 +1,5 @@
-import { availableParallelism } from 'node:os';
 import { fitLongEdge, MAX_MEGAPIXELS, Refusal, type PhotoSize } from '@dormer/domain';
 import { parse as parseProfile } from 'icc';
-import pLimit from 'p-limit';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { copyrightOf } from './copyright';
 
@@ -14,10 +12,6 @@ export const PHOTO_EDGES = [
 export const JPEG_QUALITY = 85;
 const MAX_JPEG_BYTES = 3_000_000;
 const MAX_DECODE_SECONDS = 120;
-
-// A photo holds one of Node's pool threads, which requests need for files, gzip and DNS.
-const POOL_THREADS = Number(process.env.UV_THREADPOOL_SIZE) || 4;
-const inTurn = pLimit(Math.max(Math.min(availableParallelism(), POOL_THREADS - 1), 1));
 
 // No picture is read twice, so the cache would only hold memory and deleted files.
 sharp.cache(false);
@@ -82,7 +76,7 @@ async function makeCopies(path: string) {
 
 /** A picture's upright size and its sized JPEGs. It fails only with a refusal that says why. */
 export const sizePhoto = (path: string) =>
-  inTurn(makeCopies, path).catch((error: unknown) => {
+  makeCopies(path).catch((error: unknown) => {
     if (error instanceof Refusal) throw error;
     throw new Refusal(
       'NOT_A_PICTURE',

@@ -33,6 +33,7 @@ export async function watermark(jpeg: Buffer) {
   const { width, height } = await picture.metadata();
   return picture
     .composite([{ input: Buffer.from(overlay(width, height)) }])
+    .keepMetadata()
     .jpeg()
     .toBuffer();
 }

@@ -48,6 +48,8 @@ export const appendChunk = (
     .where('id', '=', upload.id)
     .where('received', '=', upload.received)
     .returning('received')
+    // Its bytes are not on the disk yet either, so the commit need not wait for the disk.
+    .returning(sql`set_config('synchronous_commit', 'off', true)`.as('flush'))
     .executeTakeFirst();
 
 export const claim = ({ db, company }: Tenant, id: string) =>

@@ -9,7 +9,6 @@ import {
   type Parsed,
 } from '@dormer/domain';
 import type { ClientContext, CompanyContext } from '../context';
-import { watermark } from '../media/watermark';
 import type { FinalRow } from '../models/final.model';
 import type { JobRow } from '../models/job.model';
 import { digest } from '../utils/signing';
@@ -56,7 +55,7 @@ export async function deliverFile(
   return {
     contentType: clean.contentType,
     version: `${clean.version}-watermarked`,
-    open: async () => Readable.from(await watermark(await buffer(await clean.open()))),
+    open: async () => Readable.from(await ctx.darkroom.watermark(await buffer(await clean.open()))),
   };
 }
 

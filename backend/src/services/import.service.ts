@@ -24,7 +24,8 @@ import { claimUpload, getWholeUpload } from './upload.service';
 import { announce, write } from './write';
 
 const PREVIEW_ROWS = 10;
-const ROWS_AT_A_STRETCH = 500;
+// About a millisecond, since another call waits out a stretch at each of its queries.
+const ROWS_AT_A_STRETCH = 40;
 
 const inADay = (ctx: Context) => addMinutes(ctx.now(), DAY_MINUTES);
 

@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { found, Refusal } from '@dormer/domain';
 import sharp from 'sharp';
 import type { CompanyContext, MemberContext } from '../context';
-import { objectKey, readFile, storeObject } from './storedFile.service';
+import { objectKey, readFile, storeObjects } from './storedFile.service';
 import { claimUpload } from './upload.service';
 
 const MAX_LOGO_BYTES = 20 * 2 ** 20;
@@ -24,7 +24,7 @@ export async function prepareLogo(tx: MemberContext, fileKey: string) {
     .catch(() => {
       throw new Refusal('NOT_A_PICTURE', 'That picture could not be read. Use a PNG or a JPEG.');
     });
-  await storeObject(tx, logoObject(tx, fileKey), png);
+  await storeObjects(tx, [{ key: logoObject(tx, fileKey), content: png }]);
 }
 
 export const openLogo = (ctx: CompanyContext) =>

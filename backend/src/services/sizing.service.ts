@@ -1,12 +1,12 @@
 import { buffer } from 'node:stream/consumers';
 import { Refusal, type SizedBytes } from '@dormer/domain';
+import { DarkroomCrash } from '../adapters/darkroom.adapter';
 import type { CompanyContext, Context } from '../context';
-import { sizePhoto } from '../media/photoSizes';
 import { readVideoFacts } from '../media/videoFacts';
 import * as finalModel from '../models/final.model';
 import type { FinalChanges, FinalRow } from '../models/final.model';
 import { sizedObject } from './finalContent.service';
-import { discardFile, getFile, readFile, storeObject, withLocalCopy } from './storedFile.service';
+import { discardFile, getFile, readFile, storeObjects, withLocalFile } from './storedFile.service';
 import { holdTask, reopenIfEmpty } from './taskReopening.service';
 import { announce, enqueue, write, type Work } from './write';
 
@@ -43,13 +43,14 @@ const recordFailure = (ctx: CompanyContext, final: FinalRow, failure: string) =>
   });
 
 async function storeSizes(ctx: CompanyContext, final: FinalRow): Promise<FinalChanges> {
-  // A picture that takes its worker down with it must not do so for ever.
+  // A picture that takes a process down with it must not do so for ever.
   if (final.openTries > MAX_OPEN_TRIES) {
     throw new Refusal('TOO_LARGE', 'This picture is too heavy to resize. Export a smaller JPEG.');
   }
-  const { width, height, copies } = await withLocalCopy(ctx, final.fileKey, sizePhoto);
-  await Promise.all(
-    copies.map(({ size, jpeg }) => storeObject(ctx, sizedObject(ctx, final, size), jpeg)),
+  const { width, height, copies } = await withLocalFile(ctx, final.fileKey, ctx.darkroom.sizePhoto);
+  await storeObjects(
+    ctx,
+    copies.map(({ size, jpeg }) => ({ key: sizedObject(ctx, final, size), content: jpeg })),
   );
   const lengths = copies.map(({ size, jpeg }) => [size, jpeg.length]);
   return { status: 'ready', width, height, sizedBytes: Object.fromEntries(lengths) as SizedBytes };
@@ -63,7 +64,7 @@ export async function sizeFinal(ctx: CompanyContext, id: string) {
     await record(ctx, final, await storeSizes(ctx, final));
   } catch (error) {
     if (error instanceof Refusal) return recordFailure(ctx, final, error.message);
-    await finalModel.update(ctx, [id], { openTries: 0 });
+    if (!(error instanceof DarkroomCrash)) await finalModel.update(ctx, [id], { openTries: 0 });
     throw error;
   }
 }

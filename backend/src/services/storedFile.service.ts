@@ -49,12 +49,17 @@ export const storedContent = (ctx: CompanyContext, fileKey: string, bytes: numbe
 });
 
 /** Lends a file as a path on this machine, for a library that would otherwise hold it in memory. */
-export async function withLocalCopy<T>(
+export async function withLocalFile<T>(
   ctx: CompanyContext,
   fileKey: string,
   use: (path: string) => Promise<T>,
 ) {
   const file = await getFile(ctx, fileKey);
+  const [first, ...others] = file.chunkNames;
+  const inPlace =
+    first && others.length === 0 && ctx.storage.pathOf?.(objectKey(ctx, fileKey, first));
+  if (inPlace) return use(inPlace);
+
   const folder = await mkdtemp(join(tmpdir(), 'dormer-'));
   const path = join(folder, 'file');
   try {
@@ -80,8 +85,12 @@ export function clearAbandonedUploads(ctx: Context) {
   });
 }
 
-/** Stores something made from a file, safely enough to be recorded as there. */
-export async function storeObject({ storage }: Context, key: string, content: Buffer) {
-  await storage.put(key, content);
-  await storage.secure(key, content.length);
+/** Stores what was made from a file, safely enough to be recorded as there. */
+export async function storeObjects(
+  { storage }: Context,
+  objects: { key: string; content: Buffer }[],
+) {
+  await Promise.all(objects.map(({ key, content }) => storage.put(key, content)));
+  const sizes = objects.map(({ key, content }) => ({ key, bytes: content.length }));
+  if (!(await storage.secure(sizes))) throw new Error('What was just stored is not there whole');
 }

@@ -77,12 +77,12 @@ export async function claimUpload(tx: MemberContext, fileKey: string) {
   const upload = await uploadModel.claim(tx, (await getWholeUpload(tx, fileKey)).id);
   if (!upload) throw alreadyUsed();
   // From here on the device may delete its own copy.
-  for (const [index, name] of upload.chunkNames.entries()) {
-    if (await tx.storage.secure(objectKey(tx, fileKey, name), upload.chunkBytes[index] ?? 0))
-      continue;
-    throw new Refusal('UPLOAD_DAMAGED', 'The file did not arrive whole. Upload it afresh.');
-  }
-  return upload;
+  const chunks = upload.chunkNames.map((name, index) => ({
+    key: objectKey(tx, fileKey, name),
+    bytes: upload.chunkBytes[index] ?? 0,
+  }));
+  if (await tx.storage.secure(chunks)) return upload;
+  throw new Refusal('UPLOAD_DAMAGED', 'The file did not arrive whole. Upload it afresh.');
 }
 
 export function cancelUpload(ctx: MemberContext, id: string) {

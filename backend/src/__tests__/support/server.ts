@@ -12,6 +12,7 @@ import { queueLogger } from '../../config/logger';
 import { migrate } from '../../config/migrations';
 import { readSettings, type Settings } from '../../config/settings';
 import type { Adapters, Context } from '../../context';
+import { pictureWork } from '../../media/pictureWork';
 import * as companyModel from '../../models/company.model';
 import { workers } from '../../workers';
 import { taskListOf } from '../../workers/worker';
@@ -94,6 +95,7 @@ export function testServer(
     });
     const ctx = openContext(settings, {
       ...productionAdapters(settings),
+      darkroom: pictureWork,
       clock: () => time,
       ...adapters,
     });

@@ -10,6 +10,9 @@ const QUICK_CHUNK_MS = 2000;
 const CHUNK_TIMEOUT_MS = 60_000;
 const MAX_FAILURES_IN_A_ROW = 4;
 
+// The next file starts from what this link managed for the last.
+let size = FIRST_CHUNK_BYTES;
+
 /** The server has lost part of the file, so there is nothing to continue. */
 export const mustStartOver = ({ code }: Problem) => code === 'UPLOAD_DAMAGED';
 
@@ -59,25 +62,25 @@ async function sendInTime(
 export async function uploadFile(api: ApiClient, file: LocalFile, options: UploadOptions = {}) {
   const { uploadId, chunkSize, offset: confirmed } = await begin(api, file, options.uploadId);
   let offset = confirmed;
-  let size = Math.min(FIRST_CHUNK_BYTES, chunkSize);
   let failures = 0;
 
   while (offset < file.bytes) {
     options.onProgress?.({ uploadId, offset });
-    const chunk = await readExactly(file, offset, Math.min(size, file.bytes - offset));
+    const length = Math.min(size, chunkSize, file.bytes - offset);
+    const chunk = await readExactly(file, offset, length);
     if (options.signal?.aborted) throw new Refusal('CANCELLED', 'The upload was cancelled.');
 
     const began = Date.now();
     try {
       offset = await sendInTime(api, uploadId, offset, chunk, options.signal);
       failures = 0;
-      if (Date.now() - began < QUICK_CHUNK_MS) size = Math.min(size * 2, chunkSize);
+      if (Date.now() - began < QUICK_CHUNK_MS) size = Math.max(size, length * 2);
     } catch (error) {
       const problem = problemOf(error);
       if (problem.code === 'WRONG_OFFSET') {
         offset = Number(problem.details?.offset);
       } else if (isTransient(problem) && ++failures < MAX_FAILURES_IN_A_ROW) {
-        size = Math.min(Math.max(size / 4, MIN_CHUNK_BYTES), chunkSize);
+        size = Math.max(Math.floor(length / 4), MIN_CHUNK_BYTES);
         await new Promise((resolve) => setTimeout(resolve, backoffMs(failures - 1)));
       } else {
         throw error;
