@@ -1,4 +1,4 @@
-// Redraws the app's icons from frontend/assets/mark.svg: npx tsx dev/icons.ts
+// Redraws the app's icons from frontend/public/mark.svg: npx tsx dev/icons.ts
 import sharp from 'sharp';
 
 const ASSETS = 'frontend/assets';
@@ -6,7 +6,7 @@ const BLUE = '#1976D2';
 const ROUNDED = '<svg viewBox="0 0 192 192"><rect width="192" height="192" rx="44"/></svg>';
 
 // Android masks the mark, so it is drawn small. The other icons crop that margin.
-const mark = sharp(`${ASSETS}/mark.svg`);
+const mark = sharp('frontend/public/mark.svg');
 const icon = await mark
   .clone()
   .extract({ left: 128, top: 120, width: 768, height: 768 })

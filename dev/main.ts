@@ -1,4 +1,5 @@
 // npm run dev
+import { setTimeout as pause } from 'node:timers/promises';
 import concurrently from 'concurrently';
 import { productionAdapters } from '../backend/src/adapters/production';
 import { openContext } from '../backend/src/backend';
@@ -41,6 +42,18 @@ const { result } = concurrently(
   { killOthersOn: ['failure', 'success'] },
 );
 
+void result.then(
+  () => process.exit(0),
+  () => process.exit(1),
+);
+
+for (const address of [
+  `http://127.0.0.1:${ports.api}/health`,
+  `http://localhost:${ports.metro}/status`,
+]) {
+  while (!(await fetch(address).catch(() => undefined))) await pause(200);
+}
+
 const at = devSettings.PUBLIC_URL;
 console.log(`
   Start here     ${at}/dev
@@ -50,8 +63,3 @@ console.log(`
   API            ${at}/api/v1/docs
   Metro          http://localhost:${ports.metro}
 `);
-
-await result.then(
-  () => process.exit(0),
-  () => process.exit(1),
-);

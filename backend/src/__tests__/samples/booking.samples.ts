@@ -1,16 +1,22 @@
+import { addDays } from '@dormer/domain';
 import { cannedAssistant } from '../../../../test/assistant/cannedAssistant';
-import type { Studio } from '../../../../test/support/studio';
+import type { Host, Studio } from '../../../../test/support/studio';
 import { asCompany } from '../../services/caller.service';
 import { chatToBook } from '../../services/chat.service';
 import { none, type Samples } from './samples';
 
 const day = '2027-06-15';
-const startAt = `${day}T14:00:00Z`;
-const order = ({ service }: Studio) => ({
+
+async function openSlot({ visitor, service }: Studio, { ctx }: Host) {
+  const wanted = { day: addDays(ctx.now().slice(0, 10), 150), serviceIds: [service.id] };
+  return (await visitor.call('listSlots', wanted)).slots[0];
+}
+
+const order = async (studio: Studio, host: Host) => ({
   address: '12 Oak St',
-  serviceIds: [service.id],
-  startAt,
-  quoteTotal: service.price,
+  serviceIds: [studio.service.id],
+  startAt: await openSlot(studio, host),
+  quoteTotal: studio.service.price,
 });
 
 export const bookingSamples: Samples = {
@@ -21,17 +27,23 @@ export const bookingSamples: Samples = {
 
   listOwnJobs: ({ book }) => book().then(none),
   listDaysToMoveTo: async ({ book }) => ({ id: (await book()).id, from: day }),
-  rescheduleOwnJob: async ({ book }) => ({ id: (await book()).id, startAt }),
+  rescheduleOwnJob: async (studio, host) => ({
+    id: (await studio.book()).id,
+    startAt: await openSlot(studio, host),
+  }),
   cancelOwnJob: async ({ book }) => ({ id: (await book()).id }),
   setOwnAccessNotes: async ({ book }) => ({ id: (await book()).id, accessNotes: 'Gate 9' }),
   renameOwnClient: () => ({ name: 'Mara Vale' }),
 
   listSkippedServices: none,
   setSkippedServices: ({ owner, service }) => ({ memberId: owner.id, serviceIds: [service.id] }),
-  async getConversation(studio, { ctx }) {
-    const portal = await asCompany({ ...ctx, assistant: cannedAssistant }, studio.company.id);
+  async getConversation(studio, host) {
+    const portal = await asCompany({ ...host.ctx, assistant: cannedAssistant }, studio.company.id);
     const { conversationId } = await chatToBook(portal, { message: 'Photos, please' });
-    const job = await studio.client.call('confirmBooking', { ...order(studio), conversationId });
+    const job = await studio.client.call('confirmBooking', {
+      ...(await order(studio, host)),
+      conversationId,
+    });
     return { id: job.id };
   },
 };

@@ -17,7 +17,10 @@ export const taskSamples: Samples = {
   }),
   updateTask: onTask({ notes: 'Blue skies' }),
   removeTask: onTask(),
-  commitTask: onTask({ committedAt: '2027-06-02T09:00:00Z' }),
+  async commitTask(studio, server) {
+    const { id, deadline } = await assignEdit(studio, server);
+    return { id, committedAt: deadline };
+  },
   declineTask: onTask({ reason: 'Away' }),
   async completeTask(studio, server) {
     const task = await assignEdit(studio, server);

@@ -13,6 +13,7 @@ const LOOKS: Record<string, { icon: IconName; tone: Tone }> = {
   shoot: { icon: 'camera-outline', tone: 'info' },
   task: { icon: 'image-edit-outline', tone: 'accent' },
   invoice: { icon: 'receipt-text-outline', tone: 'success' },
+  mail: { icon: 'email-outline', tone: 'danger' },
   time_off: { icon: 'beach', tone: 'neutral' },
 };
 

@@ -109,7 +109,7 @@ export function JobForm({ job, initial, onSave }: Props) {
         <TextField
           label="Access notes"
           kind="long"
-          hint="Lockbox, gate, contact on site. Only owners and the photographer see these."
+          hint="Lockbox, gate, contact on site. For owners and the photographer. A client sees only their own words."
           {...field('accessNotes')}
         />
       </Section>
