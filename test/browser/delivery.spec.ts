@@ -23,7 +23,7 @@ async function downloadAt(page, size: RegExp) {
   return download;
 }
 
-test('a client downloads a photo at 1024 px and a selection, and asks for a change', async ({
+test('acceptance 10: a client downloads a photo at 1024 px and a selection, and asks for a change', async ({
   open,
   studio,
 }) => {

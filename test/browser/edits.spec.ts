@@ -19,7 +19,7 @@ import { slideFinger } from './support/gestures';
 
 const fivePmIn = (days: number) => instantAt(inDays(days), '17:00', 'America/New_York');
 
-test('an editor declines with a reason, and the owner is told and finds the task unassigned', async ({
+test('acceptance 5: an editor declines with a reason, and the owner is told and finds the task unassigned', async ({
   open,
   studio,
 }) => {

@@ -30,7 +30,7 @@ async function networkSwitchOf(page: Page) {
   };
 }
 
-test('a voice note recorded offline uploads on reconnecting, and plays for the editor', async ({
+test('acceptance 11: a voice note recorded offline uploads on reconnecting, and plays for the editor', async ({
   open,
   studio,
 }) => {

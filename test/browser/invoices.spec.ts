@@ -87,7 +87,10 @@ test('a due date survives three saves on a device in Los Angeles', async ({ open
   await expect(button(page, /Not sent/)).toBeHidden();
 });
 
-test('with 30,000 of 120,000 paid in April, 10,000 a month is needed', async ({ open, server }) => {
+test('acceptance 8: with 30,000 of 120,000 paid in April, 10,000 a month is needed', async ({
+  open,
+  server,
+}) => {
   const port = String(await freePort());
   const origin = `http://127.0.0.1:${port}`;
   const settings = readSettings({ ...server.env, PORT: port, PUBLIC_URL: origin });
@@ -115,7 +118,7 @@ test('with 30,000 of 120,000 paid in April, 10,000 a month is needed', async ({ 
   await ctx.db.destroy();
 });
 
-test('after the trial a new job is blocked under the read-only banner, until a plan is set', async ({
+test('acceptance 12: after the trial a new job is blocked under the read-only banner, until a plan is set', async ({
   open,
   studio,
   server,

@@ -25,7 +25,7 @@ async function drag(page: Page, address: string, toX: number, hold = false) {
   await page.mouse.up();
 }
 
-test('a job dragged to shot on one device shows in shot on another, without a reload', async ({
+test('acceptance 2: a job dragged to shot on one device shows in shot on another, without a reload', async ({
   open,
   studio,
 }) => {
@@ -156,7 +156,7 @@ test('search and filters narrow the pipeline, and a cancelled job can be restore
   await expect(card(page, 'Stage history')).toContainText('Cancelled to pending');
 });
 
-test('the job form names a clash, keeps what was typed, and asks before discarding it', async ({
+test('acceptance 3: the job form names a clash, keeps what was typed, and asks before discarding it', async ({
   open,
   studio,
 }) => {
@@ -180,6 +180,7 @@ test('the job form names a clash, keeps what was typed, and asks before discardi
   });
   await press(page, 'Create job');
   await expect(shown(page, 'Time clash: Pavel Reyes is at 12 Oak St')).toBeVisible();
+  expect((await studio.owner.call('listJobs')).items).toHaveLength(1);
   await inspect(page, 'job-form-clash');
 
   await press(page, 'Back');

@@ -2,7 +2,7 @@ import { cannedAssistant } from '../assistant/cannedAssistant';
 import { expect, inspect, PHONE, test } from './support/fixtures';
 import { card, fill, press, shown, textbox } from './support/steps';
 
-test('four answers give a hook and numbered shots, saved to the job, even after a failure', async ({
+test('acceptance 6: four answers give a hook and numbered shots, saved to the job, even after a failure', async ({
   open,
   studio,
   server,

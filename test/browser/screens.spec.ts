@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import type { Page } from '@playwright/test';
 import { createWordyStudio } from '../support/wordyStudio';
 import { DESK, expect, inspect, PHONE, test } from './support/fixtures';
@@ -67,6 +68,18 @@ test('every screen shows a skeleton while it loads, then a failure with a Retry 
       if (await failures.count()) await button(page, 'Retry').last().click({ timeout: 1000 });
       expect(await failures.or(skeletons(page)).count(), name).toBe(0);
     }).toPass({ intervals: [100] });
+  }
+});
+
+test('each first page keeps within its budget of gzipped script', async ({ open, studio }) => {
+  const { request } = await open(null, '/health');
+  const budgets = { '/app/': 625_000, [`/p/${studio.company.portalSlug}`]: 150_000 };
+  for (const [path, budget] of Object.entries(budgets)) {
+    const scripts = (await (await request.get(path)).text()).match(/\/[^"]+\.js(?=")/g);
+    let bytes = 0;
+    for (const script of scripts)
+      bytes += gzipSync(await (await request.get(script)).body()).length;
+    expect(bytes, path).toBeLessThanOrEqual(budget);
   }
 });
 

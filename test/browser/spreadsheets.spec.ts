@@ -22,7 +22,7 @@ async function download(page: Page, name: string) {
   return readFile(await file.path(), 'utf8');
 }
 
-test('of ten rows, two without e-mail, eight become clients and two are rejected', async ({
+test('acceptance 9: of ten rows, two without e-mail, eight become clients and two are rejected', async ({
   open,
   studio,
 }) => {

@@ -34,13 +34,22 @@ test('through crashes and outages, every acknowledged write is there once and al
       await takeAway((away) => (away ? node.stop('SIGKILL') : node.start()), 2);
   });
 
+  const countWork = async (condition: string) =>
+    (await sql`SELECT FROM graphile_worker.jobs WHERE ${sql.raw(condition)}`.execute(ctx.db)).rows
+      .length;
+  const photosInHand = () => countWork('locked_at IS NOT NULL AND priority > 0');
+
+  await test.step('kill the process that is sizing a photo', () =>
+    expect(async () => {
+      await expect.poll(photosInHand, { intervals: [10] }).toBeGreaterThan(0);
+      await pause(50);
+      expect(worker.killDarkroom()).toBe(true);
+      await expect
+        .poll(() => countWork("last_error LIKE '%pictures has ended'"), { timeout: 1500 })
+        .toBeGreaterThan(0);
+    }).toPass({ timeout: 60_000 }));
+
   await test.step('kill the worker in the middle of a photo', async () => {
-    const photosInHand = async () =>
-      (
-        await sql`SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL AND priority > 0`.execute(
-          ctx.db,
-        )
-      ).rows.length;
     await expect(async () => {
       await expect.poll(photosInHand, { intervals: [10] }).toBeGreaterThan(0);
       await worker.stop('SIGKILL');

@@ -26,7 +26,7 @@ async function runAt(at: string) {
   return (await server.runScheduled('send_invoice_reminders')).sent;
 }
 
-test('an invoice due yesterday is overdue, reminded once, and logged', async () => {
+test('acceptance 7: an invoice due yesterday is overdue, reminded once, and logged', async () => {
   const [invoice] = await dueYesterday(1);
   expect(await runCommand()).toBe('Sent 1 reminder.');
   expect(await read(invoice)).toMatchObject({

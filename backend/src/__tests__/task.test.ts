@@ -28,7 +28,7 @@ async function move({ jobId: id }, to) {
   return studio.owner.call('moveJob', { id, to, updatedAt });
 }
 
-test('a job with an open edit cannot move to edited: edits not done', async () => {
+test('acceptance 4: a job with an open edit cannot move to edited: edits not done', async () => {
   const task = await assign();
   await move(task, 'shot');
   expect(await refusalOf(move(task, 'edited'))).toMatchObject({

@@ -10,7 +10,7 @@ import { Mark } from '../components/shell/Mark';
 import { useMembership } from '../hooks/useMembership';
 import { useUnreadMessages } from '../hooks/useUnreadMessages';
 import { useWidth } from '../hooks/useWidth';
-import { radius, space, usePalette } from '../styles/theme';
+import { MAX_BAR_TEXT_SCALE, radius, space, usePalette } from '../styles/theme';
 import { themedStyles } from '../styles/themedStyles';
 import { tabName, tabsFor, type Tab } from './tabs';
 
@@ -56,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             kind={isDesk ? 'small' : 'caption'}
             bold
             numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
             style={{ color }}
           >
             {label}

@@ -5,6 +5,8 @@ export const radius = { field: 8, section: 12, card: 16, pill: 999 } as const;
 export const maxWidth = { narrow: 480, medium: 840, wide: 1120 } as const;
 export const breakpoint = { tablet: 768, desk: 1024 } as const;
 export const TOUCH_TARGET = 44;
+/** Text in a bar has one line, and would be cut short if it grew with the rest. */
+export const MAX_BAR_TEXT_SCALE = 1.2;
 
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger' | 'accent';
 

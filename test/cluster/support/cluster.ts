@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { expect } from '@playwright/test';
 import { productionAdapters } from '../../../backend/src/adapters/production';
 import { openContext } from '../../../backend/src/backend';
@@ -23,6 +24,8 @@ async function startNode(env: Record<string, string>, role: 'api' | 'worker') {
     port,
     origin: `http://127.0.0.1:${port}`,
     metrics: async () => (await fetch(`http://127.0.0.1:${metricsPort}/metrics`)).text(),
+    /** Says whether it had one. */
+    killDarkroom: () => spawnSync('pkill', ['-KILL', '-P', String(running.pid)]).status === 0,
     stop: (signal: NodeJS.Signals) => running.stop(signal),
     start: async () => void (running = await launch()),
   };

@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import type { Tone } from '../../styles/theme';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Stack';
@@ -7,7 +8,7 @@ import { Txt } from './Txt';
 export function Fact({ icon, tone, children }: { icon: IconName; tone?: Tone; children: string }) {
   return (
     <Inline top>
-      <Icon name={icon} size={18} />
+      <Icon name={icon} size={18 * Dimensions.get('window').fontScale} />
       <Txt kind="small" muted tone={tone}>
         {children}
       </Txt>

@@ -80,12 +80,13 @@ export function FigureTile({
   tone?: Tone;
 }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <Stack
       gap="xs"
       role="group"
       aria-label={label}
-      style={[styles.tile, styles.figure, { flexBasis: roomFor(value) }]}
+      style={[styles.tile, styles.figure, { flexBasis: roomFor(value) * fontScale }]}
     >
       <Txt kind="small" muted>
         {label}

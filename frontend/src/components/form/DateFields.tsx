@@ -4,8 +4,9 @@ import { useNow } from '../../hooks/useNow';
 import { deviceTimeNote } from '../../utils/device';
 import { MonthGrid } from '../calendar/MonthGrid';
 import { Sheet } from '../common/Sheet';
-import { Inline, Stack } from '../common/Stack';
+import { Stack } from '../common/Stack';
 import { FieldNote, type FieldProps } from './field';
+import { FieldPair } from './FieldPair';
 import { PickerField } from './PickerField';
 import { TimeSheet } from './TimeSheet';
 
@@ -66,25 +67,21 @@ export function WhenField({
   const here = value && deviceTimeNote(value, zone);
   return (
     <Stack gap="xs">
-      <Inline top>
-        <Stack fill>
-          <DayField
-            label={`${label} date`}
-            value={value && day}
-            min={min}
-            disabled={disabled}
-            onChange={(picked) => onChange(instantAt(picked, time, zone))}
-          />
-        </Stack>
-        <Stack fill>
-          <TimeField
-            label={`${label} time`}
-            value={value && time}
-            disabled={disabled}
-            onChange={(picked) => onChange(instantAt(day, picked, zone))}
-          />
-        </Stack>
-      </Inline>
+      <FieldPair>
+        <DayField
+          label={`${label} date`}
+          value={value && day}
+          min={min}
+          disabled={disabled}
+          onChange={(picked) => onChange(instantAt(picked, time, zone))}
+        />
+        <TimeField
+          label={`${label} time`}
+          value={value && time}
+          disabled={disabled}
+          onChange={(picked) => onChange(instantAt(day, picked, zone))}
+        />
+      </FieldPair>
       <FieldNote
         error={error}
         hint={value && here ? `Company time, ${showZone(value, zone)}. That is ${here}.` : hint}

@@ -1,5 +1,6 @@
 import { MAX_INVOICE_LINES, type invoiceDraft, type InvoiceLine } from '@dormer/domain';
 import type * as z from 'zod';
+import { StyleSheet } from 'react-native';
 import type { Draft } from '../../hooks/useDraft';
 import { Button, IconButton } from '../common/Button';
 import { Inline, Stack } from '../common/Stack';
@@ -64,7 +65,7 @@ function Line({ draft, line, index }: { draft: InvoiceForm; line: TypedLine; ind
         />
       </Inline>
       <Inline top>
-        <Stack fill>
+        <Stack style={styles.quantity}>
           <NumberField label="Quantity" {...draft.field(`lines.${index}.qty`)} />
         </Stack>
         <Stack fill>
@@ -83,3 +84,5 @@ function Line({ draft, line, index }: { draft: InvoiceForm; line: TypedLine; ind
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ quantity: { width: '36%' } });

@@ -1,3 +1,4 @@
+import type { Client } from '@dormer/domain';
 import { useState } from 'react';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useRead } from '../../hooks/useRead';
@@ -14,8 +15,10 @@ import { PickerField } from '../form/PickerField';
 
 type Props = Omit<FieldProps<string>, 'label'>;
 
-export function ClientField({ value, onChange, error }: Props) {
-  const chosen = useRead('getClient', value ? { id: value } : null).data;
+export function ClientField({ value, onChange, error, booked }: Props & { booked?: Client }) {
+  const isAsBooked = value === booked?.id;
+  const other = useRead('getClient', value && !isAsBooked ? { id: value } : null).data;
+  const chosen = isAsBooked ? booked : other;
   const [isAdding, setAdding] = useState(false);
   return (
     <Stack gap="xs">

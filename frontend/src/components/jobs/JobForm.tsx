@@ -91,7 +91,7 @@ export function JobForm({ job, initial, onSave }: Props) {
       }
     >
       <Section title="Client" icon="account-tie-outline">
-        <ClientField {...field('clientId')} />
+        <ClientField booked={job?.client} {...field('clientId')} />
       </Section>
       <Section title="Property" icon="home-outline">
         <TextField

@@ -1,9 +1,10 @@
 import { usePermissions } from '../../hooks/useMembership';
 import { useRead } from '../../hooks/useRead';
+import { useWidth } from '../../hooks/useWidth';
 import { useGo } from '../../navigation/screen';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
-import { Page } from '../common/Page';
+import { Columns, Page } from '../common/Page';
 import { Section } from '../common/Section';
 import { EmptyState } from '../common/States';
 import { SetupChecklist } from './SetupChecklist';
@@ -11,6 +12,7 @@ import { SetupChecklist } from './SetupChecklist';
 /** The pipeline before there is any job. */
 export function FirstSteps({ onHistory }: { onHistory(): void }) {
   const go = useGo();
+  const { isDesk } = useWidth();
   const { may, can } = usePermissions();
   const past = useRead('listJobs', { history: true, stage: 'delivered', limit: 1 }).data?.items;
   if (!may('createJob')) {
@@ -22,14 +24,13 @@ export function FirstSteps({ onHistory }: { onHistory(): void }) {
       />
     );
   }
-  return (
-    <Page>
+  const welcome = (
+    <>
       {!!past?.length && (
         <Notice tone="info" icon="history" action={{ label: 'Show them', onPress: onHistory }}>
           Your past orders are imported, and stay off the pipeline.
         </Notice>
       )}
-      <SetupChecklist />
       <Section>
         <EmptyState
           icon="home-city-outline"
@@ -50,6 +51,11 @@ export function FirstSteps({ onHistory }: { onHistory(): void }) {
           />
         </EmptyState>
       </Section>
+    </>
+  );
+  return (
+    <Page width="wide">
+      {isDesk ? <Columns main={welcome} side={<SetupChecklist />} /> : welcome}
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { STAGE_LABELS } from '@dormer/domain';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../styles/theme';
+import { MAX_BAR_TEXT_SCALE, space } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 import type { Column } from '../../utils/board';
 import { Touchable } from '../common/Touchable';
@@ -31,7 +31,12 @@ export function StageTabs({
             <Txt kind="label" {...look}>
               {count}
             </Txt>
-            <Txt kind="caption" numberOfLines={1} {...look}>
+            <Txt
+              kind="caption"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+              {...look}
+            >
               {STAGE_LABELS[stage]}
             </Txt>
           </Touchable>

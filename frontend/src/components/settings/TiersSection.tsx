@@ -6,6 +6,7 @@ import { Section } from '../common/Section';
 import { Inline, Stack } from '../common/Stack';
 import { Txt } from '../common/Txt';
 import { FieldNote } from '../form/field';
+import { FieldPair } from '../form/FieldPair';
 import { MoneyField, NumberField } from '../form/NumberField';
 
 const TIER_STEP_SQFT = 2000;
@@ -45,14 +46,10 @@ export function TiersSection({ draft }: { draft: Draft<z.input<typeof serviceDra
               }
             />
           </Inline>
-          <Inline top>
-            <Stack fill>
-              <MoneyField label="Price" {...field(`tiers.${index}.price`)} />
-            </Stack>
-            <Stack fill>
-              <NumberField label="Time" unit="min" {...field(`tiers.${index}.durationMin`)} />
-            </Stack>
-          </Inline>
+          <FieldPair>
+            <MoneyField label="Price" {...field(`tiers.${index}.price`)} />
+            <NumberField label="Time" unit="min" {...field(`tiers.${index}.durationMin`)} />
+          </FieldPair>
         </Stack>
       ))}
       <FieldNote error={field('tiers').error} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '../../store/hooks';
-import { space, usePalette } from '../../styles/theme';
+import { MAX_BAR_TEXT_SCALE, space, usePalette } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
 import { IconButton } from '../common/Button';
 import { Inline } from '../common/Stack';
@@ -28,7 +28,14 @@ export function Header({ options, back, navigation }: StackHeaderProps) {
             onPress={navigation.goBack}
           />
         )}
-        <Txt kind="title" role="heading" aria-level={1} numberOfLines={1} style={styles.title}>
+        <Txt
+          kind="title"
+          role="heading"
+          aria-level={1}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_TEXT_SCALE}
+          style={styles.title}
+        >
           {options.title}
         </Txt>
         <ConnectionPill />

@@ -12,6 +12,7 @@ import { SetupChecklist } from '../../components/pipeline/SetupChecklist';
 import { usePipelineFilters } from '../../components/pipeline/usePipelineFilters';
 import { usePermissions } from '../../hooks/useMembership';
 import { useRead } from '../../hooks/useRead';
+import { useWidth } from '../../hooks/useWidth';
 import type { ScreenProps } from '../../navigation/screen';
 
 // In a shorter window the whole screen scrolls, or the strips above would leave the cards no room.
@@ -21,6 +22,7 @@ const EVERY_JOB = {};
 export function PipelineScreen({ navigation }: ScreenProps<'Pipeline'>) {
   const { may, can } = usePermissions();
   const minHeight = MIN_HEIGHT * useWindowDimensions().fontScale;
+  const { isDesk } = useWidth();
   const filters = usePipelineFilters();
   const { filter, isNarrowed } = filters;
   const asked = useRead('getPipeline', filter, { keepPrevious: true });
@@ -60,7 +62,7 @@ export function PipelineScreen({ navigation }: ScreenProps<'Pipeline'>) {
         alwaysBounceVertical={false}
         contentContainerStyle={{ flex: 1, minHeight }}
       >
-        {(hasJobs || isNarrowed) && <SetupChecklist folded />}
+        {(hasJobs || isNarrowed || !isDesk) && <SetupChecklist folded />}
         <BriefingStrip />
         <PipelineFilters filters={filters} />
         {filters.cancelled ? <CancelledJobs filter={filter} /> : board}
