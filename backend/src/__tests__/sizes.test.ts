@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { readFileSync, renameSync } from 'node:fs';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { addFinal, plainPhoto } from '../../../test/support/media';
@@ -206,14 +206,28 @@ test('a damaged or oversized picture fails alone, with a reason', async () => {
   ]);
 });
 
-test.each(['get', 'put'] as const)('a storage outage on %s is waited out', async (method) => {
+function unmountFolder() {
+  const folder = server.ctx.settings.STORAGE_DIR;
+  renameSync(folder, `${folder}-away`);
+  return () => renameSync(`${folder}-away`, folder);
+}
+
+function refuseWrites() {
+  const put = jest.spyOn(server.ctx.storage, 'put').mockRejectedValue(new Error('No space'));
+  return () => put.mockRestore();
+}
+
+test.each([
+  ['read', unmountFolder],
+  ['written', refuseWrites],
+])('storage that cannot be %s is waited for', async (_, beginOutage) => {
   await add();
   server.ctx.log.silent = true;
-  const outage = jest.spyOn(server.ctx.storage, method).mockRejectedValue(new Error('No route'));
+  const endOutage = beginOutage();
   for (let tries = 0; tries < 5; tries++) await server.work();
   expect(await finals()).toMatchObject([{ status: 'processing' }]);
 
-  outage.mockRestore();
+  endOutage();
   await server.work();
   expect(await finals()).toMatchObject([{ status: 'ready' }]);
 });

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { addMinutes, DAY_MINUTES, found } from '@dormer/domain';
+import { addMinutes, DAY_MINUTES, found, Refusal } from '@dormer/domain';
 import type { ByteRange } from '../adapters/storage.adapter';
 import type { CompanyContext, Context } from '../context';
 import * as uploadModel from '../models/upload.model';
@@ -58,7 +58,12 @@ export async function withLocalFile<T>(
   const [first, ...others] = file.chunkNames;
   const inPlace =
     first && others.length === 0 && ctx.storage.pathOf?.(objectKey(ctx, fileKey, first));
-  if (inPlace) return use(inPlace);
+  try {
+    if (inPlace) return await use(inPlace);
+  } catch (error) {
+    // A folder that is away looks like a damaged file. Making the copy tells the two apart.
+    if (!(error instanceof Refusal)) throw error;
+  }
 
   const folder = await mkdtemp(join(tmpdir(), 'dormer-'));
   const path = join(folder, 'file');

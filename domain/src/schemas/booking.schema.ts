@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { day, id, requiredText, timestamp } from './common.schema';
+import { id, requiredText, timestamp } from './common.schema';
 import { jobDraft } from './job.schema';
 import { MAX_SERVICES } from './service.schema';
 
@@ -8,7 +8,9 @@ export const CALENDAR_DAYS = 28;
 export const MAX_CHAT_CHARACTERS = 1000;
 export const MAX_CHAT_MESSAGES = 20;
 
-export const openDays = z.object({ days: z.array(z.object({ day, slots: z.array(timestamp) })) });
+export const openDays = z.object({
+  days: z.array(z.object({ day: z.iso.date(), slots: z.array(timestamp) })),
+});
 
 /** What a client fills in, by form or by chat. */
 export const bookingDraft = jobDraft.pick({

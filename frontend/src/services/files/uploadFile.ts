@@ -10,8 +10,8 @@ const QUICK_CHUNK_MS = 2000;
 const CHUNK_TIMEOUT_MS = 60_000;
 const MAX_FAILURES_IN_A_ROW = 4;
 
-// The next file starts from what this link managed for the last.
-let size = FIRST_CHUNK_BYTES;
+// On a link that has proved quick, the next file need not start small.
+let lastSize = 0;
 
 /** The server has lost part of the file, so there is nothing to continue. */
 export const mustStartOver = ({ code }: Problem) => code === 'UPLOAD_DAMAGED';
@@ -62,10 +62,12 @@ async function sendInTime(
 export async function uploadFile(api: ApiClient, file: LocalFile, options: UploadOptions = {}) {
   const { uploadId, chunkSize, offset: confirmed } = await begin(api, file, options.uploadId);
   let offset = confirmed;
+  let size = Math.max(FIRST_CHUNK_BYTES, lastSize);
   let failures = 0;
 
   while (offset < file.bytes) {
     options.onProgress?.({ uploadId, offset });
+    lastSize = size;
     const length = Math.min(size, chunkSize, file.bytes - offset);
     const chunk = await readExactly(file, offset, length);
     if (options.signal?.aborted) throw new Refusal('CANCELLED', 'The upload was cancelled.');
