@@ -125,14 +125,21 @@ test('a device that was offline shows the move and each message once, in order',
   await Promise.all([turnNetwork('on'), say('Cards are uploading')]);
   await expect(shown(phone.getByRole('article'), 'Cards are uploading')).toBeVisible();
   await inspect(phone, 'thread');
-  await press(phone, 'Retry message');
+  await expect(shown(phone, /^(Not sent|Sending…)$/)).toHaveCount(0);
 
-  const newestFirst = [/Starting on it now/, /Cards are uploading/, /Pavel Reyes.*Oak St is shot/];
+  const { items } = await studio.owner.call('listMessages', { threadId: 'general' });
+  const bodies = items.map(({ body }) => body);
+  expect(bodies.toSorted()).toEqual([
+    'Cards are uploading',
+    'Oak St is shot',
+    'Starting on it now',
+  ]);
+  const newestFirst = bodies.map((body) => new RegExp(body));
   await expect(phone.getByRole('article')).toHaveText(newestFirst);
   await goToTab(phone, 'Pipeline');
   await expect(column(phone, 'Shot')).toContainText('12 Oak St');
 
-  await say('The side gate was locked', job.id);
+  await say('The side gate was locked (see https://example.com/gate).', job.id);
   const desk = await open(studio.owner, '/app');
   await goToTab(desk, 'Messages, 4 unread');
   await expect(desk.getByRole('article')).toHaveText(newestFirst);
@@ -141,5 +148,6 @@ test('a device that was offline shows the move and each message once, in order',
   await press(desk, /^12 Oak St/);
   await expect(desk).toHaveURL(`/app/messages?open=${job.id}`);
   await expect(desk.getByRole('article')).toHaveText([/The side gate was locked/]);
+  await expect(desk.getByRole('link')).toHaveAttribute('href', 'https://example.com/gate');
   await expect(desk.getByRole('tab', { name: 'Messages', exact: true })).toBeVisible();
 });

@@ -81,6 +81,7 @@ test('the job form is warned when the crew cannot get from the job before, or to
   expect(await warningsAt(at('13:00'), { ...far, jobId: job.id })).toEqual([]);
   expect(await warningsAt(at('13:19'))).toEqual([expect.stringContaining('unknown')]);
   expect(await warningsAt(at('13:20'))).toEqual([]);
+  expect(await warningsAt(at('12:30'))).toEqual([expect.stringMatching(/^Time clash: Pavel/)]);
 });
 
 test('every day is open until hours are set, and the job form is warned outside them', async () => {

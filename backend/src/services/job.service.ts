@@ -60,19 +60,26 @@ export function checkFresh(job: JobRow, updatedAt: string) {
  */
 export const holdSchedule = (tx: CompanyContext) => takeTurn(tx, `schedule ${tx.company.id}`);
 
-export async function checkNoClash(
+type Booked = Partial<JobRow> & Pick<JobRow, 'startAt' | 'endAt'>;
+
+export async function findClash(
   tx: CompanyContext,
-  { id, photographerId, startAt, endAt }: Partial<JobRow> & Pick<JobRow, 'startAt' | 'endAt'>,
+  { id, photographerId, startAt, endAt }: Booked,
 ) {
-  if (!photographerId) return;
+  if (!photographerId) return undefined;
   const overlapping = await jobModel.listOverlapping(tx, photographerId, startAt, endAt);
   const other = overlapping.find((job) => job.id !== id);
-  if (!other) return;
+  if (!other) return undefined;
 
   const zone = tx.company.timeZone;
   const span = `${showWhen(other.startAt, zone)} to ${showTime(other.endAt, zone)}`;
   const message = `Time clash: ${other.photographerName} is at ${other.address} on ${span}.`;
-  throw new Refusal('TIME_CLASH', message, { jobId: other.id });
+  return new Refusal('TIME_CLASH', message, { jobId: other.id });
+}
+
+export async function checkNoClash(tx: CompanyContext, job: Booked) {
+  const clash = await findClash(tx, job);
+  if (clash) throw clash;
 }
 
 async function checkDraft(

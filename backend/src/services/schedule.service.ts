@@ -20,6 +20,7 @@ import * as scheduleModel from '../models/schedule.model';
 import { periodOf } from '../utils/companyDays';
 import { availabilityOf } from './availability.service';
 import { driveTimes } from './drive.service';
+import { findClash } from './job.service';
 import { getMember, listMembers } from './memberLookup.service';
 
 const WEEK_DAYS = 7;
@@ -86,6 +87,9 @@ export async function warningsFor(ctx: CompanyContext, draft: Parsed<'checkSched
   const day = dayOf(startAt, timeZone);
 
   const { name } = await getMember(ctx, photographerId);
+  const clash = await findClash(ctx, { ...shoot, id: jobId, photographerId });
+  if (clash) return [clash.message];
+
   const availability = await availabilityOf(ctx, day, day);
   const own = availability.find(({ memberId }) => memberId === photographerId);
   const nearby = await jobModel.listOverlapping(

@@ -40,7 +40,9 @@ export function linkingFor(role: Role, origin: string): LinkingOptions<ParamList
     getStateFromPath(address) {
       const route = getStateFromPath(address, config)?.routes[0];
       if (!route) return undefined;
-      const routes = stackTo({ name: route.name as ScreenName, params: route.params });
+      // By the time that there is a workspace, an invite's code has been used.
+      const { invite: _, ...params } = (route.params ?? {}) as Record<string, string>;
+      const routes = stackTo({ name: route.name as ScreenName, params });
       return { routes: [{ name: tabName(routes[0].name), state: { routes } }] };
     },
 

@@ -7,6 +7,7 @@ import { outdate } from './cache';
 import { callServer } from './callServer';
 import { deviceStorage } from './deviceStorage';
 import {
+  isRefused,
   isSendable,
   moveConfirmed,
   sendingBegan,
@@ -43,7 +44,10 @@ const sendMove =
       ...next,
       updatedAt,
     }));
-    await dispatch(amendOutbox({ keep, drop: [move] }));
+    const overtaken = getState().outbox.changes.filter(
+      (each) => each.kind === 'move' && each.jobId === jobId && isRefused(each),
+    );
+    await dispatch(amendOutbox({ keep, drop: [...overtaken, move] }));
   };
 
 const sendNote =

@@ -110,6 +110,8 @@ export async function inspect(page: Page, name: string) {
       })
       .toEqual([]);
   }
+  // No icon font is loaded, so one of its characters would be an empty box.
+  await expect(page.locator('body')).not.toContainText(/\p{Private_Use}/u);
   expect(await page.evaluate(() => document.documentElement.scrollWidth <= window.innerWidth)).toBe(
     true,
   );

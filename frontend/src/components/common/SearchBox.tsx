@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { radius, space, TOUCH_TARGET, usePalette } from '../../styles/theme';
 import { themedStyles } from '../../styles/themedStyles';
@@ -14,8 +15,9 @@ interface Props {
 export function SearchBox({ label, value, onChange }: Props) {
   const styles = useStyles();
   const palette = usePalette();
+  const [hasFocus, setFocus] = useState(false);
   return (
-    <Inline gap="none" style={styles.box}>
+    <Inline gap="none" style={[styles.box, hasFocus && styles.focused]}>
       <Icon name="magnify" />
       <TextInput
         role="searchbox"
@@ -24,6 +26,8 @@ export function SearchBox({ label, value, onChange }: Props) {
         placeholderTextColor={palette.muted}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocus(true)}
+        onBlur={() => setFocus(false)}
         maxLength={200}
         autoCapitalize="none"
         autoCorrect={false}
@@ -43,12 +47,14 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: radius.section,
     backgroundColor: palette.tones.neutral.tint,
   },
+  focused: { boxShadow: `0 0 0 2px ${palette.primary}` },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.sm,
-    borderRadius: radius.section,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontSize: 16,
     color: palette.text,
   },

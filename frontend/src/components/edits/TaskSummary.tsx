@@ -4,7 +4,7 @@ import { Fact } from '../common/Fact';
 import { Notice } from '../common/Notice';
 import { Inline, Stack } from '../common/Stack';
 import { SummaryCard } from '../common/SummaryCard';
-import { Txt } from '../common/Txt';
+import { WithLinks } from '../common/WithLinks';
 import { TaskActions } from './TaskActions';
 import { TaskFacts } from './TaskFacts';
 import { TaskPill } from './TaskPill';
@@ -19,7 +19,7 @@ export function TaskSummary({ task, job }: { task: EditTask; job: JobDetail }) {
           <Fact icon="tag-outline">{job.lines.map(({ name }) => name).join(', ')}</Fact>
         )}
       </Stack>
-      {!!task.notes && <Txt selectable>{task.notes}</Txt>}
+      {!!task.notes && <WithLinks>{task.notes}</WithLinks>}
       {isCancelled && (
         <Notice tone="warning">The job is cancelled, so this edit is off the queue.</Notice>
       )}

@@ -1,4 +1,4 @@
-import { dayOf, daysBetween, showDay, showWhen, type Job } from '@dormer/domain';
+import { dayOf, daysBetween, showDay, showWhen, yearOf, type Job } from '@dormer/domain';
 import type { ReactNode } from 'react';
 import { useMembership } from '../../hooks/useMembership';
 import { useMoney } from '../../hooks/useMoney';
@@ -11,12 +11,14 @@ import { ListCard } from '../common/ListCard';
 import { Txt } from '../common/Txt';
 import { StagePill } from './StagePill';
 
-const FAR_DAYS = 180;
+const FAR_DAYS = 60;
 
-/** When a shoot starts. Far from today, the year matters more than the hour. */
+/** When a shoot starts. Far off in another year, the year matters more than the hour. */
 export function useShootTime({ startAt }: Job) {
   const zone = useMembership().company.timeZone;
-  const isFar = useClock((now) => Math.abs(daysBetween(now, startAt)) > FAR_DAYS);
+  const isFar = useClock(
+    (now) => yearOf(now) !== yearOf(startAt) && Math.abs(daysBetween(now, startAt)) > FAR_DAYS,
+  );
   return isFar ? showDay(dayOf(startAt, zone)) : showWhen(startAt, zone);
 }
 

@@ -1,4 +1,5 @@
 import {
+  dayOf,
   isOwner,
   nextStage,
   readinessProblem,
@@ -10,6 +11,7 @@ import { useState } from 'react';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { useMoveJob } from '../../hooks/useMoves';
+import { useToday } from '../../hooks/useToday';
 import { Button } from '../common/Button';
 import { Fact } from '../common/Fact';
 import { Inline, Stack } from '../common/Stack';
@@ -32,7 +34,8 @@ const progressSeenBy = (member: Member, { editTasks, invoice, files }: JobDetail
 });
 
 export function StageButtons({ job }: { job: JobDetail }) {
-  const { member } = useMembership();
+  const { member, company } = useMembership();
+  const isToCome = useToday() < dayOf(job.startAt, company.timeZone);
   const moveJob = useMoveJob();
   const [isChoosing, setChoosing] = useState(false);
   const hasSettled = useDebounced(job.stage, SETTLING_MS) === job.stage;
@@ -42,12 +45,13 @@ export function StageButtons({ job }: { job: JobDetail }) {
   if (!next && !isOwner(member)) return null;
 
   const lack = next && readinessProblem(next, progressSeenBy(member, job)) && FIRST_STEP[next];
+  const caution = next === 'shot' && isToCome ? 'The day of the shoot is still to come.' : lack;
   return (
     <Stack gap="sm">
       <Inline wrap>
         {next && (
           <Button
-            kind={lack ? 'outlined' : 'primary'}
+            kind={caution ? 'outlined' : 'primary'}
             icon="check"
             label={`Mark as ${next}`}
             disabled={disabled}
@@ -71,7 +75,7 @@ export function StageButtons({ job }: { job: JobDetail }) {
           />
         )}
       </Inline>
-      {lack && <Fact icon="information-outline">{lack}</Fact>}
+      {caution && <Fact icon="information-outline">{caution}</Fact>}
       {isChoosing && <StageMenu job={job} onClose={() => setChoosing(false)} />}
     </Stack>
   );

@@ -18,7 +18,7 @@ const ORDERS: Record<Stage, WorkPart[]> = {
 
 /**
  * The parts of a job's work, with what its stage waits for first. An empty part is quiet and comes
- * last, unless it is due now, and is left out if it is too early or too late for it.
+ * last, unless it is due now.
  */
 export function workOrder(job: JobDetail, memberId: string, hasSources: boolean) {
   const { stage } = job;
@@ -34,15 +34,6 @@ export function workOrder(job: JobDetail, memberId: string, hasSources: boolean)
     finals: job.files.length > 0 || stage === 'invoiced',
     invoice: !!job.invoice || stage === 'edited',
   };
-  const isInEditing = stage === 'shot' || job.editTasks.some(({ state }) => state !== 'done');
-  const isUntimely: Partial<Record<WorkPart, boolean>> = {
-    pin: stage !== 'pending',
-    sources: !isOnSite && !isInEditing,
-    finals: stage === 'pending' || stage === 'cancelled',
-  };
   const parts = ORDERS[stage].map((part) => ({ part, isQuiet: !standsOut[part] }));
-  return [
-    ...parts.filter(({ isQuiet }) => !isQuiet),
-    ...parts.filter(({ part, isQuiet }) => isQuiet && !isUntimely[part]),
-  ];
+  return [...parts.filter(({ isQuiet }) => !isQuiet), ...parts.filter(({ isQuiet }) => isQuiet)];
 }

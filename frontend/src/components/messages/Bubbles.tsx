@@ -10,6 +10,7 @@ import { Button } from '../common/Button';
 import { useConfirm } from '../common/Confirm';
 import { Inline, Stack } from '../common/Stack';
 import { Txt } from '../common/Txt';
+import { WithLinks } from '../common/WithLinks';
 
 const DELETE_MESSAGE = {
   title: 'Delete this message?',
@@ -23,7 +24,7 @@ function Bubble({ body, isOwn, children }: { body: string; isOwn: boolean; child
   return (
     <Stack gap="none" style={[styles.bubble, isOwn && styles.own]}>
       <Inline>{children}</Inline>
-      <Txt selectable>{body}</Txt>
+      <WithLinks>{body}</WithLinks>
     </Stack>
   );
 }

@@ -5,7 +5,7 @@ import { Notice } from '../common/Notice';
 
 type Props = Omit<Input<'checkSchedule'>, 'photographerId'> & { photographerId?: string | null };
 
-/** Warns of a shoot that its photographer cannot reach in time, or is not working for. */
+/** Warns of a shoot that its photographer cannot reach in time, or is not free for. */
 export function DriveWarning({ address, ...draft }: Props) {
   const settled = { ...draft, address: useDebounced(address) };
   const input = teamTable.checkSchedule.input.safeParse(settled).data ?? null;

@@ -23,7 +23,8 @@ export function OwnSection() {
       />
       <Row
         icon="bell-outline"
-        title={canShoot(member) ? 'Home base and notifications' : 'Notifications'}
+        title="Your preferences"
+        subtitle={canShoot(member) ? 'Home base and notifications' : 'Notifications'}
         onPress={() => go.navigate('HomeBase')}
       />
       {canShoot(member) && (

@@ -26,6 +26,7 @@ export function Toasts({ layer }: { layer?: string }) {
       visible
       duration={SHOWN_MS}
       onDismiss={dismiss}
+      icon="close"
       onIconPress={dismiss}
       iconAccessibilityLabel="Dismiss"
       wrapperStyle={[styles.place, layer ? { top, bottom: 'auto' } : !isDesk && styles.raised]}

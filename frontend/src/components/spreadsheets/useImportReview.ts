@@ -42,7 +42,7 @@ export function useImportReview(
       const question = {
         title: `Import ${contents}?`,
         message:
-          'What you already have is kept, and nobody is e-mailed. An import cannot be undone.',
+          'What you already have is kept, and is not added twice. Nobody is e-mailed. An import cannot be undone.',
         action: 'Import',
         harmless: true,
       };

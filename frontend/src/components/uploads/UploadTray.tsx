@@ -18,7 +18,7 @@ function summaryOf(uploads: QueuedUpload[]) {
   const bytesLeft = going.reduce((sum, { file, offset }) => sum + file.bytes - offset, 0);
   const progress = going.some(isPaused)
     ? `${plural(going.length, 'upload')} waiting for a connection`
-    : `Uploading ${plural(going.length, 'file')} · ${showBytes(bytesLeft)} left`;
+    : `Uploading ${plural(going.length, 'file')}${bytesLeft > 0 ? ` · ${showBytes(bytesLeft)} left` : ''}`;
   return [going.length > 0 && progress, stopped > 0 && `${plural(stopped, 'upload')} stopped`]
     .filter(Boolean)
     .join(' · ');

@@ -1,6 +1,6 @@
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { BriefingStrip } from '../../components/briefing/BriefingStrip';
-import { CreateButton } from '../../components/common/Button';
+import { Button, CreateButton } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { Stack } from '../../components/common/Stack';
 import { EmptyState, Loaded } from '../../components/common/States';
@@ -31,13 +31,18 @@ export function PipelineScreen({ navigation }: ScreenProps<'Pipeline'>) {
   const pipeline = kept.data ? kept : asked;
   const hasJobs = pipeline.data?.columns.some(({ count }) => count > 0);
 
+  const showHistory = () => filters.setHistory(true);
   const noMatch = (
     <EmptyState
       icon="magnify"
       title="No jobs match"
       message="Try another search, or widen the filters."
       action={{ label: 'Clear filters', onPress: filters.clear }}
-    />
+    >
+      {!filter.history && (
+        <Button kind="text" label="Look in imported history" onPress={showHistory} />
+      )}
+    </EmptyState>
   );
   const board = (
     <>
@@ -49,7 +54,7 @@ export function PipelineScreen({ navigation }: ScreenProps<'Pipeline'>) {
       <Loaded from={pipeline}>
         {({ columns }) => {
           if (hasJobs) return <Board columns={columns} filter={kept.data ? EVERY_JOB : filter} />;
-          return isNarrowed ? noMatch : <FirstSteps onHistory={() => filters.setHistory(true)} />;
+          return isNarrowed ? noMatch : <FirstSteps onHistory={showHistory} />;
         }}
       </Loaded>
     </>

@@ -63,6 +63,10 @@ test('a conflict drops that job’s later moves and says so, and drops nothing e
   expect(keysOf(phone.applied)).toEqual(kept);
   expect([phone.toast(), phone.queue()]).toMatchObject([message, [{ refusal: { message } }]]);
   expect(phone.shows(job)).toEqual(job);
+
+  await phone.move(job, 'shot');
+  await phone.settle();
+  expect([job.stage, phone.queue()]).toEqual(['shot', []]);
 });
 
 test('a move chosen while the last one was still waiting is no conflict', async () => {

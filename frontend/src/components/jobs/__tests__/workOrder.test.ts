@@ -9,9 +9,15 @@ const shown = (job, memberId, hasSources = false) =>
 
 test('a job leads with what its stage waits for from the one who looks', () => {
   expect(shown({ stage: 'pending' }, 'pavel')).toMatch(/^voice \(pin\) \(reels\) \(sources\)/);
-  expect(shown({ stage: 'pending' }, 'olive')).toBe('(voice) (pin) (reels) (edits) (invoice)');
+  expect(shown({ stage: 'pending' }, 'olive')).toBe(
+    '(voice) (pin) (reels) (sources) (edits) (finals) (invoice)',
+  );
   expect(shown({ stage: 'shot' }, 'pavel')).toMatch(/^edits sources voice \(/);
   expect(shown({ stage: 'edited' }, 'olive')).toMatch(/^invoice \(/);
+});
+
+test.each(Object.keys(STAGE_LABELS))('an empty %s job still offers every part', (stage) => {
+  expect(shown({ stage }, 'pavel').split(' ')).toHaveLength(7);
 });
 
 test.each(Object.keys(STAGE_LABELS))('whatever a %s job holds is shown in full', (stage) => {
