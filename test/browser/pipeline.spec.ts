@@ -121,6 +121,16 @@ test('a device that was cut off catches up by itself', async ({ open, studio }) 
   await expect(column(page, 'Shot')).toContainText('12 Oak St');
 });
 
+test('a search with no connection leaves the whole board in reach', async ({ open, studio }) => {
+  await studio.book({ address: '12 Oak St' });
+  const page = await open(studio.photographer, '/app', PHONE);
+  await expect(column(page, 'Pending')).toContainText('12 Oak St');
+  await page.context().setOffline(true);
+  await page.getByRole('searchbox').fill('oak');
+  await expect(shown(page, 'Search and filters need a connection')).toBeVisible();
+  await expect(column(page, 'Pending')).toContainText('12 Oak St');
+});
+
 test('search and filters narrow the pipeline, and a cancelled job can be restored', async ({
   open,
   studio,

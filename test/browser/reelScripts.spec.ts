@@ -73,3 +73,15 @@ test('a script written by hand is flagged for fair housing, mended and copied', 
     /^Hook: A loft full of light\n\n1\. Wide \(7 s\): Wheelchair ramp\n.*4\. Wide \(3 s\): Skyline$/s,
   );
 });
+
+test('on a server with no model, the writer opens ready for writing by hand', async ({
+  open,
+  studio,
+}) => {
+  const page = await open(studio.owner, '/health');
+  const data = { ...(await studio.owner.call('getMe')), hasAssistant: false };
+  await page.route('**/v1/me', (route) => route.fulfill({ json: { success: true, data } }));
+  await page.goto(`/app/jobs/${(await studio.book()).id}/reel`);
+  await expect(textbox(page, 'Hook')).toBeVisible();
+  await expect(shown(page, /Four questions|Write again/)).toHaveCount(0);
+});

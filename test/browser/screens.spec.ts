@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createWordyStudio } from '../support/wordyStudio';
 import { DESK, expect, inspect, PHONE, test } from './support/fixtures';
 import { screensOf } from './support/screens';
-import { button, press, shown } from './support/steps';
+import { button, fill, press, shown, textbox } from './support/steps';
 
 // These show only what came with the session, until something is sent.
 const READ_NOTHING = ['Settings', 'HomeBase', 'Company', 'Payments', 'Import'];
@@ -103,4 +103,17 @@ test('after a reload, a list keeps its search and filter, and Back leads where i
   const editors = await open(editor, `/app/edits/${taskId}`, PHONE);
   await press(editors, 'Back');
   await expect(title(editors)).toHaveText('My edits');
+});
+
+test('the browser’s Back button asks before it throws away a sheet’s form', async ({
+  open,
+  studio,
+}) => {
+  const page = await open(studio.owner, '/app/settings', PHONE);
+  await press(page, /^Team/);
+  await press(page, 'Invite someone');
+  await fill(page, { 'E-mail': 'zoe@example.com' });
+  await page.evaluate(() => history.back());
+  await press(page, 'Keep editing');
+  await expect(textbox(page, 'E-mail')).toHaveValue('zoe@example.com');
 });
