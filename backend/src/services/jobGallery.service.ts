@@ -1,13 +1,19 @@
 import { canBeCover, coverAmong, Refusal, type Parsed } from '@dormer/domain';
 import type { CompanyContext } from '../context';
-import { galleryReadyLetter } from '../mails/galleryReady.mail';
+import {
+  changeReadyLetter,
+  galleryReadyLetter,
+  type GalleryLetter,
+} from '../mails/galleryReady.mail';
 import * as finalModel from '../models/final.model';
+import type { FinalRow } from '../models/final.model';
 import * as galleryModel from '../models/jobGallery.model';
 import { getClient } from './client.service';
 import { changeFiles, idsOf, listFinals, pickFinals } from './final.service';
 import { holdOf } from './hold.service';
 import { getJob } from './job.service';
 import { queueMail } from './mail.service';
+import { findRevisedPhotos, replacePhoto } from './replacement.service';
 
 /** A job's finals in gallery order, with a cover from among them. */
 export async function getGallery(
@@ -41,29 +47,52 @@ export function arrangeGallery(
   });
 }
 
+async function tellClient(
+  tx: CompanyContext,
+  jobId: string,
+  letter: GalleryLetter,
+  files: FinalRow[],
+) {
+  const job = await getJob(tx, jobId);
+  const gallery = { files, isHeld: !!(await holdOf(tx, job)) };
+  await queueMail(tx, letter(tx, await getClient(tx, job.clientId), job, gallery));
+  await galleryModel.save(tx, jobId, { mailedAt: tx.now() });
+}
+
 export function mailGallery(ctx: CompanyContext, jobId: string) {
   return changeFiles(ctx, jobId, async (tx) => {
     const { files } = await getGallery(tx, jobId, { publishedOnly: true });
     if (files.length === 0) throw new Refusal('NOTHING_PUBLISHED', 'Publish a file first.');
-    const job = await getJob(tx, jobId);
-    const gallery = { files, isHeld: !!(await holdOf(tx, job)) };
-    await queueMail(tx, galleryReadyLetter(tx, await getClient(tx, job.clientId), job, gallery));
-    await galleryModel.save(tx, jobId, { mailedAt: tx.now() });
+    await tellClient(tx, jobId, galleryReadyLetter, files);
   });
 }
 
-export function publishFiles(ctx: CompanyContext, { id: jobId, fileIds }: Parsed<'publishFiles'>) {
+/** A photo that was replaced comes back only by name. */
+export function publishFiles(
+  ctx: CompanyContext,
+  { id: jobId, fileIds, replaceRevised }: Parsed<'publishFiles'>,
+) {
   return changeFiles(ctx, jobId, async (tx) => {
-    const finals = await pickFinals(tx, jobId, fileIds);
-    const ready = finals.filter(({ status }) => status === 'ready');
+    const picked = await pickFinals(tx, jobId, fileIds);
+    const finals = fileIds ? picked : picked.filter(({ replacedById }) => !replacedById);
+    const ready = idsOf(finals.filter(({ status }) => status === 'ready'));
     if (ready.length === 0) {
       throw new Refusal('NOTHING_TO_PUBLISH', 'There is no file that is ready to publish.');
     }
-    await finalModel.update(tx, idsOf(ready), { published: true });
+    const revised = replaceRevised ? await findRevisedPhotos(tx, jobId, ready) : [];
+    await finalModel.update(tx, ready, { published: true, replacedById: null });
+    for (const { old, fix } of revised) if (old) await replacePhoto(tx, old, fix);
 
+    const isShown = (id: string) => !revised.some(({ old }) => old?.id === id);
+    const fixes = revised.map(({ fix }) => fix).filter(({ id }) => isShown(id));
     const isFirstTime = !(await galleryModel.find(tx, jobId))?.mailedAt;
     if (isFirstTime) await mailGallery(tx, jobId);
-    return { published: ready.length, notReady: finals.length - ready.length, mailed: isFirstTime };
+    else if (fixes.length > 0) await tellClient(tx, jobId, changeReadyLetter, fixes);
+    return {
+      published: ready.filter(isShown).length,
+      notReady: finals.length - ready.length,
+      mailed: isFirstTime || fixes.length > 0,
+    };
   });
 }
 

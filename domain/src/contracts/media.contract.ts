@@ -34,9 +34,10 @@ export const mediaContracts = {
   publishFiles: {
     method: 'POST',
     path: '/jobs/:id/publish',
-    summary: 'Show the client these finals, or all, if ready. The first time, they get an e-mail',
+    summary:
+      'Show the client these finals, or all, if ready. They get an e-mail the first time, and when `replaceRevised` puts a revised photo in the old one’s place',
     access: OWNERS,
-    input: byId.extend({ fileIds: fileIds.optional() }),
+    input: byId.extend({ fileIds: fileIds.optional(), replaceRevised: z.boolean().optional() }),
     output: z.object({ published: z.int(), notReady: z.int(), mailed: z.boolean() }),
     topics: ['file'],
   },

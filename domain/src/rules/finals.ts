@@ -42,8 +42,12 @@ export function fitLongEdge({ width, height }: Dimensions, edge: number): Dimens
 
 type Final = Pick<MediaFile, 'id' | 'kind' | 'status'>;
 
-export const awaitsPublishing = ({ status, published }: MediaFile) =>
-  status === 'ready' && !published;
+export const awaitsPublishing = ({
+  status,
+  published,
+  replacedById,
+}: Pick<MediaFile, 'status' | 'published' | 'replacedById'>) =>
+  status === 'ready' && !published && !replacedById;
 
 export const canBeCover = ({ kind, status }: Final) => kind === 'photo' && status === 'ready';
 

@@ -34,6 +34,8 @@ export const mediaFile = z.object({
   height: z.int().nullable(),
   seconds: z.int().nullable(),
   published: z.boolean(),
+  /** The revised photo that took its place, which may since have been deleted. */
+  replacedById: id.nullish(),
   /** Only a photo that is ready has one. */
   thumbnailUrl: z.string().nullable(),
   /** A ready photo at 2048 px, or a video to play. */

@@ -26,7 +26,10 @@ export function GalleryBar({ jobId, arranging }: { jobId: string; arranging: Arr
   const { files, picked, mode, setMode } = arranging;
 
   const chosen = files.filter(({ id }) => picked.has(id));
-  const waiting = chosen.filter(awaitsPublishing);
+  // Replaced photos come back only when nothing else is chosen, so Select all passes over them.
+  const waiting = chosen.every((file) => file.replacedById)
+    ? chosen
+    : chosen.filter(awaitsPublishing);
   const published = chosen.filter((file) => file.published);
   const cover = chosen.length === 1 && chosen.find(canBeCover);
   const isLocked = !can('arrangeGallery');

@@ -50,7 +50,7 @@ export function GalleryGrid({ arranging, coverId, header, empty }: Props) {
           file={file}
           tags={[
             id === coverId && 'Cover',
-            isPartlyPublished && !file.published && 'Hidden',
+            file.replacedById ? 'Replaced' : isPartlyPublished && !file.published && 'Hidden',
           ].filter((tag) => tag !== false)}
           selected={mode === 'viewing' ? undefined : picked.has(id)}
           grid={{ columns, pitch: (width - 2 * MARGIN) / columns }}

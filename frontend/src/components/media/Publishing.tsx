@@ -13,9 +13,11 @@ export function Publishing({ job }: { job: JobDetail }) {
   const actions = useFinalActions(job.id);
   const { files } = job;
   const waiting = files.filter(awaitsPublishing);
+  const current = files.filter(({ status, replacedById }) => status !== 'failed' && !replacedById);
   const counts = [
     ['published', 'success', files.filter(({ published }) => published)],
     ['not published', 'warning', waiting],
+    ['replaced', 'neutral', files.filter(({ replacedById }) => replacedById)],
     ['processing', 'info', files.filter(({ status }) => status === 'processing')],
     ['failed', 'danger', files.filter(({ status }) => status === 'failed')],
   ] as const;
@@ -23,7 +25,7 @@ export function Publishing({ job }: { job: JobDetail }) {
   return (
     <Inline wrap spread gap="md">
       <Stack gap="sm" style={styles.counts}>
-        <Txt>{showFinalCounts(files.filter(({ status }) => status !== 'failed'))}</Txt>
+        <Txt>{showFinalCounts(current)}</Txt>
         <Inline wrap gap="xs">
           {counts.map(
             ([word, tone, { length }]) =>
