@@ -44,4 +44,5 @@ export const markPaid: Controller<'markInvoicePaid'> = markInvoicePaid;
 export const markUnpaid: Controller<'markInvoiceUnpaid'> = (ctx, { id }) =>
   markInvoiceUnpaid(ctx, id);
 
-export const markVoid: Controller<'voidInvoice'> = (ctx, { id }) => voidInvoice(ctx, id);
+export const markVoid: Controller<'voidInvoice'> = (ctx, { id, ...notice }) =>
+  voidInvoice(ctx, id, notice);

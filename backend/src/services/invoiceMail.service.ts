@@ -4,7 +4,7 @@ import { isUndeliverable } from '../adapters/mail.adapter';
 import type { CompanyContext } from '../context';
 import { drawInvoice } from '../documents/invoicePdf';
 import { invoiceLetter } from '../mails/invoice.mail';
-import { clientLetter } from '../mails/letter';
+import { clientLetter, type Letter } from '../mails/letter';
 import { getInvoice, lockInvoice, saveInvoice } from './invoice.service';
 import { openLogo } from './logo.service';
 import { notify } from './notify.service';
@@ -13,7 +13,7 @@ import { enqueue, write, type Work } from './write';
 
 export const mailInvoiceWork: Work<{ companyId: string; id: string }> = { name: 'mail_invoice' };
 
-const INVOICE_MAIL: Rate = { name: 'invoice mail', max: 5000, minutes: DAY_MINUTES };
+export const INVOICE_MAIL: Rate = { name: 'invoice mail', max: 5000, minutes: DAY_MINUTES };
 
 export async function queueInvoiceMail(tx: CompanyContext, id: string) {
   await checkRate(tx, INVOICE_MAIL, tx.company.id);
@@ -52,16 +52,23 @@ export function noteRefusedAddress(ctx: CompanyContext, { id, clientEmail }: Inv
   });
 }
 
+/** Says whether the mail server took it. */
+export async function sendInvoiceLetter(ctx: CompanyContext, invoice: Invoice, letter: Letter) {
+  try {
+    await ctx.mailer.send(clientLetter(ctx, letter));
+    return true;
+  } catch (error) {
+    if (!isUndeliverable(error)) throw error;
+    await noteRefusedAddress(ctx, invoice);
+    return false;
+  }
+}
+
 export async function mailInvoice(ctx: CompanyContext, id: string) {
   const invoice = await getInvoice(ctx, id);
   if (invoice.state === 'void') return;
 
-  const attachments = [await invoiceFile(ctx, invoice)];
-  try {
-    await ctx.mailer.send(clientLetter(ctx, { ...invoiceLetter(ctx, invoice), attachments }));
-  } catch (error) {
-    if (isUndeliverable(error)) return noteRefusedAddress(ctx, invoice);
-    throw error;
-  }
+  const letter = { ...invoiceLetter(ctx, invoice), attachments: [await invoiceFile(ctx, invoice)] };
+  if (!(await sendInvoiceLetter(ctx, invoice, letter))) return;
   await write(ctx, (tx) => saveInvoice(tx, id, { mailedAt: tx.now(), refusedEmail: null }));
 }

@@ -12,6 +12,7 @@ import * as companyModel from '../models/company.model';
 import * as invoiceModel from '../models/invoice.model';
 import { companyToday } from '../utils/companyDays';
 import { announceInvoice, lockInvoice, saveInvoice } from './invoice.service';
+import { queueClosingMail } from './invoiceClosing.service';
 import { queueInvoiceMail } from './invoiceMail.service';
 import { getJob } from './job.service';
 import { write } from './write';
@@ -87,9 +88,10 @@ export function resendInvoice(ctx: CompanyContext, id: string) {
   });
 }
 
-export function voidInvoice(ctx: CompanyContext, id: string) {
+export function voidInvoice(ctx: CompanyContext, id: string, { tellClient = false } = {}) {
   return write(ctx, async (tx) => {
-    await lockInvoice(tx, id, 'voided');
+    const { sentAt } = await lockInvoice(tx, id, 'voided');
+    if (tellClient && sentAt) await queueClosingMail(tx, id, 'void');
     return saveInvoice(tx, id, { state: 'void' });
   });
 }

@@ -2,6 +2,7 @@ import { dayOf, instantAt, isDay, Refusal, showMoney, type Parsed } from '@dorme
 import type { ClientContext, CompanyContext } from '../context';
 import { companyToday } from '../utils/companyDays';
 import { getOwnInvoice, lockInvoice, saveInvoice } from './invoice.service';
+import { queueClosingMail } from './invoiceClosing.service';
 import { notify } from './notify.service';
 import { write } from './write';
 
@@ -14,9 +15,10 @@ function paymentInstant(ctx: CompanyContext, when: string) {
 }
 
 export function markInvoicePaid(ctx: CompanyContext, payment: Parsed<'markInvoicePaid'>) {
-  const { id, paymentRef, paidAt = ctx.now() } = payment;
+  const { id, paymentRef, paidAt = ctx.now(), tellClient } = payment;
   return write(ctx, async (tx) => {
     await lockInvoice(tx, id, 'marked paid');
+    if (tellClient) await queueClosingMail(tx, id, 'paid');
     return saveInvoice(tx, id, { state: 'paid', paidAt: paymentInstant(tx, paidAt), paymentRef });
   });
 }

@@ -1,6 +1,7 @@
 import { fileOutput, OWNERS, type ContractTable } from '../api/contract';
 import { byId, id, pageOf, paging } from '../schemas/common.schema';
 import {
+  clientNotice,
   invoice,
   invoiceDetail,
   invoiceDraft,
@@ -72,7 +73,8 @@ export const invoiceContracts = {
   markInvoicePaid: {
     ...step,
     path: '/invoices/:id/mark-paid',
-    summary: 'Record a payment. `paidAt` is an instant or a day in the company’s time zone',
+    summary:
+      'Record a payment. `paidAt` is an instant or a day in the company’s time zone. `tellClient` mails a receipt',
     input: payment.extend({ id }),
     afterTrial: true,
   },
@@ -85,7 +87,9 @@ export const invoiceContracts = {
   voidInvoice: {
     ...step,
     path: '/invoices/:id/void',
-    summary: 'Void a draft or an unpaid invoice, so that its job can have another',
+    summary:
+      'Void a draft or an unpaid invoice, so that its job can have another. `tellClient` mails a notice if it was sent',
+    input: clientNotice.extend({ id }),
     afterTrial: true,
   },
 } as const satisfies ContractTable;

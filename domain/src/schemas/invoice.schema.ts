@@ -47,7 +47,9 @@ export const invoiceDraft = z.object({
     .refine((lines) => subtotalOf(lines) <= MAX_AMOUNT, 'That total is too large'),
 });
 
-export const payment = z.object({
+export const clientNotice = z.object({ tellClient: z.boolean().optional() });
+
+export const payment = clientNotice.extend({
   paymentRef: optionalText(200),
   /** The default is now. */
   paidAt: dayOrInstant.optional(),

@@ -1,4 +1,5 @@
 import { invoiceCanBe, isUnpaid, type InvoiceDetail } from '@dormer/domain';
+import { useState } from 'react';
 import { useCopy } from '../../hooks/useCopy';
 import { useMembership, usePermissions } from '../../hooks/useMembership';
 import { usePerform, useToast } from '../../hooks/usePerform';
@@ -6,13 +7,7 @@ import { useGo } from '../../navigation/screen';
 import { saveFile } from '../../services/files/saveFile';
 import { useConfirm } from '../common/Confirm';
 import { ActionTiles } from '../common/Tiles';
-
-const VOID = {
-  title: 'Void this invoice?',
-  message: 'Nothing will be owed on it, and the job can have a new one. This cannot be undone.',
-  action: 'Void invoice',
-  dismiss: 'Keep it',
-};
+import { VoidSheet } from './VoidSheet';
 
 const UNDO = {
   title: 'Mark this invoice unpaid?',
@@ -28,6 +23,7 @@ export function InvoiceActions({ invoice }: { invoice: InvoiceDetail }) {
   const confirm = useConfirm();
   const { can } = usePermissions();
   const { portalUrl } = useMembership().company;
+  const [isVoiding, setVoiding] = useState(false);
   const { id } = invoice;
 
   async function resend() {
@@ -43,39 +39,42 @@ export function InvoiceActions({ invoice }: { invoice: InvoiceDetail }) {
   }
 
   return (
-    <ActionTiles
-      actions={[
-        invoiceCanBe('changed', invoice) && {
-          icon: 'pencil-outline',
-          label: 'Edit draft',
-          disabled: !can('updateInvoice'),
-          onPress: () => go.navigate('InvoiceForm', { id }),
-        },
-        { icon: 'file-download-outline', label: 'PDF', onPress: () => saveFile(invoice.pdfUrl) },
-        isUnpaid(invoice) && {
-          icon: 'link-variant',
-          label: 'Copy pay link',
-          onPress: () => copy(`${portalUrl}/invoices/${id}`, 'Pay link'),
-        },
-        invoiceCanBe('sent again', invoice) && {
-          icon: 'email-sync-outline',
-          label: 'E-mail again',
-          disabled: !can('resendInvoice'),
-          onPress: resend,
-        },
-        invoiceCanBe('marked unpaid', invoice) && {
-          icon: 'undo',
-          label: 'Undo payment',
-          disabled: !can('markInvoiceUnpaid'),
-          onPress: async () => (await confirm(UNDO)) && perform('markInvoiceUnpaid', { id }),
-        },
-        invoiceCanBe('voided', invoice) && {
-          icon: 'cancel',
-          label: 'Void',
-          disabled: !can('voidInvoice'),
-          onPress: async () => (await confirm(VOID)) && perform('voidInvoice', { id }),
-        },
-      ]}
-    />
+    <>
+      <ActionTiles
+        actions={[
+          invoiceCanBe('changed', invoice) && {
+            icon: 'pencil-outline',
+            label: 'Edit draft',
+            disabled: !can('updateInvoice'),
+            onPress: () => go.navigate('InvoiceForm', { id }),
+          },
+          { icon: 'file-download-outline', label: 'PDF', onPress: () => saveFile(invoice.pdfUrl) },
+          isUnpaid(invoice) && {
+            icon: 'link-variant',
+            label: 'Copy pay link',
+            onPress: () => copy(`${portalUrl}/invoices/${id}`, 'Pay link'),
+          },
+          invoiceCanBe('sent again', invoice) && {
+            icon: 'email-sync-outline',
+            label: 'E-mail again',
+            disabled: !can('resendInvoice'),
+            onPress: resend,
+          },
+          invoiceCanBe('marked unpaid', invoice) && {
+            icon: 'undo',
+            label: 'Undo payment',
+            disabled: !can('markInvoiceUnpaid'),
+            onPress: async () => (await confirm(UNDO)) && perform('markInvoiceUnpaid', { id }),
+          },
+          invoiceCanBe('voided', invoice) && {
+            icon: 'cancel',
+            label: 'Void',
+            disabled: !can('voidInvoice'),
+            onPress: () => setVoiding(true),
+          },
+        ]}
+      />
+      {isVoiding && <VoidSheet invoice={invoice} onClose={() => setVoiding(false)} />}
+    </>
   );
 }

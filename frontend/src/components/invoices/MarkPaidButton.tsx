@@ -10,6 +10,7 @@ import { Inline } from '../common/Stack';
 import { Txt } from '../common/Txt';
 import { DayField } from '../form/DateFields';
 import { FormSheet } from '../form/FormFrames';
+import { CheckField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
 
 export function MarkPaidButton({ invoice }: { invoice: Invoice }) {
@@ -33,7 +34,7 @@ function PaymentSheet({ invoice, onClose }: { invoice: Invoice; onClose(): void 
   const today = useToday();
   const money = useMoney();
   const perform = usePerform();
-  const draft = useDraft(payment, { paidAt: today, paymentRef: '' }, (values) =>
+  const draft = useDraft(payment, { paidAt: today, paymentRef: '', tellClient: true }, (values) =>
     perform('markInvoicePaid', { ...values, id: invoice.id }).then(onClose),
   );
   return (
@@ -53,6 +54,11 @@ function PaymentSheet({ invoice, onClose }: { invoice: Invoice; onClose(): void 
         hint="Optional, such as a check number. The client does not see it."
         onSubmit={draft.submit}
         {...draft.field('paymentRef')}
+      />
+      <CheckField
+        label="E-mail a receipt"
+        hint={`To ${invoice.clientEmail}`}
+        {...draft.field('tellClient')}
       />
     </FormSheet>
   );

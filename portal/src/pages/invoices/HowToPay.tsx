@@ -1,4 +1,4 @@
-import { showMoney, type Output } from '@dormer/domain';
+import { showMoney, withContact, type Output } from '@dormer/domain';
 import { mdiCheck, mdiCreditCardOutline, mdiOpenInNew } from '@mdi/js';
 import { Button, LinkButton } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
@@ -9,11 +9,11 @@ import { perform } from '../../services/api';
 import styles from './InvoicePage.module.css';
 
 export function HowToPay({ invoice }: { invoice: Output<'getOwnInvoice'> }) {
-  const { name, currency, contactEmail, contactPhone } = useStorefront();
+  const company = useStorefront();
+  const { name, currency } = company;
   const asking = useLayer('paid');
   const { id, number, paymentUrl, paymentInstructions, paymentReportedAt } = invoice;
   const total = showMoney(invoice.total, currency);
-  const contact = [contactEmail, contactPhone].filter(Boolean).join(' or ');
 
   return (
     <Section title="How to pay" icon={mdiCreditCardOutline}>
@@ -24,9 +24,7 @@ export function HowToPay({ invoice }: { invoice: Output<'getOwnInvoice'> }) {
       )}
       {paymentInstructions && <p className={styles.instructions}>{paymentInstructions}</p>}
       {!paymentInstructions && !paymentUrl && (
-        <p>
-          Ask {name} how to pay{contact && `, at ${contact}`}.
-        </p>
+        <p>{withContact('This invoice has no payment details yet.', company)}</p>
       )}
       <p className="small muted">Please give {number} as the reference.</p>
       <div className="inline wrap fill">

@@ -24,7 +24,7 @@ export function InvoicePage() {
   const { id } = useParams<{ id: string }>();
   const { currency } = useStorefront();
   return (
-    <Loaded from={useRead('getOwnInvoice', { id })} missing={<NotYours what="invoice" />}>
+    <Loaded from={useRead('getOwnInvoice', { id }, isUnpaid)} missing={<NotYours what="invoice" />}>
       {(invoice) => (
         <Page title={invoiceTitle(invoice)} width="wide">
           <div className="columns">

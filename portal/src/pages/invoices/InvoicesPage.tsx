@@ -1,4 +1,4 @@
-import { invoiceTitle, showMoney } from '@dormer/domain';
+import { invoiceTitle, isUnpaid, showMoney } from '@dormer/domain';
 import { mdiReceiptTextOutline } from '@mdi/js';
 import { Address } from '../../components/Address';
 import { CardList } from '../../components/CardList';
@@ -13,7 +13,7 @@ export function InvoicesPage() {
   return (
     <Page title="Invoices" width="wide">
       <CardList
-        from={usePages('listOwnInvoices', {})}
+        from={usePages('listOwnInvoices', {}, isUnpaid)}
         linkOf={({ id }) => `/invoices/${id}`}
         empty={
           <EmptyState

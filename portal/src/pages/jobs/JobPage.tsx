@@ -1,4 +1,4 @@
-import type { PortalJobDetail } from '@dormer/domain';
+import { isUnpaid, type PortalJobDetail } from '@dormer/domain';
 import { mdiShareVariantOutline } from '@mdi/js';
 import { useParams } from 'wouter';
 import { Address } from '../../components/Address';
@@ -19,10 +19,13 @@ import { JobDetails } from './JobDetails';
 import { JobInvoice } from './JobInvoice';
 import { JobProgress } from './JobProgress';
 
+const awaitsPayment = ({ hold, files, invoice }: PortalJobDetail) =>
+  invoice ? isUnpaid(invoice) : !!hold && files.length > 0;
+
 export function JobPage() {
   const { id } = useParams<{ id: string }>();
   return (
-    <Loaded from={useRead('getPortalJob', { id })} missing={<NotYours what="job" />}>
+    <Loaded from={useRead('getPortalJob', { id }, awaitsPayment)} missing={<NotYours what="job" />}>
       {(job) => (job.files.length > 0 ? <Delivered job={job} /> : <Awaited job={job} />)}
     </Loaded>
   );
