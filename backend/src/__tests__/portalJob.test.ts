@@ -154,12 +154,14 @@ describe('access notes', () => {
   });
 });
 
-test('a client corrects their name, and nothing else', async () => {
-  const renamed = await client.call('renameOwnClient', {
-    name: 'Mara Vale',
-    email: 'a@example.com',
+test('a client changes their name, phone and brokerage, and nothing else', async () => {
+  const details = { name: 'Mara Vale', phone: '512 555 0142', brokerage: 'Vale Realty' };
+  await client.call('updateOwnClient', { ...details, email: 'a@example.com' });
+  expect(await client.call('updateOwnClient', { brokerage: '' })).toMatchObject({
+    ...details,
+    brokerage: null,
+    email: client.email,
   });
-  expect(renamed).toMatchObject({ name: 'Mara Vale', email: client.email });
   expect(await jobsOf(studio)).toMatchObject([{ clientName: 'Mara Vale' }]);
 });
 
@@ -167,5 +169,5 @@ test('the mail for a held gallery promises no download', async () => {
   await publishedJob(studio, server.work, undefined, { holdDownloads: true });
   await server.work();
   const { text } = server.mail.to(client.email).find(({ subject }) => subject.includes('gallery'));
-  expect(text).toMatch(/Ready to preview.*Downloads open once the invoice is paid/s);
+  expect(text).toMatch(/has 2 photos.*You can preview.*Downloads open once the invoice is paid/s);
 });

@@ -38,5 +38,5 @@ export const signOut: Controller<'signOutClient'> = async (ctx, _, http) => {
 
 export const me: Controller<'getOwnClient'> = (ctx) => ctx.client;
 
-export const rename: Controller<'renameOwnClient'> = (ctx, { name }) =>
-  updateClient(ctx, { id: ctx.client.id, name });
+export const update: Controller<'updateOwnClient'> = (ctx, { slug: _, ...details }) =>
+  updateClient(ctx, { ...details, id: ctx.client.id });

@@ -8,5 +8,5 @@ export const portalRoutes = [
   route('renewClientSession', portal.renew),
   route('signOutClient', portal.signOut),
   route('getOwnClient', portal.me),
-  route('renameOwnClient', portal.rename),
+  route('updateOwnClient', portal.update),
 ];

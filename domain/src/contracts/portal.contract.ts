@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { noOutput, type ContractTable } from '../api/contract';
-import { client } from '../schemas/client.schema';
+import { client, ownDetails } from '../schemas/client.schema';
 import { email } from '../schemas/common.schema';
 import { company, onPortal } from '../schemas/company.schema';
 import { personName } from '../schemas/member.schema';
@@ -77,12 +77,12 @@ export const portalContracts = {
     input: onPortal,
     output: ownClient,
   },
-  renameOwnClient: {
+  updateOwnClient: {
     method: 'PATCH',
     path: '/portal/:slug/me',
-    summary: 'Correct the signed-in client’s name',
+    summary: 'Change the signed-in client’s name, phone or brokerage',
     access: 'client',
-    input: onPortal.extend({ name: personName }),
+    input: onPortal.extend(ownDetails.partial().shape),
     output: ownClient,
   },
 } as const satisfies ContractTable;

@@ -9,6 +9,9 @@ export const clientDraft = z.object({
   brokerage: optionalText(200),
 });
 
+/** What a client may change of their own record. */
+export const ownDetails = clientDraft.omit({ email: true });
+
 export const client = z.object({
   id,
   companyId: id,

@@ -39,7 +39,7 @@ export function useDraft<Values extends FieldValues, Valid>(
     form,
     isSubmitting,
     problem: errors.root?.message,
-    submit: (event: SyntheticEvent) =>
+    submit: (event?: SyntheticEvent) =>
       form.handleSubmit((values) => save(values).catch(showRefusal))(event),
     field: (name: Path<Values>) => ({
       ...form.register(name),

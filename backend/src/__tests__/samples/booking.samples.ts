@@ -33,7 +33,7 @@ export const bookingSamples: Samples = {
   }),
   cancelOwnJob: async ({ book }) => ({ id: (await book()).id }),
   setOwnAccessNotes: async ({ book }) => ({ id: (await book()).id, accessNotes: 'Gate 9' }),
-  renameOwnClient: () => ({ name: 'Mara Vale' }),
+  updateOwnClient: () => ({ name: 'Mara Vale', phone: '512 555 0142', brokerage: 'Vale Realty' }),
 
   listSkippedServices: none,
   setSkippedServices: ({ owner, service }) => ({ memberId: owner.id, serviceIds: [service.id] }),

@@ -1,11 +1,8 @@
-import { changeDeadline, isTransient, problemOf } from '@dormer/domain';
-import { mdiCheck } from '@mdi/js';
+import { changeDeadline, isTransient, problemOf, withContact } from '@dormer/domain';
 import { useState } from 'react';
-import { useAccountLayer } from '../../components/AccountSheet';
-import { Button } from '../../components/Button';
 import { SignInForm } from '../../components/SignInForm';
 import { Loaded } from '../../components/States';
-import { Sheet, SheetFoot } from '../../components/Sheet';
+import { Sheet } from '../../components/Sheet';
 import { Notice } from '../../components/Surfaces';
 import { useClient } from '../../hooks/useClient';
 import { useStorefront } from '../../hooks/useStorefront';
@@ -13,6 +10,7 @@ import { perform } from '../../services/api';
 import { OrderSummary } from '../../components/OrderSummary';
 import { whenText } from '../../utils/dates';
 import type { Confirmation } from './Booked';
+import { ConfirmAsClient } from './ConfirmAsClient';
 import type { Booking, Review } from './useBooking';
 
 interface Props {
@@ -23,9 +21,11 @@ interface Props {
 
 export function ReviewSheet({ booking, review: { order, writeKey }, onBooked }: Props) {
   const company = useStorefront();
-  const account = useAccountLayer();
   const [now] = useState(() => new Date().toISOString());
   const deadline = changeDeadline({ ...order, stage: 'pending' }, company, now);
+  const terms = deadline
+    ? `You can reschedule or cancel online until ${whenText(deadline, company.timeZone)}.`
+    : withContact('This shoot is soon, so it cannot be rescheduled or cancelled online.', company);
 
   async function confirm() {
     const { lines, durationMin, ...draft } = order;
@@ -47,29 +47,7 @@ export function ReviewSheet({ booking, review: { order, writeKey }, onBooked }: 
       <Loaded from={useClient()}>
         {(client) =>
           client ? (
-            <>
-              <hr />
-              <div className="inline wrap spread">
-                <div className="small">
-                  <strong>Booking as {client.name}</strong>
-                  <p className="muted">{client.email}</p>
-                </div>
-                <Button kind="outlined" onClick={() => account.open(true)}>
-                  Change name
-                </Button>
-              </div>
-              <p className="small muted">
-                There is nothing to pay today.{' '}
-                {deadline
-                  ? `You can reschedule or cancel online until ${whenText(deadline, company.timeZone)}.`
-                  : 'This shoot is soon, so to reschedule or cancel it you will need to contact us.'}
-              </p>
-              <SheetFoot>
-                <Button icon={mdiCheck} onClick={confirm}>
-                  Confirm
-                </Button>
-              </SheetFoot>
-            </>
+            <ConfirmAsClient client={client} terms={terms} onConfirm={confirm} />
           ) : (
             <>
               <Notice tone="brand">Verify your e-mail to confirm. There is no password.</Notice>
