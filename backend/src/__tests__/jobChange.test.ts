@@ -3,7 +3,7 @@ import { assignEdit } from '../../../test/support/edits';
 import { sentInvoice } from '../../../test/support/invoices';
 import { importFile } from '../../../test/support/spreadsheets';
 import type { Studio } from '../../../test/support/studio';
-import { at } from './support/booking';
+import { at, orderOf } from './support/booking';
 import { refusalOf, testServer } from './support/server';
 
 const server = testServer();
@@ -41,9 +41,11 @@ test('the client’s calendar follows what the team does to a coming shoot', asy
     'Shoot cancelled: 9 Elm St',
     'Shoot booked: 9 Elm St',
   ]);
-  const [restored, cancelled] = server.mail
+  const [restored, cancelled, updated, rescheduled] = server.mail
     .to(studio.client.email)
     .map(({ text, attachments }) => text + attachments[0].content);
+  expect(rescheduled).toMatch(/When: .*Jun 15.*\n\(was .*Jun 3/);
+  expect(updated).toContain('Where: 9 Elm St\n(was 1 Oak St)');
   expect(cancelled).toMatch(/SEQUENCE:3\s.*STATUS:CANCELLED/s);
   expect(cancelled).not.toContain('You can reschedule');
   expect(restored).toMatch(/SEQUENCE:4\s.*DTSTART:20270615T180000Z.*STATUS:CONFIRMED/s);
@@ -55,10 +57,32 @@ test('the photographer hears of a new time or address, once for each change', as
   await change(job, { address: '9 Elm St' });
   await change(job, { sqft: 900 });
   await change(job, { address: '3 Ash St', startAt: at('14:00') });
+  for (const to of ['cancelled', 'pending']) await move(job, to);
   expect(await subjectsFor(studio.photographer)).toEqual([
     'New shoot for you',
     'Shoot address changed',
     'Shoot moved',
+    'Shoot cancelled',
+    'Shoot back on your schedule',
+  ]);
+  const { items } = await studio.photographer.call('listNotifications');
+  expect(items[3].body).toMatch(/^9 Elm St.*\(was 1 Oak St\)$/);
+  expect(items[2].body).toMatch(/^3 Ash St.*Jun 15.*\(was 9 Elm St.*Jun 3/);
+});
+
+test('an owner who is the photographer hears once of each thing that the client does', async () => {
+  const { owner, client, photographer } = studio;
+  await owner.call('updateAvailability', { id: photographer.id, takesBookings: false });
+  const { id } = await client.call('confirmBooking', orderOf(studio));
+  await client.call('rescheduleOwnJob', { id, startAt: at('14:00') });
+  await client.call('cancelOwnJob', { id });
+
+  const titles = ['booked', 'rescheduled', 'cancelled'].map((did) => `Mara Quinn ${did} a shoot`);
+  expect(await subjectsFor(owner)).toEqual(titles);
+  expect((await owner.call('listNotifications')).items).toMatchObject([
+    { kind: 'cancellation', body: expect.stringContaining('Off your schedule') },
+    { kind: 'booking', body: expect.stringMatching(/2:00.PM \(was .*10:00.AM\)/) },
+    { kind: 'booking', body: expect.stringContaining('Yours to shoot') },
   ]);
 });
 
@@ -97,6 +121,7 @@ test('a job given to another client leaves the first no way in, and tells each t
     'Shoot booked: 9 Elm St',
     'Your gallery for 9 Elm St is ready',
   ]);
+  expect(server.mail.to(tobin.email, /booked/)[0].text).not.toContain('Oak St');
 });
 
 test('a job keeps its client while they owe for it', async () => {
@@ -118,7 +143,7 @@ test('a cancellation reaches the job’s editor, and the owner if it leaves an i
   expect(await titlesFor(studio.editor)).toEqual([
     'New edit for you',
     'Edit taken off your list',
-    'New edit for you',
+    'Edit back on your list',
   ]);
   expect(await titlesFor(studio.owner)).toEqual([
     'Mara Quinn cancelled a shoot',

@@ -23,6 +23,7 @@ interface Mailing {
   to: string;
   change: BookingChange;
   sequence: number;
+  before?: JobRow;
 }
 
 /** Each of a job's entries has one id and a growing sequence, so it replaces the one before. */
@@ -46,18 +47,21 @@ function calendarEntry(ctx: CompanyContext, job: JobRow, { change, sequence }: M
 }
 
 export function bookingLetter(ctx: CompanyContext, job: JobRow, mailing: Mailing) {
-  const { to, change } = mailing;
+  const { to, change, before = job } = mailing;
   const { timeZone } = ctx.company;
   const when = (at: string) => `${showWhen(at, timeZone)} ${showZone(at, timeZone)}`;
   const deadline = change !== 'cancelled' && changeDeadline(job, ctx.company, ctx.now());
+  // What a newly booked job was before may be another client's business.
+  const known = change === 'booked' ? job : before;
+  const withFormer = (is: string, was: string) => (is === was ? is : `${is}\n(was ${was})`);
   return clientLetter(ctx, {
     to,
     subject: `Shoot ${change}: ${job.address}`,
     heading: `Your shoot is ${change}`,
     paragraphs: [OPENINGS[change]],
     rows: [
-      { label: 'Where', value: job.address },
-      { label: 'When', value: when(job.startAt) },
+      { label: 'Where', value: withFormer(job.address, known.address) },
+      { label: 'When', value: withFormer(when(job.startAt), when(known.startAt)) },
       ...(change === 'cancelled' ? [] : orderRows(job, ctx.company)),
     ],
     button: { label: 'See this job', path: `/jobs/${job.id}` },

@@ -13,7 +13,7 @@ const BOOKINGS: Rate = {
   name: 'bookings',
   max: MAX_BOOKINGS_A_DAY,
   minutes: DAY_MINUTES,
-  message: `You can book ${MAX_BOOKINGS_A_DAY} shoots a day online. Please contact us for more.`,
+  message: `You can book ${MAX_BOOKINGS_A_DAY} shoots a day online. Please book the rest tomorrow.`,
 };
 
 function checkPrice({ company }: ClientContext, quoted: number, quoteTotal: number) {

@@ -30,7 +30,7 @@ async function followCancelOrRestore(tx: CompanyContext, job: JobRow) {
   const isCancelled = job.stage === 'cancelled';
   for (const task of await editTaskModel.listForJob(tx, job.id)) {
     if (task.state === 'done') continue;
-    const shelved = { ...task, editorId: null };
+    const shelved = { ...task, editorId: null, stage: 'cancelled' as const };
     await (isCancelled ? tellEditors(tx, task, shelved) : tellEditors(tx, shelved, task));
     await announce(tx, 'task.updated', { taskId: task.id, jobId: job.id });
   }

@@ -6,7 +6,8 @@ import { listMembers } from './memberLookup.service';
 import { announce, enqueue, type Work } from './write';
 
 export interface Notice {
-  kind: 'briefing' | 'booking' | 'shoot' | 'task' | 'invoice' | 'time_off' | 'mail';
+  kind:
+    'briefing' | 'booking' | 'cancellation' | 'shoot' | 'task' | 'invoice' | 'time_off' | 'mail';
   title: string;
   /** Never access notes. */
   body: string;

@@ -7,6 +7,7 @@ import {
   Refusal,
   takesAccessNotes,
   withClientsNotes,
+  withContact,
   type Parsed,
 } from '@dormer/domain';
 import type { ClientContext } from '../context';
@@ -40,7 +41,7 @@ export const findDaysToMoveTo = async (ctx: ClientContext, id: string, from: str
 const tooLate = ({ company }: ClientContext) =>
   new Refusal(
     'TOO_LATE_TO_CHANGE',
-    `This shoot can no longer be changed online. Please contact ${company.name}.`,
+    withContact('This shoot can no longer be changed online.', company),
   );
 
 async function lockChangeable(tx: ClientContext, id: string) {

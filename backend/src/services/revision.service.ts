@@ -4,6 +4,7 @@ import {
   Refusal,
   REVISION_DAYS,
   taskDraft,
+  withContact,
   type Parsed,
 } from '@dormer/domain';
 import type { ClientContext, CompanyContext } from '../context';
@@ -35,7 +36,7 @@ async function addToRevision(tx: CompanyContext, before: TaskRow, more: string) 
   const extended = (notes: string | null) => (notes ? `${notes}\n${more}` : more);
   const notes = extended(before.notes);
   if (!taskDraft.shape.notes.safeParse(notes).success) {
-    const message = `This request has no room for more. Please contact ${tx.company.name}.`;
+    const message = withContact('This request has no room for more.', tx.company);
     throw Refusal.ofField('NOTES_FULL', 'notes', message);
   }
   const task = await saveTask(tx, before.id, {

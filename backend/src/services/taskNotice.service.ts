@@ -33,7 +33,8 @@ export async function tellEditors(tx: CompanyContext, before: TaskRow | undefine
     });
   }
   if (!is) return;
-  if (was !== is) await tell(is, 'New edit for you');
+  const isRestored = before?.stage === 'cancelled';
+  if (was !== is) await tell(is, isRestored ? 'Edit back on your list' : 'New edit for you');
   else if (before?.deadline !== task.deadline) await tell(is, 'Edit deadline moved');
   else if (before.notes !== task.notes) await tell(is, 'Edit notes changed', { urgent: false });
 }

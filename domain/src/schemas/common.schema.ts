@@ -36,9 +36,11 @@ export const email = text(254, 'Enter an e-mail address')
   .toLowerCase()
   .pipe(z.email('Enter a valid e-mail address'));
 
-export const webAddress = text(2000).pipe(
-  z.url({ protocol: /^https?$/, error: 'Enter a full address that starts with https://' }),
-);
+const STARTS_WITH_HOST = /^[^\s/:@]+\.[a-z]{2,}(:\d+)?([/?#]|$)/i;
+
+export const webAddress = text(2000)
+  .overwrite((typed) => (STARTS_WITH_HOST.test(typed) ? `https://${typed}` : typed))
+  .pipe(z.url({ protocol: /^https?$/, error: 'Enter a web address, such as example.com/page' }));
 
 const inOurEra = (value: string) => value >= '1970' && value < '2200';
 
