@@ -76,7 +76,7 @@
   }
   /* Most logos are drawn for a white ground. */
   & img {
-    max-width: 120px;
+    max-width: 220px;
     height: 40px;
     object-fit: contain;
     border-radius: 8px;

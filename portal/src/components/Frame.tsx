@@ -5,6 +5,7 @@ import { useBrand } from '../hooks/useBrand';
 import { useClient } from '../hooks/useClient';
 import { useStorefront } from '../hooks/useStorefront';
 import { AccountSheet, useAccountLayer } from './AccountSheet';
+import { BrandLink } from './BrandLink';
 import { Button } from './Button';
 import styles from './Frame.module.css';
 import { Skeleton } from './States';
@@ -28,10 +29,7 @@ export function Frame({ children }: { children: ReactNode }) {
       <link rel="icon" href={logoUrl ?? 'data:,'} />
       <header>
         <div className={styles.bar}>
-          <Link href="/" className={`inline ${styles.brand}`}>
-            {logoUrl && <img src={logoUrl} alt="" />}
-            <span>{name}</span>
-          </Link>
+          <BrandLink />
           <nav>
             {PLACES.map(({ href, label }) => (
               <Link

@@ -76,18 +76,18 @@ export function BookingForm({ booking }: { booking: Booking }) {
         <PropertyFields booking={booking} />
       </Section>
       <Section title="When suits you?" icon={mdiCalendarClockOutline}>
-        <FieldGroup booking={booking} name="startAt">
-          {canBeTimed ? (
+        {canBeTimed ? (
+          <FieldGroup booking={booking} name="startAt">
             <SlotPicker
               shoot={{ serviceIds: priced.serviceIds, sqft: filled.sqft, address: filled.address }}
               value={values.startAt}
               isHeld={!!booking.inReview}
               onChange={(startAt) => set({ startAt })}
             />
-          ) : (
-            <p className="muted">Choose a service to see the open times.</p>
-          )}
-        </FieldGroup>
+          </FieldGroup>
+        ) : (
+          <p className="muted">Choose a main service to see the open times.</p>
+        )}
       </Section>
     </>
   );

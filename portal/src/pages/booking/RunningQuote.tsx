@@ -7,7 +7,11 @@ import { OrderSummary } from '../../components/OrderSummary';
 import type { Booking } from './useBooking';
 
 /** A card beside the form at a desk, and a bar under the thumb on a phone. */
-export function RunningQuote({ booking: { draft, filled, priced } }: { booking: Booking }) {
+export function RunningQuote({
+  booking: { draft, filled, priced, canBeTimed },
+}: {
+  booking: Booking;
+}) {
   const { currency, taxPercent } = useStorefront();
   const count = priced.lines.length;
   return (
@@ -25,7 +29,7 @@ export function RunningQuote({ booking: { draft, filled, priced } }: { booking: 
         <p aria-live="polite">
           <strong>{showMoney(priced.quoteTotal, currency)}</strong>
           <span className="small muted">
-            {count === 0 ? 'No services yet' : plural(count, 'service')}
+            {count === 0 ? 'No services yet' : plural(count, canBeTimed ? 'service' : 'add-on')}
             {count > 0 && taxPercent > 0 && ' + tax'}
           </span>
         </p>

@@ -47,9 +47,12 @@ const hasMainService = (services: Service[]) => services.some(({ addOn }) => !ad
 
 const formFor = (services: Service[]) =>
   bookingForm
-    .refine(({ serviceIds }) => hasMainService(among(services, serviceIds)), {
-      path: ['serviceIds'],
-      error: 'Choose a main service',
+    // On the field, since a rule for the whole form waits until a time is chosen.
+    .extend({
+      serviceIds: bookingForm.shape.serviceIds.refine(
+        (ids) => hasMainService(among(services, ids)),
+        'Choose a main service',
+      ),
     })
     .refine((values) => values.sqft || !needsSize(among(services, values.serviceIds)), {
       path: ['sqft'],

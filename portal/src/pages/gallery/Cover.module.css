@@ -12,6 +12,7 @@
     width: 100%;
     height: 100%;
     object-fit: cover;
+    background: center / cover no-repeat;
   }
 }
 

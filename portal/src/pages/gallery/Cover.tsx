@@ -2,6 +2,7 @@ import type { DeliveredGallery } from '@dormer/domain';
 import { Address } from '../../components/Address';
 import styles from './Cover.module.css';
 import { sourcesOf } from './files';
+import { LargePhoto } from './LargePhoto';
 
 export function Cover({ gallery, byline }: { gallery: DeliveredGallery; byline: string }) {
   const photo = gallery.files.find(({ id }) => id === gallery.coverId);
@@ -9,7 +10,8 @@ export function Cover({ gallery, byline }: { gallery: DeliveredGallery; byline: 
   return (
     <div className={styles.cover}>
       {photo && (
-        <img
+        <LargePhoto
+          photo={photo}
           alt=""
           fetchPriority="high"
           sizes="max(100vw, 600px)"

@@ -49,7 +49,6 @@ html:has(.viewer[open]) {
   &[data-zoomed='true'] {
     touch-action: auto;
   }
-  /* The thumbnail stands behind each photo until it has loaded. */
   & img {
     position: absolute;
     width: 100%;

@@ -10,6 +10,7 @@ import { useState, type KeyboardEvent } from 'react';
 import { Button } from '../../components/Button';
 import { Modal } from '../../components/Modal';
 import { Pill } from '../../components/Surfaces';
+import { LargePhoto } from './LargePhoto';
 import styles from './PhotoViewer.module.css';
 import { useSwipe } from './useSwipe';
 
@@ -69,15 +70,14 @@ export function PhotoViewer({
           const slide = photos[index + place];
           return (
             slide && (
-              <img
+              <LargePhoto
                 key={slide.id}
+                photo={slide}
+                isInView={place === 0}
                 alt={place === 0 ? slide.name : ''}
                 src={slide.previews?.['2048']}
                 draggable={false}
-                style={{
-                  translate: `calc(${place * 104}% + ${swipe.offset}px)`,
-                  backgroundImage: `url("${slide.previews?.thumbnail}")`,
-                }}
+                style={{ translate: `calc(${place * 104}% + ${swipe.offset}px)` }}
               />
             )
           );

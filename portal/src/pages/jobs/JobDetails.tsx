@@ -15,11 +15,11 @@ const SHEETS = { notes: AccessNotesSheet, reschedule: RescheduleSheet, cancel: C
 type Change = keyof typeof SHEETS;
 
 function Changes({ job, onOpen }: { job: PortalJobDetail; onOpen(change: Change): void }) {
-  const { name, timeZone, takingBookings } = useStorefront();
+  const { timeZone, takingBookings } = useStorefront();
   if (!job.changeUntil || !takingBookings) {
     return (
       <>
-        <p className="small muted">To reschedule or cancel this shoot, please contact {name}.</p>
+        <p className="small muted">This shoot can no longer be rescheduled or cancelled online.</p>
         <ContactButtons />
       </>
     );

@@ -20,6 +20,7 @@ export function JobsPage() {
     refetch: () => Promise.all([upcoming.refetch(), past.refetch()]),
   };
   const hasNone = upcoming.data?.length === 0 && past.data?.length === 0;
+  const hasCancelled = past.data?.some(({ stage }) => stage === 'cancelled');
   const book = takingBookings && (
     <LinkButton href="/" icon={mdiPlus}>
       New shoot
@@ -56,7 +57,11 @@ export function JobsPage() {
           ) : (
             <>
               {list('Upcoming', upcoming, 'You have no shoots coming up.')}
-              {list('Past', past, 'Finished shoots and their photos will be here.')}
+              {list(
+                hasCancelled ? 'Past and cancelled' : 'Past',
+                past,
+                'Finished shoots and their photos will be here.',
+              )}
             </>
           )
         }
