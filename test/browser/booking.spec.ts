@@ -44,8 +44,11 @@ test('a new client books by form on a phone, through a reload, then moves and ca
     ...PHONE,
     timezoneId: 'Asia/Tokyo',
   });
-  await service(page, 'Photos').check();
   await service(page, 'Drone').check();
+  await press(page, 'Review booking');
+  await expect(shown(page, /^Choose a main service$/)).toBeInViewport();
+  await expect(shown(page, 'Choose a date and time')).toHaveCount(0);
+  await service(page, 'Photos').check();
   await fill(page, { Address: '12 Oak St', 'Access notes': 'Lockbox 4471' });
   await pickSlot(page, 5, '10:00');
   await press(page, 'Review booking');
@@ -70,10 +73,15 @@ test('a new client books by form on a phone, through a reload, then moves and ca
   await press(page, 'Sign in');
   await expect(button(page, 'Confirm')).toBeVisible();
   await expect(sheet(page)).toContainText(/Lockbox 4471.*online until .* 10:00 AM E[DS]T/);
+  await fill(page, { Phone: '512 555 0142' });
   await inspect(page, 'booking-review');
-  await press(page, 'Change name');
-  await fill(page, { 'Your name': 'Tobin Vale' });
-  await press(page, 'Save name');
+  await press(page, 'Change details');
+  await fill(page.getByRole('dialog', { name: 'Your account' }), {
+    'Your name': 'Tobin Vale',
+    Brokerage: 'Vale Realty',
+  });
+  await inspect(page, 'portal-account');
+  await press(page, 'Save details');
   await press(page, 'Confirm');
   await expect(shown(page, 'Your shoot is booked')).toBeVisible();
   await page.reload();
@@ -86,6 +94,9 @@ test('a new client books by form on a phone, through a reload, then moves and ca
       startAt: at(5, '10:00'),
       quoteTotal: 32_500,
     },
+  ]);
+  expect((await studio.owner.call('listClients', { q: email })).items).toMatchObject([
+    { phone: '512 555 0142', brokerage: 'Vale Realty' },
   ]);
   await page.getByRole('link', { name: 'Book a shoot' }).click();
   await expect(textbox(page, 'Access notes')).toBeEmpty();
@@ -109,6 +120,8 @@ test('a new client books by form on a phone, through a reload, then moves and ca
   expect((await studio.owner.call('listJobs')).items).toMatchObject([
     { stage: 'cancelled', startAt: at(6, '14:30'), accessNotes: 'Lockbox 9' },
   ]);
+  await page.getByRole('link', { name: 'My jobs' }).click();
+  await expect(column(page, 'Past and cancelled')).toContainText('12 Oak St');
 });
 
 test('a new client books by chat on a phone, and the owner reads the conversation', async ({
@@ -193,7 +206,8 @@ test('after a lost reply to Confirm, neither a reload nor another time books twi
   const page = await open(studio.client, `/p/${studio.company.portalSlug}`);
   await page.route('**/bookings', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await reviewPhotos(page);
-  await expect(sheet(page)).toContainText('you will need to contact us');
+  await expect(sheet(page)).toContainText('cannot be rescheduled or cancelled online');
+  await expect(sheet(page)).not.toContainText('contact');
   await press(page, 'Confirm');
   await expect(sheet(page)).toContainText('cannot be reached');
 
@@ -223,8 +237,8 @@ test('a browser with no site data and no popovers books, and outlasts a toast', 
   });
   await page.reload();
   await reviewPhotos(page);
-  for (const name of ['Confirm', 'Your account', 'Save name']) await press(page, name);
-  await expect(page.getByText('Your name is saved')).toBeAttached();
+  for (const name of ['Confirm', 'Your account', 'Save details']) await press(page, name);
+  await expect(page.getByText('Your details are saved')).toBeAttached();
   await expect(shown(page, 'Your shoot is booked')).toBeVisible();
 });
 

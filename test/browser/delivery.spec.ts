@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { isWatermarked, publishedJob } from '../support/delivery';
 import { sentInvoice } from '../support/invoices';
-import { plainPhoto } from '../support/media';
+import { addFinal, plainPhoto } from '../support/media';
 import { expect, inspect, PHONE, test } from './support/fixtures';
 import { button, card, fill, press, sheet, shown } from './support/steps';
 import { slideFinger } from './support/gestures';
@@ -63,6 +63,63 @@ test('acceptance 10: a client downloads a photo at 1024 px and a selection, and 
   const archive = await downloadAt(page, /^Original/);
   expect(archive.suggestedFilename()).toBe('12 Oak St, Austin, TX.zip');
   expect(await archive.failure()).toBeNull();
+});
+
+test('an owner replaces a revised photo, and the old one waits for nobody', async ({
+  open,
+  studio,
+  server,
+}) => {
+  const { owner, client } = studio;
+  const { id, fileIds } = await publish(studio);
+  await client.call('askForRevision', { id, fileId: fileIds[1], notes: 'No kettle' });
+  const [task] = (await owner.call('getJob', { id })).editTasks;
+  await addFinal(owner, id, 'kitchen-v2.jpg', undefined, task.id);
+
+  const page = await open(owner, `/app/jobs/${id}/gallery`, PHONE);
+  await press(page, 'Publish 1 file');
+  await expect(sheet(page)).toContainText('kitchen-v2.jpg replaces the old kitchen.jpg');
+  await press(page, 'Replace and e-mail');
+  await expect(button(page, 'kitchen.jpg, Replaced')).toBeVisible();
+  await expect(button(page, /^Publish/)).toHaveCount(0);
+  await inspect(page, 'replaced-photo');
+  await expect.poll(() => server.mail.to(client.email, /Your change/).length).toBe(1);
+
+  for (const name of ['Select', 'kitchen.jpg, Replaced']) await press(page, name);
+  await expect(button(page, 'Publish')).toBeEnabled();
+  await press(page, 'Select all');
+  await expect(button(page, 'Publish')).toBeDisabled();
+});
+
+test('a held gallery shows that its pictures are loading, and opens by itself once paid', async ({
+  open,
+  studio,
+}) => {
+  const wordmark = await plainPhoto({ width: 500, height: 100, background: 'navy' });
+  const logoKey = await studio.owner.upload('logo.jpg', wordmark);
+  await studio.owner.call('updateCompany', { holdDownloads: true, logoKey });
+  const { id } = await publish(studio);
+  const invoice = await sentInvoice(studio, { id });
+  const page = await open(studio.client, `/p/${studio.company.portalSlug}/invoices`, PHONE);
+  await expect(page.getByRole('img', { name: 'Gable Media' })).toBeVisible();
+  await expect(page.getByRole('banner')).not.toContainText('Gable Media');
+  await inspect(page, 'portal-wordmark');
+
+  let arrive: () => void;
+  const arriving = new Promise<void>((resolve) => (arrive = resolve));
+  await page.route('**/deliveries/files/**', (route) => arriving.then(() => route.continue()));
+  await page.clock.install();
+  await page.goto(`/p/${studio.company.portalSlug}/jobs/${id}`, { waitUntil: 'commit' });
+  await expect(page.getByRole('progressbar', { name: 'Loading the photo' })).toBeVisible();
+  await press(page, /^Photo 1,/);
+  await expect(sheet(page).getByRole('progressbar')).toBeVisible();
+  arrive();
+  await press(page, 'Close viewer');
+  await inspect(page, 'portal-held');
+
+  await studio.owner.call('markInvoicePaid', { id: invoice.id });
+  await page.clock.fastForward(10_000);
+  await expect(button(page, 'Download all')).toBeVisible();
 });
 
 test('an unbranded link names nobody, is watermarked until paid, and ends when revoked', async ({

@@ -30,7 +30,7 @@ test('a job is invoiced, the client says it is paid, and the owner marks it', as
 
   await press(page, 'Send invoice');
   await fill(sheet(page), {
-    'Payment link': 'https://pay.example.com/gable',
+    'Payment link': 'pay.example.com/gable',
     'Payment instructions': 'Checks go to PO Box 41.',
   });
   await press(sheet(page), 'Send');
@@ -51,17 +51,43 @@ test('a job is invoiced, the client says it is paid, and the owner marks it', as
     portal.getByRole('link', { name: 'Download PDF' }).click(),
   ]);
   expect(pdf.suggestedFilename()).toBe('Invoice INV-0001.pdf');
+  await portal.clock.install();
   await press(portal, 'I’ve paid');
   await press(portal, 'Yes, I’ve paid');
 
   await expect(shown(page, /The client said on .* that it is paid/).last()).toBeVisible();
   await press(page, 'Mark paid');
   await fill(sheet(page), { Reference: 'Check 1042' });
+  await inspect(page, 'invoice-payment');
   await press(sheet(page), 'Mark paid');
   await expect(button(page, 'Undo payment')).toBeVisible();
+  await expect.poll(() => server.mail.to(studio.client.email, /Receipt/).length).toBe(1);
+  await portal.clock.fastForward(10_000);
+  await expect(shown(portal, 'How to pay')).toHaveCount(0);
   await portal.getByRole('link', { name: 'Invoices' }).click();
   await expect(portal.getByRole('link', { name: /INV-0001.*Paid.*\$197\.96/ })).toBeVisible();
   await inspect(portal, 'portal-invoices');
+});
+
+test('voiding a sent invoice tells the client, unless the owner unticks that', async ({
+  open,
+  studio,
+  server,
+}) => {
+  const [quiet, told] = [await sentInvoice(studio), await sentInvoice(studio)];
+  const page = await open(studio.owner, `/app/invoices/${quiet.id}`);
+  await press(page, 'Void');
+  await sheet(page).getByRole('checkbox', { checked: true }).click();
+  await press(page, 'Void invoice');
+  await expect(sheet(page)).toBeHidden();
+
+  await page.goto(`/app/invoices/${told.id}`);
+  await press(page, 'Void');
+  await inspect(page, 'invoice-void');
+  await press(page, 'Void invoice');
+  await expect
+    .poll(() => server.mail.to(studio.client.email, /void/))
+    .toMatchObject([{ subject: expect.stringContaining(told.number) }]);
 });
 
 test('a due date survives three saves on a device in Los Angeles', async ({ open, studio }) => {
