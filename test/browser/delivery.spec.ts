@@ -79,6 +79,7 @@ test('an owner replaces a revised photo, and the old one waits for nobody', asyn
   const page = await open(owner, `/app/jobs/${id}/gallery`, PHONE);
   await press(page, 'Publish 1 file');
   await expect(sheet(page)).toContainText('kitchen-v2.jpg replaces the old kitchen.jpg');
+  await inspect(page, 'replace-question');
   await press(page, 'Replace and e-mail');
   await expect(button(page, 'kitchen.jpg, Replaced')).toBeVisible();
   await expect(button(page, /^Publish/)).toHaveCount(0);

@@ -1,5 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { Button as PaperButton, IconButton as PaperIconButton } from 'react-native-paper';
+import {
+  ActivityIndicator,
+  Button as PaperButton,
+  IconButton as PaperIconButton,
+} from 'react-native-paper';
 import { usePress } from '../../hooks/usePerform';
 import { radius, space, TOUCH_TARGET, usePalette } from '../../styles/theme';
 import type { IconName } from './Icon';
@@ -19,6 +23,11 @@ interface ButtonProps extends Action {
   busy?: boolean;
 }
 
+// Paper's own, which `loading` shows, has no name for a screen reader.
+const spinner = ({ size, color }: { size: number; color: string }) => (
+  <ActivityIndicator size={size} color={color} aria-label="Working" />
+);
+
 export function Button({
   label,
   onPress,
@@ -36,7 +45,7 @@ export function Button({
       mode={isFilled ? 'contained' : kind}
       buttonColor={isFilled ? palette[kind] : undefined}
       accessibilityLabel={description ?? label}
-      loading={busy || pressing.busy}
+      icon={busy || pressing.busy ? spinner : props.icon}
       onPress={pressing.press}
       contentStyle={styles.button}
     >
@@ -57,7 +66,7 @@ export function IconButton({
       {...props}
       accessibilityLabel={label}
       iconColor={color}
-      loading={busy}
+      icon={busy ? spinner : props.icon}
       onPress={press}
       style={styles.icon}
     />
@@ -70,10 +79,9 @@ export function CreateButton({ label, icon = 'plus', onPress, disabled }: Action
   const { press, busy } = usePress(onPress);
   return (
     <PaperIconButton
-      icon={icon}
+      icon={busy ? spinner : icon}
       accessibilityLabel={label}
       disabled={disabled}
-      loading={busy}
       onPress={press}
       iconColor={palette.onFill}
       style={[

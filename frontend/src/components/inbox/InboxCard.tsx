@@ -10,6 +10,7 @@ import { Txt } from '../common/Txt';
 const LOOKS: Record<string, { icon: IconName; tone: Tone }> = {
   briefing: { icon: 'weather-sunset-up', tone: 'warning' },
   booking: { icon: 'calendar-check-outline', tone: 'success' },
+  cancellation: { icon: 'calendar-remove-outline', tone: 'danger' },
   shoot: { icon: 'camera-outline', tone: 'info' },
   task: { icon: 'image-edit-outline', tone: 'accent' },
   invoice: { icon: 'receipt-text-outline', tone: 'success' },
