@@ -7,7 +7,7 @@ import { pipeline } from 'node:stream/promises';
 import pLimit from 'p-limit';
 import type { Storage } from './storage.adapter';
 
-const BUFFER_BYTES = 2 ** 18;
+const BUFFER_BYTES = 2 ** 20;
 const FLUSHES_AT_ONCE = 4;
 
 /** Gives the size of what it has flushed, or nothing if that is not there. */
@@ -54,7 +54,7 @@ export const folderStorage = (root: string): Storage => ({
 
   async get(key, range) {
     const file = await open(join(root, key));
-    return file.createReadStream({ ...range, highWaterMark: BUFFER_BYTES });
+    return file.createReadStream({ ...range, highWaterMark: BUFFER_BYTES / 4 });
   },
 
   pathOf: (key) => resolve(root, key),

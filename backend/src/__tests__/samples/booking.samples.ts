@@ -8,8 +8,8 @@ import { none, type Samples } from './samples';
 const day = '2027-06-15';
 
 async function openSlot({ visitor, service }: Studio, { ctx }: Host) {
-  const wanted = { day: addDays(ctx.now().slice(0, 10), 150), serviceIds: [service.id] };
-  return (await visitor.call('listSlots', wanted)).slots[0];
+  const wanted = { from: addDays(ctx.now().slice(0, 10), 14), serviceIds: [service.id] };
+  return (await visitor.call('listOpenDays', wanted)).days[0].slots[0];
 }
 
 const order = async (studio: Studio, host: Host) => ({
