@@ -74,7 +74,9 @@ async function saveDevice() {
   });
   const page = await browser.newPage();
   await page.context().addCookies([await sessionCookieFor(host, photographer)]);
-  await page.goto(`${host.origin}/app/jobs/${job.id}`, { waitUntil: 'networkidle' });
+  await page.goto(`${host.origin}/app/jobs/${job.id}`);
+  await page.waitForFunction(() => localStorage.getItem('dormer/snapshot')?.includes('"getJob"'));
+  await page.getByRole('button', { name: 'Mark as shot' }).waitFor();
 
   await page.context().setOffline(true);
   await page.getByRole('button', { name: /record/i }).click({ delay: 2500 });
