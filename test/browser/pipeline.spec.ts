@@ -219,3 +219,15 @@ test('acceptance 3: the job form names a clash, keeps what was typed, and asks b
   await page.goto(page.url().slice(0, -4));
   await expect(shown(page, 'This link leads nowhere')).toBeVisible();
 });
+
+test('the app works over plain HTTP, where a browser has no locks and no UUIDs', async ({
+  open,
+  studio,
+}) => {
+  const { id } = await studio.book();
+  const page = await open(studio.owner, '/health');
+  await page.addInitScript('delete Navigator.prototype.locks; delete Crypto.prototype.randomUUID');
+  await page.goto(`/app/jobs/${id}`);
+  await press(page, 'Mark as shot');
+  await expect(card(page, 'Stage history')).toContainText('Pending to shot');
+});

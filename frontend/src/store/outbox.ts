@@ -1,5 +1,5 @@
 import { Refusal, type Job, type Stage } from '@dormer/domain';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '../services/newId';
 import { recordings } from '../services/recordings';
 import { amendOutbox } from './amendOutbox';
 import { awaitsPlan, type Change } from './outbox.slice';
@@ -35,13 +35,13 @@ export const queueMove =
     const last = getState().outbox.moved[job.id];
     const { updatedAt } = last?.stage === job.stage && last.updatedAt > job.updatedAt ? last : job;
     const place = nextInQueue(getState(), accountId, job);
-    return dispatch(send({ ...place, key: randomUUID(), kind: 'move', to, updatedAt }));
+    return dispatch(send({ ...place, key: newId(), kind: 'move', to, updatedAt }));
   };
 
 export const queueNote =
   (accountId: string, job: Job, uri: string | null, seconds: number): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const key = randomUUID();
+    const key = newId();
     if (!uri || !(await recordings.keep(key, uri)))
       throw new Refusal('NO_SOUND', 'The recording failed: no sound was saved. Please try again.');
     const place = nextInQueue(getState(), accountId, job);

@@ -6,13 +6,13 @@ import {
   type Output,
   type TeamCall,
 } from '@dormer/domain';
-import { randomUUID } from 'expo-crypto';
+import { newId } from '../services/newId';
 import { subjectOf } from './cache';
 import { callServer } from './callServer';
 import { refresh } from './events';
 import type { Thunk } from './store';
 
-const withWriteKey = createWriteKeys(randomUUID);
+const withWriteKey = createWriteKeys(newId);
 
 /** Makes a write, then refetches what it changed. A refusal often means that the view was stale. */
 export const perform =

@@ -1,9 +1,9 @@
 import { problemOf } from '@dormer/domain';
-import { randomUUID } from 'expo-crypto';
 import type { ApiClient } from '../services/apiClient';
 import type { LocalFile } from '../services/files/localFile';
 import { releaseFile } from '../services/files/readFile';
 import { mustStartOver, uploadFile } from '../services/files/uploadFile';
+import { newId } from '../services/newId';
 import { outdate } from './cache';
 import { callServer } from './callServer';
 import type { Thunk } from './store';
@@ -118,7 +118,7 @@ export const queueUploads =
   (files: LocalFile[], target: UploadTarget): Thunk =>
   (dispatch) => {
     const fresh = dispatch(resumeUploads(files, target)).map(({ blob, ...file }) => {
-      const id = randomUUID();
+      const id = newId();
       blobs.set(id, blob);
       return { id, target, file, offset: 0 };
     });

@@ -1,6 +1,6 @@
 import type { TeamMessage } from '@dormer/domain';
-import { randomUUID } from 'expo-crypto';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { newId } from '../../services/newId';
 import { deliverMessage } from '../../store/deliverMessage';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { messageSettled, messageWritten } from '../../store/unsentMessages.slice';
@@ -22,7 +22,7 @@ export function useUnsent(threadId: string, history: TeamMessage[] | undefined) 
 
   /** Each waits for the one before, so that they keep their order. */
   const send = useCallback(
-    (body: string, draftId: string = randomUUID()) => {
+    (body: string, draftId: string = newId()) => {
       dispatch(messageWritten({ draftId, threadId, body }));
       lastDelivery.current = lastDelivery.current.then(() => dispatch(deliverMessage(draftId)));
     },
