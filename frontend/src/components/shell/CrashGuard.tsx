@@ -1,7 +1,7 @@
 import { Component, type ContextType, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { ServicesContext } from '../../services/services';
-import { outdateAll } from '../../store/cache';
+import { cache, outdateAll } from '../../store/cache';
 import { useAppDispatch } from '../../store/hooks';
 import { themedStyles } from '../../styles/themedStyles';
 import { Stack } from '../common/Stack';
@@ -31,8 +31,11 @@ function Crashed({ crash, onRetry }: { crash: Error; onRetry(): void }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
 
-  function retryWithFreshData() {
+  async function retryWithFreshData() {
     dispatch(outdateAll());
+    // A read that was already under way is made again when it ends.
+    const running = () => dispatch(cache.util.getRunningQueriesThunk());
+    while (running().length > 0) await Promise.all(running());
     onRetry();
   }
 
