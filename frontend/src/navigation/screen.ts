@@ -24,7 +24,7 @@ export type ParamList = {
   Clients: undefined;
   Client: { id: string };
   Numbers: undefined;
-  Threads: { open?: string } | undefined;
+  Threads: undefined;
   Thread: { threadId: string };
   Settings: undefined;
   HomeBase: undefined;

@@ -1,18 +1,21 @@
-import { GENERAL_THREAD } from '@dormer/domain';
+import { GENERAL_THREAD, teamTable } from '@dormer/domain';
 import { ListBeside } from '../../components/common/Page';
 import { PagedList } from '../../components/common/PagedList';
 import { OpenThread } from '../../components/messages/OpenThread';
 import { ThreadCard } from '../../components/messages/ThreadCard';
+import { useParam } from '../../hooks/useParam';
 import { usePages } from '../../hooks/useRead';
 import { useWidth } from '../../hooks/useWidth';
 import type { ScreenProps } from '../../navigation/screen';
 
-export function ThreadsScreen({ navigation, route }: ScreenProps<'Threads'>) {
+const threadName = teamTable.listMessages.input.shape.threadId;
+
+export function ThreadsScreen({ navigation }: ScreenProps<'Threads'>) {
   const { isDesk } = useWidth();
   const threads = usePages('listThreads', {});
-  const openId = route.params?.open ?? GENERAL_THREAD;
+  const [openId = GENERAL_THREAD, setOpenId] = useParam('open', threadName);
   const open = (threadId: string) =>
-    isDesk ? navigation.setParams({ open: threadId }) : navigation.navigate('Thread', { threadId });
+    isDesk ? setOpenId(threadId) : navigation.navigate('Thread', { threadId });
 
   return (
     <ListBeside
